@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { isIsoDate, todayIn } from '../dates.js';
+import { presetRanges, rangeProblem } from '../ranges.js';
+
+for (const zone of ['Asia/Kolkata', 'America/Los_Angeles', 'Pacific/Auckland', 'America/Santiago']) {
+  test(`presets on a device in ${zone}`, () => {
+    process.env.TZ = zone;
+    assert.deepEqual(presetRanges('2027-01-06', 4), {
+      thisMonth: { from: '2027-01-01', to: '2027-01-31' },
+      lastMonth: { from: '2026-12-01', to: '2026-12-31' },
+      thisQuarter: { from: '2027-01-01', to: '2027-03-31' },
+      lastQuarter: { from: '2026-10-01', to: '2026-12-31' },
+      thisYear: { from: '2026-04-01', to: '2027-03-31' },
+      lastYear: { from: '2025-04-01', to: '2026-03-31' },
+    });
+    assert.deepEqual(presetRanges('2027-01-06', 1).thisYear, { from: '2027-01-01', to: '2027-12-31' });
+    assert.deepEqual(presetRanges('2028-03-31', 4).lastMonth, { from: '2028-02-01', to: '2028-02-29' });
+  });
+}
+
+test('today is the business’s day, not the clock’s', () => {
+  assert.equal(todayIn('Asia/Kolkata', new Date('2027-01-05T19:00:00Z')), '2027-01-06');
+  assert.equal(todayIn('Asia/Kolkata', new Date('2027-01-05T18:29:59Z')), '2027-01-05');
+});
+
+test('three years is allowed and one day more is not', () => {
+  assert.equal(rangeProblem('2024-04-01', '2027-03-31'), null);
+  assert.equal(rangeProblem('2024-04-01', '2027-04-01'), 'range_too_long');
+  assert.equal(rangeProblem('2024-02-29', '2027-02-28'), null);
+  assert.equal(rangeProblem('2027-01-06', '2027-01-06'), null);
+  assert.equal(rangeProblem('2027-01-07', '2027-01-06'), 'invalid_range');
+});
+
+test('only real calendar days are dates', () => {
+  assert.ok(isIsoDate('2028-02-29'));
+  for (const text of ['2027-02-30', '0000-01-01', '2027-13-01', '2027-1-6', '2027-01-06\n', '']) {
+    assert.equal(isIsoDate(text), false, text);
+  }
+});
