@@ -1,0 +1,2 @@
+export const companyRoutes = [];
+export const recordRoutes = [];
