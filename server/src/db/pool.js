@@ -1,0 +1,30 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+// By default pg turns a date into local midnight, which moves it across time zones, and a count into text.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.DATE, (text) => text);
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+// Set on every connection, so that a cluster's or a role's own defaults cannot change an answer.
+const SESSION_SETTINGS = {
+  search_path: 'public',
+  datestyle: 'ISO, YMD',
+  timezone: 'UTC',
+  jit: 'off',
+  work_mem: '32MB',
+};
+
+// A broken connection also fails the query that is using it, and that is where it is reported.
+// Without a listener, the same event would end the process.
+const ignore = () => {};
+
+/** Kysely over a pg pool. Both drivers come through here, so they read and write values alike. */
+export function createPool(config, settings = {}) {
+  const setUp = Object.entries({ ...SESSION_SETTINGS, ...settings })
+    .map(([name, value]) => `set ${name} = '${value}'`)
+    .join('; ');
+  const onConnect = (client) => client.on('error', ignore).query(setUp);
+  const pool = new pg.Pool({ ...config, types, onConnect }).on('error', ignore);
+  return new Kysely({ dialect: new PostgresDialect({ pool }) });
+}

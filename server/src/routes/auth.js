@@ -1,0 +1,45 @@
+import { bearerToken } from '../http/bearer.js';
+import { networkOf } from '../http/network.js';
+import { createTurns } from '../http/turns.js';
+import { loginRequest, refreshRequest, signInReply } from '../schemas/accounts.js';
+import { replies } from '../schemas/basics.js';
+import { logIn } from '../services/accounts/login.js';
+import { endSignIn, renewSignIn } from '../services/accounts/tokens.js';
+
+// Hashing is slow on purpose, so one network must not be able to take every thread.
+const LOGINS_AT_ONCE_PER_NETWORK = 2;
+
+async function logoutRoute(app, { db }) {
+  // Clients label an empty body in many ways, and none of them may keep a sign-in alive.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, async () => undefined);
+
+  const schema = {
+    summary: 'End the sign-in that the bearer token belongs to, even if that token has expired',
+    response: replies({ type: 'null', description: 'Signed out' }, 204),
+  };
+  app.post('/auth/logout', { schema }, async (request, reply) => {
+    await db.autocommit((connection) => endSignIn(connection, bearerToken(request)));
+    reply.code(204);
+  });
+}
+
+export async function authRoutes(app, { db, clock }) {
+  const inTurn = createTurns(LOGINS_AT_ONCE_PER_NETWORK);
+  const describe = (summary, body) => ({
+    schema: { summary, security: [], body, response: replies(signInReply) },
+  });
+
+  app.post('/auth/login', describe('Sign in', loginRequest), async ({ body, ip, abandoned }) => {
+    const network = networkOf(ip);
+    return inTurn(network, abandoned, () => logIn(db, { ...body, network }, clock()));
+  });
+
+  app.post(
+    '/auth/refresh',
+    describe('Swap a refresh token for new tokens', refreshRequest),
+    async ({ body }) => db.write((trx) => renewSignIn(trx, body.refresh_token, clock())),
+  );
+
+  await app.register(logoutRoute, { db });
+}

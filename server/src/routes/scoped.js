@@ -1,0 +1,83 @@
+import { todayIn } from '../../../common/dates.js';
+import { ApiError } from '../errors.js';
+import { bearerToken } from '../http/bearer.js';
+import { createDownloads } from '../http/downloads.js';
+import { createTurns } from '../http/turns.js';
+import { companyList, companyProfile } from '../schemas/accounts.js';
+import { object, replies, text, uuid } from '../schemas/basics.js';
+import { identify } from '../services/accounts/tokens.js';
+import { findOwningCompany, getCompanyProfile, listMemberCompanies } from '../services/companies.js';
+import { companyRoutes, recordRoutes } from './books/index.js';
+
+// A quarter of the connections, so that one user's slow reports leave room for everyone else.
+const READS_AT_ONCE_PER_USER = 4;
+
+const profileRoute = {
+  path: '',
+  summary: "A company's profile and the support contact",
+  response: companyProfile,
+  handle: ({ trx, companyId }) => getCompanyProfile(trx, companyId),
+};
+
+function requireMembership(user, companyId) {
+  if (!user.companyIds.includes(companyId)) {
+    throw new ApiError('not_a_member', 'You are not a member of this company.');
+  }
+}
+
+function describe({ summary, params, query, response, csv }) {
+  const content = { 'application/json': { schema: response }, 'text/csv': { schema: text } };
+  return {
+    summary,
+    params: object({ id: uuid, ...params?.properties }),
+    ...(query && { querystring: query }),
+    response: replies(csv ? { content } : response),
+  };
+}
+
+/**
+ * Every route that serves business data. Those routes are plain descriptions that never see the
+ * database: they get a read-only snapshot from here, after the token and the membership are checked.
+ */
+export async function scopedRoutes(app, { db, clock, timeZone }) {
+  const inTurn = createTurns(READS_AT_ONCE_PER_USER);
+  const sendCsv = createDownloads();
+  const read = (request, work) => inTurn(request.user.id, request.abandoned, () => db.read(work));
+  const run = (route, { params, query }, trx, companyId) =>
+    route.handle({ trx, companyId, params, query, today: todayIn(timeZone, clock()) });
+
+  app.decorateRequest('user', null);
+  app.addHook('onRequest', async (request) => {
+    const token = bearerToken(request);
+    request.user = await request.unlessAbandoned(db.autocommit((trx) => identify(trx, token, clock())));
+  });
+
+  const listSchema = { summary: "The signed-in user's companies, by name", response: replies(companyList) };
+  app.get('/companies', { schema: listSchema }, async ({ user }) => ({
+    items: await db.autocommit((trx) => listMemberCompanies(trx, user.id)),
+    time_zone: timeZone,
+  }));
+
+  for (const route of [profileRoute, ...companyRoutes]) {
+    const options = { schema: describe(route) };
+    app.get(`/companies/:id${route.path}`, options, async (request, reply) => {
+      const companyId = request.params.id.toLowerCase();
+      requireMembership(request.user, companyId);
+      const work = (trx) => run(route, request, trx, companyId);
+      if (route.csv && request.query.format === 'csv') return sendCsv(request, reply, () => db.read(work));
+      return read(request, work);
+    });
+  }
+
+  for (const route of recordRoutes) {
+    app.get(`/${route.table}/:id`, { schema: describe(route) }, async (request) =>
+      read(request, async (trx) => {
+        const companyId = await findOwningCompany(trx, route.table, request.params.id);
+        if (!companyId)
+          throw new ApiError('not_found', 'This record does not exist. It may have been deleted.');
+        requireMembership(request.user, companyId);
+        return run(route, request, trx, companyId);
+      }),
+    );
+  }
+}

@@ -1,0 +1,17 @@
+import { STATUS_BY_CODE } from '../errors.js';
+
+export const UUID_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$/;
+
+export const text = { type: 'string' };
+export const uuid = { type: 'string', format: 'uuid', pattern: UUID_PATTERN.source };
+
+export const object = (properties) => ({ type: 'object', required: Object.keys(properties), properties });
+export const nullable = (schema) => ({ ...schema, type: [schema.type, 'null'] });
+
+export const refusal = {
+  description: 'A refusal or failure',
+  ...object({ code: { ...text, enum: Object.keys(STATUS_BY_CODE) }, message: text }),
+};
+
+/** A route's `response`: its own reply, and the one shape that every error takes. */
+export const replies = (ok, status = 200) => ({ [status]: ok, '4xx': refusal, '5xx': refusal });

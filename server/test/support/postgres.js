@@ -1,0 +1,74 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { appendFile, chown, mkdtemp, rm } from 'node:fs/promises';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+const run = promisify(execFile);
+const output = async (command, ...args) => (await run(command, args)).stdout.trim();
+
+/** The path of a PostgreSQL program, such as psql, in PG_BIN or where pg_config says. */
+export async function postgresProgram(name) {
+  return path.join(process.env.PG_BIN ?? (await output('pg_config', '--bindir')), name);
+}
+
+// PostgreSQL refuses to run as root.
+async function clusterOwner() {
+  if (process.getuid() !== 0) return { uid: process.getuid(), gid: process.getgid() };
+  return {
+    uid: Number(await output('id', '-u', 'postgres')),
+    gid: Number(await output('id', '-g', 'postgres')),
+  };
+}
+
+async function freePort() {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** A throwaway cluster on a loopback port. `settings` are postgresql.conf names and values. */
+export async function startPostgres({ settings = {} } = {}) {
+  const owner = await clusterOwner();
+  const folder = await mkdtemp(path.join(tmpdir(), 'fleet-postgres-'));
+  await chown(folder, owner.uid, owner.gid);
+  const data = path.join(folder, 'data');
+  const asOwner = async (name, ...args) =>
+    run(await postgresProgram(name), ['-D', data, ...args], { ...owner, cwd: folder });
+  const control = (...args) => asOwner('pg_ctl', '--wait', '--log', path.join(folder, 'log'), ...args);
+
+  await asOwner(
+    'initdb',
+    '--username=postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--locale=C',
+    '--no-sync',
+  );
+  const port = await freePort();
+  const configuration = { listen_addresses: '127.0.0.1', port, unix_socket_directories: '', ...settings };
+  const lines = Object.entries(configuration).map(([name, value]) => `${name} = '${value}'\n`);
+  await appendFile(path.join(data, 'postgresql.conf'), lines.join(''));
+  await control('start');
+
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    /** `whileDown` runs between the stop and the start. Mode 'immediate' is a crash. */
+    async restart({ mode = 'fast', whileDown } = {}) {
+      await control('stop', '--mode', mode);
+      try {
+        await whileDown?.();
+      } finally {
+        await control('start');
+      }
+    },
+    async stop() {
+      await control('stop', '--mode', 'immediate');
+      await rm(folder, { recursive: true });
+    },
+  };
+}
