@@ -1,0 +1,44 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { queryClient } from './src/api/queryClient';
+import CrashGuard from './src/components/CrashGuard';
+import Snackbar from './src/components/Snackbar';
+import CompanyGate from './src/navigation/CompanyGate';
+import { watchDevice } from './src/offline/connection';
+import SignInScreen from './src/screens/signIn/SignInScreen';
+import { restoreSession, sessionStore } from './src/services/session';
+import { layout } from './src/theme/layout';
+import { palette } from './src/theme/palette';
+import { fontFiles } from './src/theme/type';
+
+export default function App() {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const { restored, session } = sessionStore.useValue();
+
+  useEffect(() => {
+    restoreSession();
+    return watchDevice();
+  }, []);
+
+  const ready = restored && (fontsLoaded || Boolean(fontError));
+  return (
+    <SafeAreaProvider style={styles.window}>
+      <StatusBar style="dark" />
+      <QueryClientProvider client={queryClient}>
+        <View style={styles.column}>
+          <CrashGuard>{ready && (session ? <CompanyGate /> : <SignInScreen />)}</CrashGuard>
+          <Snackbar />
+        </View>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: palette.border },
+  column: { ...layout.column, flex: 1, backgroundColor: palette.page },
+});

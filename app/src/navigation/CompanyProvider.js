@@ -1,0 +1,34 @@
+import { useEffect, useMemo, useState } from 'react';
+import { resources } from '../api/resources';
+import { ChoicesContext } from '../hooks/useChoice';
+import { CompanyContext } from '../hooks/useCompany';
+import { useFigures } from '../hooks/useFigures';
+import { useToday } from '../hooks/useToday';
+import { saveActiveCompany, sessionStore } from '../services/session';
+import RootStack from './RootStack';
+
+export default function CompanyProvider({ companies, timeZone }) {
+  const [chosenId, chooseCompany] = useState(sessionStore.get().session?.activeCompanyId);
+  const company = companies.find(({ id }) => id === chosenId) ?? companies[0];
+  // Once shown, a company stays active even if another comes to sort before it.
+  if (company.id !== chosenId) chooseCompany(company.id);
+
+  const today = useToday(timeZone);
+  const choices = useState({});
+  // Keeps the letterhead and the support contact on the device for when it is offline.
+  useFigures(resources.profile(company.id));
+
+  useEffect(() => {
+    saveActiveCompany(company.id);
+  }, [company.id]);
+
+  const value = useMemo(() => ({ company, companies, chooseCompany, today }), [company, companies, today]);
+  return (
+    <CompanyContext value={value}>
+      <ChoicesContext value={choices}>
+        {/* The key closes every screen of the previous company, along with its figures. */}
+        <RootStack key={company.id} />
+      </ChoicesContext>
+    </CompanyContext>
+  );
+}

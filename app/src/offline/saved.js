@@ -1,0 +1,23 @@
+import { storage } from './storage';
+import { vault } from './vault';
+
+// Whatever is saved can be fetched or typed again, so a full or damaged store must not stop the app.
+// Calls take turns, so that a slow write cannot land after the removal that followed it.
+let queue = Promise.resolve();
+
+function inTurn(work) {
+  queue = queue.then(work).catch(() => null);
+  return queue;
+}
+
+const jsonIn = (store) => ({
+  read: (key) => inTurn(async () => JSON.parse(await store.getItem(key))),
+  write: (key, value) => inTurn(() => store.setItem(key, JSON.stringify(value))),
+  remove: (key) => inTurn(() => store.removeItem(key)),
+});
+
+export const saved = {
+  ...jsonIn(storage),
+  keys: async () => (await inTurn(() => storage.getAllKeys())) ?? [],
+};
+export const savedSecrets = jsonIn(vault);

@@ -1,0 +1,87 @@
+import { useCallback, useState } from 'react';
+import { reportColumns } from '../../../../common/columns';
+import { resources, withParams } from '../../api/resources';
+import AppText from '../../components/AppText';
+import Chips from '../../components/Chips';
+import ContactSheet from '../../components/ContactSheet';
+import ListScreen from '../../components/ListScreen';
+import { useCompany } from '../../hooks/useCompany';
+import { useContact } from '../../hooks/useContact';
+import { useSharedPeriod } from '../../hooks/usePeriod';
+import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useSearch } from '../../hooks/useSearch';
+import { t } from '../../i18n/translate';
+import { dotted } from '../../utils/text';
+import { catalogue } from './catalogue';
+import ReminderSheet from './ReminderSheet';
+import { reportSections } from './sections';
+
+/** Any report, or with `line` (`{ drill, name, q, choice }`) the records behind one of its lines. */
+export default function ReportScreen({ route }) {
+  const { name, line } = route.params;
+  const report = catalogue[name];
+  const view = line ? report.drill : report;
+  const { filter } = report;
+
+  const { company, today } = useCompany();
+  const period = useSharedPeriod('reports');
+  const search = useSearch(view.keepsSearch ? line.q : '');
+  const [choice, setChoice] = useState(line?.choice ?? filter?.options[0].value);
+  const [reminded, remind] = useState(null);
+  const contact = useContact();
+  const { reach } = contact;
+  const { q } = search;
+
+  const range = report.undated ? undefined : period.range;
+  const params = { ...range, q, drill: line?.drill, ...(filter && { [filter.param]: choice }) };
+  const resource = resources.report(company.id, name, params);
+  const figures = useScreenFigures(resource);
+
+  const sections = useCallback(
+    (body) => {
+      const drillInto = (row, group) => [
+        'report',
+        { name, line: { drill: row.drill, name: report.lineName?.(row, group) ?? row.label, q, choice } },
+      ];
+      return reportSections(view, body, { drillInto, reach, remind });
+    },
+    [choice, name, q, reach, report, view],
+  );
+
+  const narrowedTo = filter?.narrows && choice && filter.options.find(({ value }) => value === choice).label;
+  const table = {
+    title: view.paper?.title ?? t(`report.${name}`),
+    hint: view.paper?.hint,
+    subject: line?.name,
+    today,
+    resource: withParams(resource, view.paper?.params),
+    columns: reportColumns(name, params),
+    totals: view.totals,
+    filters: narrowedTo && t('report.ageing', { bucket: narrowedTo }),
+    groupNote: view.groupNote,
+  };
+
+  return (
+    <ListScreen
+      figures={figures}
+      title={line ? dotted(t(`report.${name}`), line.name) : t(`report.${name}`)}
+      totals={view.totals}
+      search={search}
+      hint={t(`search.${view.search}`)}
+      period={range && !view.fixedRange ? period : undefined}
+      covers={view.fixedRange && line.name}
+      filtered={narrowedTo}
+      allClear={view.allClear}
+      sections={sections}
+      table={table}
+      footnote={view.footnote && <AppText variant="small">{view.footnote}</AppText>}
+    >
+      {view.filter && (
+        <Chips label={t('filter.title')} options={filter.options} value={choice} onChange={setChoice} />
+      )}
+      {view.balanceKind && q !== '' && <AppText variant="small">{t('report.balancesWhole')}</AppText>}
+      <ContactSheet contact={contact} />
+      {reminded && <ReminderSheet party={reminded} onClose={() => remind(null)} />}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,62 @@
+import { column, formatField } from '../../../../../common/fields';
+import { plural, t } from '../../../i18n/translate';
+import { dotted, factsOf, labelled, labelledUnlessZero, optionsOf } from '../../../utils/text';
+import { totalsCard } from '../../../utils/totals';
+import { billRow } from '../../transactions/rows';
+
+export const billRegister = {
+  icon: 'file-text',
+  search: 'bills',
+  totals: totalsCard({
+    lead: column('net', { title: t('report.netBilled') }),
+    counts: ['count', 'bills'],
+    figures: ['gross', 'deductions', 'quantity'],
+  }),
+  row: billRow,
+  heading: ({ totals }) => ({
+    figure: dotted(plural('count.bills', totals.count), formatField('net', totals)),
+  }),
+};
+
+export const fuelFacts = (entry) => factsOf(['date', 'reg_no', 'pump', 'litres', 'amount', 'mode'], entry);
+
+const dieselView = {
+  search: 'diesel',
+  totals: totalsCard({
+    lead: column('amount', { title: t('report.dieselBought') }),
+    counts: ['entries', 'entries'],
+    figures: ['litres', 'credit_amount', 'cash_amount'],
+  }),
+  heading: ({ totals }) => ({
+    figure: dotted(formatField('litres', totals), formatField('amount', totals)),
+    note: dotted(labelled('credit_amount', totals), labelled('cash_amount', totals)),
+  }),
+};
+
+export const diesel = {
+  ...dieselView,
+  icon: 'droplet',
+  filter: { param: 'by', options: optionsOf('report.by', ['truck', 'pump']) },
+  row: (line) => ({
+    title: line.label,
+    figure: formatField('amount', line),
+    note: formatField('litres', line),
+    lines: [
+      plural('count.entries', line.entries),
+      dotted(labelledUnlessZero('credit_amount', line), labelledUnlessZero('cash_amount', line)),
+    ],
+  }),
+  // A line is one truck at one pump, and its own label names only one of them.
+  lineName: (line, group) => dotted(group.label, line.label),
+  drill: {
+    ...dieselView,
+    row: (entry) => ({
+      title: formatField('date', entry),
+      tags: [{ label: formatField('mode', entry) }],
+      figure: formatField('amount', entry),
+      note: formatField('litres', entry),
+      lines: [dotted(entry.reg_no, entry.pump)],
+      facts: fuelFacts(entry),
+    }),
+  },
+};

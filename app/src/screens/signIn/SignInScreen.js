@@ -1,0 +1,113 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import { useRef, useState } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { normaliseIdentifier } from '../../../../common/identifier';
+import { signIn } from '../../api/client';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import BrandMark from '../../components/BrandMark';
+import Callout from '../../components/Callout';
+import IconButton from '../../components/IconButton';
+import { apiAddress } from '../../constants/apiAddress';
+import { useTask } from '../../hooks/useTask';
+import { t } from '../../i18n/translate';
+import { sessionStore } from '../../services/session';
+import { layout, space } from '../../theme/layout';
+import { palette } from '../../theme/palette';
+import { failureText } from '../../utils/failureText';
+import LabelledInput from './LabelledInput';
+
+function problemsWith(identifier, password) {
+  const expected = /[a-z@]/i.test(identifier) ? 'email' : 'phone';
+  return {
+    identifier: !normaliseIdentifier(identifier) && t(`signIn.bad.${identifier.trim() ? expected : 'blank'}`),
+    password: !password && t('signIn.bad.password'),
+  };
+}
+
+export default function SignInScreen() {
+  const { expired } = sessionStore.useValue();
+  const [identifier, setIdentifier] = useState('');
+  const [password, setPassword] = useState('');
+  const [revealed, setRevealed] = useState(false);
+  const [tried, setTried] = useState(false);
+  const [failure, setFailure] = useState(null);
+  const passwordInput = useRef(null);
+  const task = useTask();
+  const insets = useSafeAreaInsets();
+  const problems = problemsWith(identifier, password);
+
+  function submit() {
+    setTried(true);
+    setFailure(null);
+    if (problems.identifier || problems.password) return;
+    task.run(
+      'signIn',
+      () => signIn(identifier.trim(), password),
+      (error) => setFailure(failureText(error)),
+    );
+  }
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+      <StatusBar style="light" />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <LinearGradient
+          colors={[palette.dark, palette.darkRaised]}
+          style={[styles.band, { paddingTop: insets.top + 40 }]}
+        >
+          <BrandMark size={52} />
+          <AppText variant="lead" role="heading" color={palette.onDark}>
+            {t('app.name')}
+          </AppText>
+          <AppText color={palette.onDark}>{t('signIn.tagline')}</AppText>
+        </LinearGradient>
+        <View style={styles.form}>
+          {!apiAddress && <Callout tone="red" message={t('signIn.noAddress')} />}
+          {expired && !tried && <Callout icon="lock" message={t('signIn.expired')} />}
+          <LabelledInput
+            label={t('signIn.identifier')}
+            problem={tried && problems.identifier}
+            value={identifier}
+            onChangeText={setIdentifier}
+            inputMode="email"
+            autoComplete="username"
+            enterKeyHint="next"
+            onSubmitEditing={() => passwordInput.current.focus()}
+          />
+          <LabelledInput
+            ref={passwordInput}
+            label={t('signIn.password')}
+            problem={tried && problems.password}
+            value={password}
+            onChangeText={setPassword}
+            secureTextEntry={!revealed}
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          >
+            <IconButton
+              icon={revealed ? 'eye-off' : 'eye'}
+              color={palette.muted}
+              label={t(revealed ? 'signIn.hide' : 'signIn.reveal')}
+              onPress={() => setRevealed(!revealed)}
+            />
+          </LabelledInput>
+          {failure && <Callout tone="red" message={failure} />}
+          <ActionButton label={t('signIn.submit')} busy={Boolean(task.running)} onPress={submit} />
+          <AppText variant="small">{t('signIn.help')}</AppText>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { padding: 24, gap: space.gap, borderBottomLeftRadius: 26, borderBottomRightRadius: 26 },
+  form: { padding: space.gutter, paddingTop: 24, gap: space.gutter },
+});

@@ -1,0 +1,53 @@
+import { formatField } from '../../../../common/fields';
+import Card from '../../components/Card';
+import DetailScreen from '../../components/DetailScreen';
+import Facts from '../../components/Facts';
+import { t } from '../../i18n/translate';
+import { invoicePaper } from '../../services/pdf/invoicePaper';
+import { invoiceSum } from '../../utils/sums';
+import { dotted, factsOf, labelled } from '../../utils/text';
+import { totalsCard } from '../../utils/totals';
+import { atRate } from './rows';
+
+const headline = totalsCard({ lead: 'total', figures: ['date', 'due_date', 'paid'] });
+
+const lineRow = (line, index) => ({
+  key: index,
+  title: line.description,
+  figure: formatField('amount', line),
+  lines: [dotted(labelled('hsn', line), atRate('quantity', line))],
+  note: labelled('gst_rate', line),
+});
+
+const sections = ({ lines }) => [
+  {
+    key: 'lines',
+    heading: { label: t('invoice.lines', { count: lines.length }) },
+    rows: lines.length ? lines.map(lineRow) : [{ key: 'none', title: t('invoice.noLines'), quiet: true }],
+  },
+];
+
+export default function InvoiceScreen({ route }) {
+  return (
+    <DetailScreen
+      type="invoice"
+      id={route.params.id}
+      number={(invoice) => invoice.invoice_no}
+      headline={headline}
+      sections={sections}
+      paper={invoicePaper}
+      shareLabel={t('invoice.savePdf')}
+    >
+      {(invoice) => (
+        <>
+          <Card>
+            <Facts facts={factsOf(['customer_name', 'contact', 'status'], invoice)} />
+          </Card>
+          <Card title={t('sum.title')}>
+            <Facts facts={invoiceSum(invoice)} />
+          </Card>
+        </>
+      )}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { resources } from '../../api/resources';
+import Chips from '../../components/Chips';
+import ListScreen from '../../components/ListScreen';
+import { useCompany } from '../../hooks/useCompany';
+import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useSearch } from '../../hooks/useSearch';
+import { t } from '../../i18n/translate';
+import { optionsOf } from '../../utils/text';
+import { billRow, invoiceRow, tripRow, weighment } from './rows';
+
+const oneSection = (describe) => (body) => [{ key: 'all', rows: body.items.map(describe) }];
+
+function weighedTripRow(trip) {
+  const row = tripRow(trip);
+  return { ...row, lines: [...row.lines, weighment(trip)] };
+}
+
+const LISTS = {
+  trips: { sections: oneSection(weighedTripRow), statuses: optionsOf('status', ['', 'no_voucher']) },
+  bills: { sections: oneSection(billRow) },
+  invoices: { sections: oneSection(invoiceRow), statuses: optionsOf('status', ['billed', 'non_billed', '']) },
+};
+
+export default function PlainList({ name, period, switcher }) {
+  const { company } = useCompany();
+  const search = useSearch();
+  const [status, setStatus] = useState('');
+  const figures = useScreenFigures(
+    resources.list(company.id, name, { ...period.range, q: search.q, status }),
+  );
+  const { sections, statuses } = LISTS[name];
+  return (
+    <ListScreen
+      figures={figures}
+      switcher={switcher}
+      search={search}
+      hint={t(`search.${name}`)}
+      period={period}
+      filtered={status}
+      sections={sections}
+    >
+      {statuses && <Chips label={t('filter.title')} options={statuses} value={status} onChange={setStatus} />}
+    </ListScreen>
+  );
+}

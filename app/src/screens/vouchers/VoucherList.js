@@ -1,0 +1,78 @@
+import { useCallback, useState } from 'react';
+import { voucherColumns } from '../../../../common/columns';
+import { resources } from '../../api/resources';
+import Chips from '../../components/Chips';
+import ListScreen from '../../components/ListScreen';
+import { useCompany } from '../../hooks/useCompany';
+import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useSearch } from '../../hooks/useSearch';
+import { t } from '../../i18n/translate';
+import { optionsOf } from '../../utils/text';
+import { summaryRow, voucherRow, voucherTotals } from './layouts';
+import VoucherFilters, { filtersText, NO_FILTERS } from './VoucherFilters';
+
+const VIEWS = optionsOf('voucher.by', ['', 'payee', 'month', 'quarter']);
+
+/**
+ * Vouchers as a list or a summary. `start` holds the search and filters of the summary line that led
+ * here, and `payee` its `{ key, label }`, so that this list is exactly the vouchers behind that line.
+ */
+export default function VoucherList({ period, switcher, title, start, payee }) {
+  const { company } = useCompany();
+  const search = useSearch(start?.q);
+  const [filters, setFilters] = useState(start?.filters ?? NO_FILTERS);
+  const [by, setBy] = useState('');
+  const { q } = search;
+  const { from, to } = period.range;
+
+  const params = { from, to, q, ...filters, payee: payee?.key, by };
+  const resource = resources.list(company.id, by ? 'vouchers/summary' : 'vouchers', params);
+  const figures = useScreenFigures(resource);
+
+  const sections = useCallback(
+    ({ items }) => {
+      const behind = (line) => ({
+        start: { q, filters },
+        ...(by === 'payee'
+          ? { title: line.label, range: { from, to }, payee: { key: line.key, label: line.label } }
+          : { title: payee?.label ?? t('list.vouchers'), range: { from: line.from, to: line.to }, payee }),
+      });
+      const describe = by ? (line) => summaryRow(line, ['voucherLine', behind(line)]) : voucherRow;
+      return [{ key: 'all', rows: items.map(describe) }];
+    },
+    [by, filters, from, payee, q, to],
+  );
+
+  const table = {
+    title: t(`voucher.paper.${by || 'all'}`),
+    subject: payee?.label,
+    resource,
+    columns: voucherColumns(by),
+    totals: voucherTotals,
+    filters: filtersText(filters),
+  };
+
+  return (
+    <ListScreen
+      figures={figures}
+      title={title}
+      switcher={switcher}
+      totals={voucherTotals}
+      search={search}
+      hint={t('search.vouchers')}
+      period={period}
+      filtered={table.filters}
+      sections={sections}
+      table={table}
+    >
+      <Chips
+        label={t('voucher.view')}
+        options={payee ? VIEWS.filter(({ value }) => value !== 'payee') : VIEWS}
+        value={by}
+        onChange={setBy}
+      >
+        <VoucherFilters filters={filters} onChange={setFilters} />
+      </Chips>
+    </ListScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { column, formatField } from '../../../../common/fields';
+import { formatMoney } from '../../../../common/format';
+import Card from '../../components/Card';
+import DetailScreen from '../../components/DetailScreen';
+import Facts from '../../components/Facts';
+import SplitBar from '../../components/SplitBar';
+import { t } from '../../i18n/translate';
+import { advicePaper } from '../../services/pdf/advicePaper';
+import { palette } from '../../theme/palette';
+import { voucherSum } from '../../utils/sums';
+import { dotted, factsOf, labelled } from '../../utils/text';
+import { linkedRow } from '../transactions/rows';
+
+const PART_COLOURS = { net: palette.green, tds: palette.dark, diesel_deduction: palette.accent };
+
+const headline = (voucher) => ({
+  lead: {
+    label: t('voucher.paidTo', { payee: voucher.payee.trim() || t('voucher.noPayee') }),
+    value: formatMoney(voucher.net),
+  },
+  figures: factsOf(['date', 'mode'], voucher),
+});
+
+const paidTripRow = (trip) => ({
+  ...linkedRow('trip', trip),
+  title: dotted(trip.reg_no, trip.destination),
+  figure: formatField('freight', trip),
+  lines: [formatField('date', trip), dotted(labelled('challan_no', trip), formatField('net_wt', trip))],
+  note: labelled('advance', trip),
+});
+
+const tripTotalsRow = (totals) => ({
+  key: 'totals',
+  title: t('voucher.freight'),
+  figure: formatField('freight', totals),
+  note: labelled(column('advance', { title: t('voucher.advances') }), totals),
+  lines: [t('voucher.information')],
+});
+
+const sections = ({ trips, trip_totals: totals }) => [
+  {
+    key: 'trips',
+    heading: {
+      label: t('voucher.trips', { count: totals.count }),
+      figure: trips.length ? formatField('net_wt', totals) : '',
+    },
+    rows: trips.length
+      ? [...trips.map(paidTripRow), tripTotalsRow(totals)]
+      : [{ key: 'none', title: t('voucher.noTrips'), quiet: true }],
+  },
+];
+
+export default function VoucherScreen({ route }) {
+  return (
+    <DetailScreen
+      type="voucher"
+      id={route.params.id}
+      number={(voucher) => voucher.voucher_no}
+      headline={headline}
+      sections={sections}
+      paper={advicePaper}
+      shareLabel={t('voucher.shareAdvice')}
+    >
+      {(voucher) => (
+        <Card title={t('sum.title')}>
+          <SplitBar
+            parts={Object.entries(PART_COLOURS).map(([field, colour]) => ({
+              amount: voucher[field],
+              colour,
+            }))}
+          />
+          <Facts facts={voucherSum(voucher).map((line) => ({ ...line, colour: PART_COLOURS[line.field] }))} />
+        </Card>
+      )}
+    </DetailScreen>
+  );
+}

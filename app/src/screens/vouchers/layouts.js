@@ -1,0 +1,64 @@
+import { column, formatField } from '../../../../common/fields';
+import { formatMoney, isZero, unsigned } from '../../../../common/format';
+import { plural, t } from '../../i18n/translate';
+import { directionOf } from '../../utils/mismatchText';
+import { dotted, labelled, labelledUnlessZero } from '../../utils/text';
+import { totalsCard } from '../../utils/totals';
+import { linkedRow } from '../transactions/rows';
+
+const TRUCKS_NAMED = 2;
+
+function trucksText(trucks) {
+  const named = trucks.slice(0, TRUCKS_NAMED).join(', ');
+  return trucks.length > TRUCKS_NAMED
+    ? t('voucher.moreTrucks', { named, count: trucks.length - TRUCKS_NAMED })
+    : named;
+}
+
+/** Says why gross less the deductions is not the net on the card. */
+function mismatchNote({ mismatch_count: count, difference }, options) {
+  if (count === 0) return '';
+  const effect = isZero(difference)
+    ? t('voucher.cancelOut')
+    : t('voucher.netDiffers', {
+        difference: formatMoney(unsigned(difference), options),
+        direction: directionOf(difference),
+      });
+  return `\n${plural('voucher.mismatches', count)} ${effect}`;
+}
+
+export const voucherTotals = totalsCard({
+  lead: column('net', { title: t('sum.netPaid') }),
+  counts: ['count', 'vouchers'],
+  figures: ['gross', 'tds', 'diesel_deduction'],
+  extra: (totals, options) => ({
+    note:
+      dotted(labelled('bank_net', totals, options), labelled('cash_net', totals, options)) +
+      mismatchNote(totals, options),
+  }),
+});
+
+export const voucherRow = (voucher) => ({
+  ...linkedRow('voucher', voucher),
+  title: voucher.payee.trim() || t('voucher.noPayee'),
+  tags: [
+    voucher.mode === 'cash' && { label: formatField('mode', voucher) },
+    voucher.mismatch && { label: t('voucher.checkNet'), tone: 'amber' },
+  ],
+  figure: formatField('net', voucher),
+  lines: [
+    dotted(voucher.voucher_no, formatField('date', voucher), trucksText(voucher.trucks)),
+    dotted(labelledUnlessZero('tds', voucher), labelledUnlessZero('diesel_deduction', voucher)) ||
+      t('voucher.noDeductions'),
+  ],
+});
+
+/** A summary line leads with TDS, which is what the summaries are drawn up for. */
+export const summaryRow = (line, opens) => ({
+  key: line.key,
+  opens,
+  title: line.label,
+  figure: labelled('tds', line),
+  note: labelled('diesel_deduction', line),
+  lines: [plural('count.vouchers', line.count), dotted(labelled('gross', line), labelled('net', line))],
+});

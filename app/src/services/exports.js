@@ -1,0 +1,48 @@
+import { formatNumber, safeFileName } from '../../../common/format';
+import { MAX_PAGE_SIZE, PAGE_SIZE } from '../../../common/limits';
+import { cachedFigures, fetchCsv, fetchFresh } from '../api/figures';
+import { resources } from '../api/resources';
+import { t } from '../i18n/translate';
+import { shareCsv, sharePdf } from './files';
+import { tablePaper } from './pdf/tablePaper';
+
+// A table is `{ title, subject, today, resource, columns, totals, filters, groupNote }`: what to fetch, and how to head it.
+
+export const TOO_LONG_FOR_PDF = 'too_long_for_pdf';
+
+function fileNameOf({ title, subject, resource, today }, extension) {
+  const { from, to } = resource.params;
+  return safeFileName(
+    [title, from ? `${from} to ${to}` : today, subject].filter(Boolean).join(' '),
+    extension,
+  );
+}
+
+export async function fetchLetterhead(companyId, signal) {
+  const profile = resources.profile(companyId);
+  try {
+    return (await fetchFresh(profile, { signal })).body;
+  } catch (error) {
+    const cached = ['offline', 'server'].includes(error.code) && cachedFigures(profile);
+    if (!cached) throw error;
+    return cached.body;
+  }
+}
+
+export async function exportPdf(table, { signal, onProgress }) {
+  const [{ body, fetchedAt }, company] = await Promise.all([
+    fetchFresh(table.resource, { pages: MAX_PAGE_SIZE / PAGE_SIZE, signal }),
+    fetchLetterhead(table.resource.companyId, signal),
+  ]);
+  if (body.next_page) throw Object.assign(new Error(TOO_LONG_FOR_PDF), { code: TOO_LONG_FOR_PDF });
+  onProgress(t('export.building'));
+  const fileName = fileNameOf(table, 'pdf');
+  await sharePdf(tablePaper(table, body, { company, fetchedAt, fileName }), signal);
+}
+
+export async function exportCsv(table, { signal, onProgress }) {
+  const onDownloadProgress = ({ loaded }) =>
+    onProgress(t('export.received', { size: formatNumber(Math.ceil(loaded / 1024)) }));
+  const text = await fetchCsv(table.resource, { signal, onDownloadProgress });
+  await shareCsv({ fileName: fileNameOf(table, 'csv'), text });
+}

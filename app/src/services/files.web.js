@@ -1,0 +1,37 @@
+let printFrame = null;
+let downloadUrl = null;
+
+export async function deleteExports() {
+  printFrame?.remove();
+  if (downloadUrl) URL.revokeObjectURL(downloadUrl);
+}
+
+export async function shareCsv({ fileName, text }) {
+  await deleteExports();
+  downloadUrl = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
+  Object.assign(document.createElement('a'), { href: downloadUrl, download: fileName }).click();
+}
+
+/** Prints from a hidden frame, since expo-print would print the app's own page. */
+export async function printPdf({ fileName, html }) {
+  await deleteExports();
+  const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, title: fileName });
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  printFrame = frame;
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+
+  // Browsers name the saved PDF after a title: some the frame's, some the page's.
+  const appTitle = document.title;
+  document.title = frame.contentDocument.title;
+  try {
+    frame.contentWindow.print();
+  } finally {
+    document.title = appTitle;
+  }
+}
+
+// The browser's print dialog is also its way to save a PDF.
+export const sharePdf = printPdf;

@@ -1,0 +1,27 @@
+import { column } from '../../../../common/fields';
+import { safeFileName } from '../../../../common/format';
+import { t } from '../../i18n/translate';
+import { invoiceSum } from '../../utils/sums';
+import { factsOf } from '../../utils/text';
+import { dataRow, factStrip, ON_PAPER, paper, sumBlock, table } from './page';
+
+const COLUMNS = ['description', 'hsn', 'quantity', 'rate', 'gst_rate', 'amount'].map((field) =>
+  column(field),
+);
+
+// It is titled a copy: a GST tax invoice needs particulars that the books do not hold.
+export function invoicePaper(invoice, details) {
+  return paper({
+    ...details,
+    title: t('paper.invoice'),
+    fileName: safeFileName(invoice.invoice_no, 'pdf'),
+    content: [
+      factStrip(factsOf(['customer_name', 'contact', 'invoice_no', 'date', 'due_date'], invoice)),
+      table(
+        COLUMNS,
+        invoice.lines.map((line) => dataRow(COLUMNS, line)),
+      ),
+      sumBlock(invoiceSum(invoice, ON_PAPER), invoice.total),
+    ],
+  });
+}

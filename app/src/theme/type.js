@@ -1,0 +1,35 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
+import { PixelRatio } from 'react-native';
+import { browserTextScale } from './browserTextScale';
+
+export const fontFiles = { Inter_400Regular, Inter_600SemiBold, SpaceGrotesk_700Bold };
+export const fonts = {
+  regular: 'Inter_400Regular',
+  strong: 'Inter_600SemiBold',
+  display: 'SpaceGrotesk_700Bold',
+};
+export const SMALLEST_TEXT = 11;
+
+const face = (fontFamily, size) => ({ fontFamily, fontSize: size * browserTextScale });
+
+export const type = {
+  lead: face(fonts.display, 32),
+  title: face(fonts.display, 18),
+  strong: face(fonts.strong, 14),
+  body: face(fonts.regular, 14),
+  // iOS browsers zoom the page when a smaller field takes the focus.
+  input: face(fonts.regular, 16),
+  label: face(fonts.strong, 13),
+  small: face(fonts.regular, 12),
+  tag: face(fonts.strong, SMALLEST_TEXT),
+};
+
+// No digit of either font is wider than this share of its size.
+const CHARACTER_WIDTH = 0.62;
+
+/** The style's size, or the largest at which `text` stays on one line of `width`. */
+export function fittedSize({ fontSize }, text, width) {
+  return Math.min(fontSize, width / (text.length * CHARACTER_WIDTH * PixelRatio.getFontScale()));
+}

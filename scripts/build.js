@@ -1,0 +1,3 @@
+import { buildWeb } from './workspace.js';
+
+buildWeb();
