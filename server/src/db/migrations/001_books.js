@@ -19,6 +19,8 @@ const groupKey = (column) => derived(`${column}_key`, 'uuid', `fleet_key(${colum
 // Folded text holds no line break, so a search cannot match across two columns.
 const searchText = (...columns) =>
   derived('search_text', 'text collate "C"', columns.map((c) => `fleet_fold(${c})`).join(" || E'\\n' || "));
+const compactText = (name, column, dropped) =>
+  derived(name, 'text collate "C"', `translate(fleet_fold(${column}), '${dropped}', '')`);
 const routine = (signature, body) =>
   `create function ${signature} language plpgsql immutable strict parallel safe as $$ ${body} $$`;
 
@@ -68,7 +70,8 @@ const TABLES = {
     name text not null, gstin text, pan text,
     address text not null, phone text not null, email text not null,
     fy_start_month integer not null default 4 check (fy_start_month between 1 and 12)`,
-  trucks: `${OWNED}, reg_no text not null, ${searchText('reg_no')}, unique (company_id, id)`,
+  trucks: `${OWNED}, reg_no text not null, ${searchText('reg_no')},
+    ${compactText('plate_text', 'reg_no', ' .-')}, unique (company_id, id)`,
   drivers: `${OWNED}, name text not null, unique (company_id, id)`,
   parties: `${OWNED}, name text not null, contact text, credit_days integer not null default 30,
     ${searchText('name')}, unique (company_id, id)`,
@@ -81,6 +84,7 @@ const TABLES = {
     gross ${MONEY}, tds ${MONEY}, diesel_deduction ${MONEY}, net ${MONEY},
     mode text not null check (mode in ('cash', 'bank')),
     ${ENTRY_NO}, ${groupKey('payee')}, ${searchText('voucher_no', 'payee')},
+    ${derived('expected_net', 'numeric', 'gross - tds - diesel_deduction')},
     ${numbers('gross', 'tds', 'diesel_deduction', 'net')}, unique (company_id, id)`,
   trips: `${OWNED}, ${DAY('date')}, truck_id uuid not null, driver_id uuid, party_id uuid not null,
     destination text not null, material text not null,
@@ -95,7 +99,7 @@ const TABLES = {
     ${unlinks('bill_id', 'bills')}, ${unlinks('voucher_id', 'vouchers')}`,
   fuel_entries: `${OWNED}, ${DAY('date')}, truck_id uuid not null, pump text not null,
     litres ${MEASURE}, amount ${MONEY}, mode text not null check (mode in ('cash', 'credit')),
-    ${ENTRY_NO}, ${groupKey('pump')}, ${searchText('pump')},
+    ${ENTRY_NO}, ${groupKey('pump')},
     ${numbers('litres', 'amount')}, ${refers('truck_id', 'trucks')}`,
   bill_trips: `bill_id uuid not null references bills on delete cascade deferrable,
     trip_id uuid not null references trips on delete cascade deferrable,
@@ -106,7 +110,7 @@ const TABLES = {
     status text not null check (status in ('billed', 'non_billed')),
     taxable ${MONEY}, cgst ${MONEY}, sgst ${MONEY}, igst ${MONEY}, total ${MONEY}, paid ${MONEY},
     ${ENTRY_NO}, ${searchText('invoice_no', 'customer_name', "coalesce(contact, '')")},
-    ${derived('contact_text', 'text collate "C"', "translate(fleet_fold(contact), ' -()[]', '')")},
+    ${compactText('contact_text', 'contact', ' -()[]')},
     ${numbers('taxable', 'cgst', 'sgst', 'igst', 'total', 'paid')},
     unique (company_id, id), ${refers('party_id', 'parties')}`,
   invoice_lines: `invoice_id uuid not null references invoices on delete cascade deferrable,

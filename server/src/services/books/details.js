@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { OLDEST_FIRST, recordFields, RECORDS } from './records.js';
+
+// What each derived amount should be. A recorded amount is never replaced, only flagged.
+const FORMULAS = {
+  trip: { net_wt: 'gross_wt - tare_wt', freight: 'round(net_wt * rate, 2)' },
+  bill: { net: 'gross - deductions' },
+  invoice: {
+    total: 'taxable + cgst + sgst + igst',
+    igst: 'case when cgst <> 0 or sgst <> 0 then 0.00 else igst end',
+  },
+  voucher: { net: 'expected_net' },
+};
+
+function mismatches(type) {
+  const checks = Object.entries(FORMULAS[type]).map(([name, formula]) => `('${name}', ${name}, ${formula})`);
+  return sql.raw(`(select coalesce(json_agg(json_build_object('field', field, 'recorded', recorded::text,
+      'expected', expected::text, 'difference', (recorded - expected)::text)), '[]')
+    from (values ${checks}) checks (field, recorded, expected) where recorded <> expected)`);
+}
+
+async function readRecord(type, { trx, companyId, params }, ...extras) {
+  const { rows } = await sql`select ${sql.join([recordFields(type), ...extras])},
+      ${mismatches(type)} as mismatches
+    from ${sql.table(RECORDS[type].table)} record
+    where id = ${params.id} and company_id = ${companyId}`.execute(trx);
+  return rows[0];
+}
+
+/** The trips in `source`, which names its trips table `record`, and the totals of their `figures`. */
+async function readTrips(trx, source, { fields = [], figures }) {
+  const trips = await sql`select ${sql.join([recordFields('trip'), ...fields])}
+    from ${source} order by ${OLDEST_FIRST}`.execute(trx);
+  const totals = await sql`select count(*), ${figures} from ${source}`.execute(trx);
+  return { trips: trips.rows, trip_totals: totals.rows[0] };
+}
+
+export const readTrip = (input) =>
+  readRecord(
+    'trip',
+    input,
+    sql`(select name from drivers where id = record.driver_id) as driver_name`,
+    sql`(select json_build_object('id', id, 'bill_no', bill_no) from bills where id = record.bill_id) as bill`,
+    sql`(select json_build_object('id', id, 'voucher_no', voucher_no)
+      from vouchers where id = record.voucher_id) as voucher`,
+  );
+
+export async function readBill(input) {
+  const bill = await readRecord('bill', input);
+  // No foreign key keeps another company's trip off a bill, so the company is checked here.
+  const source = sql`bill_trips billed join trips record on record.id = billed.trip_id
+    where billed.bill_id = ${bill.id} and record.company_id = ${bill.company_id}`;
+  const { trips, trip_totals } = await readTrips(input.trx, source, {
+    fields: [sql`quantity, billed.rate as billed_rate, amount`],
+    figures: sql`coalesce(sum(quantity), 0.000) as quantity, coalesce(sum(amount), 0.00) as amount`,
+  });
+  return { ...bill, trips: trips.map((trip) => ({ ...trip, rate: trip.billed_rate })), trip_totals };
+}
+
+export async function readInvoice(input) {
+  const invoice = await readRecord('invoice', input);
+  const { rows } = await sql`select invoice_id, description, hsn, quantity, rate, amount, gst_rate
+    from invoice_lines where invoice_id = ${invoice.id} order by entry_no`.execute(input.trx);
+  return { ...invoice, lines: rows };
+}
+
+export async function readVoucher(input) {
+  const percent = sql`trim_scale(round(100 * tds / nullif(gross, 0), 2)) as tds_percent`;
+  const voucher = await readRecord('voucher', input, percent);
+  const paid = await readTrips(input.trx, sql`trips record where voucher_id = ${voucher.id}`, {
+    figures: sql`coalesce(sum(net_wt), 0.000) as net_wt, coalesce(sum(freight), 0.00) as freight,
+      coalesce(sum(advance), 0.00) as advance`,
+  });
+  return { ...voucher, ...paid };
+}

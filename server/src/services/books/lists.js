@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { fillRecords, hasRecords, NEWEST_FIRST, RECORDS } from './records.js';
+import { allOf, pageSlice, readRequest } from './request.js';
+
+const STATUS_FILTERS = {
+  trip: { no_voucher: sql`voucher_id is null` },
+  invoice: { billed: sql`status = 'billed'`, non_billed: sql`status = 'non_billed'` },
+};
+
+/** A page of trips, bills or invoices. Nothing is counted, so a page costs the same in any size of books. */
+export async function listRecords(type, input) {
+  const request = await readRequest(input);
+  const { trx, query, scope, search } = request;
+  const { table } = RECORDS[type];
+  const { offset, limit } = pageSlice(query);
+  const { rows } = await sql`select ${sql.lit(type)} as type, id from ${sql.table(table)}
+    where ${allOf(scope, search?.[type], STATUS_FILTERS[type]?.[query.status])}
+    order by ${NEWEST_FIRST} offset ${offset} limit ${limit + 1}`.execute(trx);
+  return {
+    as_of: request.today,
+    has_records: rows.length > 0 || (await hasRecords(request, [table])),
+    items: await fillRecords(trx, rows.slice(0, limit)),
+    next_page: rows.length > limit ? query.page + 1 : null,
+  };
+}

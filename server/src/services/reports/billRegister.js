@@ -1,0 +1,19 @@
+import { allOf } from '../books/request.js';
+import { count, measure, money } from './figures.js';
+import { byDay } from './groupings.js';
+import { recordView } from './recordView.js';
+
+const figures = {
+  count: count(),
+  quantity: measure('quantity'),
+  gross: money('gross'),
+  deductions: money('deductions'),
+  net: money('net'),
+};
+
+export default {
+  sources: ['bills'],
+  figures,
+  view: ({ scope, search }) =>
+    recordView('bill', { where: allOf(scope, search?.bill), figures, group: byDay }),
+};

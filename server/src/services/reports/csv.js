@@ -1,0 +1,36 @@
+import { stringify } from 'csv-stringify/sync';
+import { formatNumber, safeFileName } from '../../../../common/format.js';
+import { MAX_CSV_ROWS } from '../../../../common/limits.js';
+import { ApiError } from '../../errors.js';
+import { openSlice } from './engine.js';
+
+const BATCH_ROWS = 1000;
+const FORMULA_START = /^(?:\s*[=+\-@＝＋－＠]|[\t\r])/;
+const EXCEL = { record_delimiter: 'windows', quoted_match: /[\r\n]/ };
+
+// The library's own formula guard would also turn a negative amount into text.
+function toCell({ kind, value }, row, group) {
+  const cell = value(row, group);
+  return kind === 'text' && FORMULA_START.test(cell) ? `'${cell}` : cell;
+}
+
+/** Every row of a view as a CSV file, named after `title` and the dates that it covers. */
+export async function exportCsv({ trx, range, today }, view, title, columns) {
+  const { size, locate, complete } = await openSlice(trx, view, { offset: 0, limit: MAX_CSV_ROWS });
+  if (size > MAX_CSV_ROWS) {
+    throw new ApiError(
+      'export_too_large',
+      `${formatNumber(size)} rows match, and a CSV holds ${formatNumber(MAX_CSV_ROWS)} at most. ` +
+        'Narrow the range or the search.',
+    );
+  }
+  const { rows, owners } = await locate();
+  const chunks = [Buffer.from(stringify([columns.map((column) => column.title)], { ...EXCEL, bom: true }))];
+  for (let start = 0; start < size; start += BATCH_ROWS) {
+    const batch = await complete(rows.slice(start, start + BATCH_ROWS));
+    const cells = batch.map((row, i) => columns.map((column) => toCell(column, row, owners[start + i])));
+    chunks.push(Buffer.from(stringify(cells, EXCEL)));
+  }
+  const dates = range ? `${range.from} to ${range.to}` : today;
+  return { fileName: safeFileName(`${title} ${dates}`, 'csv'), csv: Buffer.concat(chunks) };
+}

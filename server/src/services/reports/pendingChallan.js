@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+import { allOf } from '../books/request.js';
+import { HAULAGE } from './figures.js';
+import { byParty } from './groupings.js';
+import { recordView } from './recordView.js';
+
+export default {
+  sources: ['trips'],
+  allDates: true,
+  figures: HAULAGE,
+  view: ({ scope, search }) =>
+    recordView('trip', {
+      where: allOf(scope, sql`bill_id is null`, search?.trip),
+      figures: HAULAGE,
+      group: byParty,
+    }),
+};

@@ -1,0 +1,10 @@
+import { count, money } from './figures.js';
+import { byDay, byMonth } from './groupings.js';
+import { tripSummary } from './tripSummary.js';
+
+export default tripSummary({
+  figures: { trips: count(), freight: money('freight') },
+  group: byMonth,
+  line: () => byDay,
+  searched: (search) => search.trip,
+});
