@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { createServer } from 'node:http';
+import { test } from 'node:test';
+import { invoice104 } from './support/desktop.js';
+import { printedBy } from './support/papers.js';
+import { eventually } from './support/phone.js';
+import { useStage } from './support/stage.js';
+
+const stage = useStage();
+
+async function openManyVouchers(count) {
+  const books = await stage.books();
+  await stage.server.sql(
+    `insert into vouchers (company_id, voucher_no, date, payee, gross, tds, diesel_deduction, net, mode)
+     select $1, 'PV-' || n, '2027-01-02', 'Patil Transport', 1000, 0, 0, 1000, 'bank' from generate_series(1, $2::int) n`,
+    [books.id, count],
+  );
+  const phone = await stage.open(books);
+  await phone.tap('Transactions', 'Vouchers');
+  await phone.see(/Updated/);
+  return { books, phone };
+}
+
+async function voucherNumbersScrolledPast(phone) {
+  const seen = new Set();
+  for (let top = 0; !seen.has('PV-1'); top += 600) {
+    assert.ok(top < 60000, 'The last row never came');
+    await phone.scrollTo(top);
+    await phone.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 80)));
+    const numbers = (await phone.rows()).map((row) => row.match(/PV-\d+/)[0]);
+    assert.equal(new Set(numbers).size, numbers.length);
+    numbers.forEach((number) => seen.add(number));
+  }
+  return seen;
+}
+
+test('totals cover all 120 vouchers from the first page, and scrolling brings the rest in fifties', async () => {
+  const { phone } = await openManyVouchers(120);
+  await phone.seeTotals({ 'Net paid · 120 vouchers': '₹1,20,000' });
+  const pages = [];
+  phone.page.on('request', (request) => pages.push(new URL(request.url()).searchParams.get('page')));
+  await phone.scrollToEnd(/PV-1 /);
+  assert.deepEqual(pages, ['2', '3']);
+  await phone.see('₹1,20,000 · Net paid · 120 vouchers');
+});
+
+test('a write between pages reloads the list instead of mixing two states', async () => {
+  const { books, phone } = await openManyVouchers(120);
+  await books.voucher({ voucher_no: 'PV-121', gross: 500, tds: 0, diesel_deduction: 0, net: 500 });
+  await phone.scrollToEnd(/PV-1 /);
+  await phone.see('₹1,20,500 · Net paid · 121 vouchers');
+  assert.equal((await voucherNumbersScrolledPast(phone)).size, 121);
+});
+
+test('a page that fails can be tried again', async () => {
+  const { phone } = await openManyVouchers(60);
+  await phone.page.route(/page=2/, (route) => route.abort(), { times: 1 });
+  await phone.scrollToEnd(/PV-11 /);
+  await phone.tap('Retry');
+  await phone.scrollToEnd(/PV-1 /);
+});
+
+test('search, range and scroll position survive a visit to a detail', async () => {
+  const { phone } = await openManyVouchers(120);
+  await phone.pickRange('This quarter');
+  await phone.search('patil');
+  await phone.page.waitForResponse(/q=patil/);
+  await phone.scrollToEnd(/PV-1 /);
+  await phone.scrollTo(6000);
+  await eventually(async () => assert.doesNotMatch((await phone.rows()).at(-1), /PV-1 /));
+  await phone.page.mouse.click(150, 400);
+  await phone.see('How it adds up');
+  await phone.tap('Back');
+  await phone.settle();
+  await eventually(async () => assert.equal(await phone.list().evaluate((node) => node.scrollTop), 6000));
+  assert.equal(await phone.page.getByRole('searchbox').inputValue(), 'patil');
+  await phone.see(/^1 Jan 2027 – 31 Mar 2027/);
+});
+
+test('an empty range and an unmatched search say which they are, and offer a wider range', async () => {
+  const books = await stage.books();
+  await books.trip({ date: '2026-06-15', truck: 'MH 12 AB 1234' });
+  await books.trip({ date: '2026-06-16', truck: 'KA 22 C 4410', voucher_id: (await books.voucher()).id });
+  const phone = await stage.open(books);
+  await phone.tap('Transactions');
+  await phone.see('Nothing in this date range');
+  await phone.tap('Show this financial year');
+  await phone.seeRows(
+    /KA 22/,
+    /^MH 12 AB 1234 · Nashik ₹10,000 15 Jun 2026 · Shree Logistics Cement · 10.000 t at ₹1,000 Challan C-1 · Slip S-1 Gross 18.000 t · Tare 8.000 t$/,
+  );
+  await phone.search('%');
+  await phone.see('No match for “%”');
+  await phone.search(' mh12ab1234 ');
+  await phone.seeRows(/MH 12 AB 1234/);
+  await phone.tap('Clear search');
+  await phone.seeRows(/KA 22/, /MH 12/);
+  await phone.tap('No voucher');
+  await phone.seeRows(/MH 12 AB 1234/);
+});
+
+test('trips, bills and invoices flag what does not add up', async () => {
+  const books = await stage.books();
+  await books.trip({
+    challan_no: 'exact',
+    gross_wt: '28.005',
+    net_wt: '20.005',
+    rate: 485,
+    freight: '9702.43',
+  });
+  await books.trip({ challan_no: 'wrong', net_wt: '10.5', rate: 1000, freight: 10000 });
+  await books.bill({ net: 9700 });
+  await invoice104(books, { invoice_no: 'INV/26-27/104', igst: 1000 });
+  const phone = await stage.open(books);
+  await phone.tap('Transactions');
+  await phone.tapRow('exact');
+  await phone.seeTotals({ Freight: '₹9,702.43' });
+  await phone.seeNo(/^The recorded/);
+  await phone.tap('Back');
+  await phone.tapRow('wrong');
+  await phone.see(/^The recorded net weight of 10.500 t is 0.500 t more than gross less tare/);
+  await phone.see(/^The recorded freight of ₹10,000 is ₹500 less than net weight times rate/);
+  await phone.tap('Back', 'Bills');
+  await phone.tapRow('B-7');
+  await phone.see(/^The recorded net of ₹9,700 is ₹50 less than gross less deductions/);
+  await phone.tap('Back', 'Invoices');
+  await phone.tapRow('INV/26-27/104');
+  await phone.see(/^This invoice has IGST of ₹1,000 as well as CGST or SGST/);
+
+  const { fileName, text } = await printedBy(phone, 'Print');
+  assert.equal(fileName, 'INV-26-27-104.pdf');
+  assert.match(text, /INV\/26-27\/104.*IGST ₹1,000.00 Difference, as recorded −₹1,000.00 Total ₹21,000.00/);
+  await phone.page.evaluate(() => (window.printerBroken = true));
+  await phone.tap('Print');
+  await phone.see('Could not create PDF');
+});
+
+test('past 2,000 rows a PDF gives way to the CSV, which has them all', async () => {
+  const { phone } = await openManyVouchers(2001);
+  await phone.tap('Share or export', 'Share PDF');
+  await phone.see(/^A PDF holds up to 2,000 rows/);
+  await phone.tap('Close');
+  assert.equal((await phone.downloadCsv()).text.match(/PV-\d+/g).length, 2001);
+});
+
+test('an export that is cancelled is silent, and one cut short is never saved', async (t) => {
+  const { phone } = await openManyVouchers(3);
+  let downloads = 0;
+  phone.page.on('download', () => downloads++);
+
+  const release = await phone.hold(/format=csv/);
+  await phone.tap('Share or export', 'Share CSV for Excel');
+  await phone.see('Fetching the rows…');
+  await phone.tap('Cancel');
+  release();
+  await phone.seeNo('Fetching the rows…');
+  await phone.seeNo(/^Could not/);
+
+  const cutter = createServer((request, response) => {
+    response.writeHead(200, { 'content-type': 'text/csv', 'content-length': 5000 });
+    response.write('Date,Voucher\n2027-01-02,PV-3\n', () => response.destroy());
+  });
+  await new Promise((resolve) => cutter.listen(0, '127.0.0.1', resolve));
+  t.after(() => cutter.close());
+  await phone.page.route(/format=csv/, (route) =>
+    route.continue({ url: `http://127.0.0.1:${cutter.address().port}/` }),
+  );
+  await phone.tap('Share CSV for Excel');
+  await phone.see(/^Could not create CSV/);
+  assert.equal(downloads, 0);
+});

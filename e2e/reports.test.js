@@ -1,0 +1,207 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { printedBy } from './support/papers.js';
+import { eventually } from './support/phone.js';
+import { useStage } from './support/stage.js';
+
+const stage = useStage();
+
+async function openReport(title, fill) {
+  const books = await stage.books();
+  await fill(books);
+  const phone = await stage.open(books, { height: 1100 });
+  await phone.openReport(title);
+  return phone;
+}
+
+test('Month end: send a party its statement', async () => {
+  const phone = await openReport('Account', async (books) => {
+    const { id } = await books.invoice({ invoice_no: 'INV-1', date: '2026-11-20', total: 10000 });
+    await books.receipt({ date: '2026-12-05', amount: 4000, invoice_id: id });
+    await books.invoice({ invoice_no: 'INV-2', date: '2026-12-09', total: 2500 });
+    await books.invoice({ invoice_no: 'INV-3', date: '2026-11-21', total: 7000, party: 'Konkan Cement' });
+  });
+  await phone.pickRange('Last month');
+  await phone.seeTotals({ 'Closing balance': '₹15,500 Dr', Opening: '₹17,000 Dr' });
+  await phone.tapRow('Shree Logistics');
+  await phone.seeRows(
+    /^Opening balance ₹10,000 Dr/,
+    /^Receipt for INV-1 −₹4,000 .*Balance ₹6,000 Dr/,
+    /^Invoice INV-2 ₹2,500 .*Balance ₹8,500 Dr/,
+    /^Closing balance ₹8,500 Dr/,
+  );
+
+  await phone.search('inv-2');
+  await phone.seeRows(
+    /^Opening balance ₹10,000 Dr/,
+    /INV-2 .*Balance ₹8,500 Dr/,
+    /^Closing balance ₹8,500 Dr/,
+  );
+  const { text } = await printedBy(phone, 'Share or export', 'Share PDF');
+  assert.match(text, /Statement of account.*Shree Logistics 1 Dec 2026 – 31 Dec 2026/);
+  assert.match(
+    text,
+    /Opening balance ₹10,000.00 Dr.*Receipt INV-1 Bank .*₹4,000.00 ₹6,000.00 Dr.*Total ₹2,500.00 ₹4,000.00 ₹8,500.00 Dr/,
+  );
+  assert.doesNotMatch(text, /Konkan|7,000/);
+  assert.match((await phone.downloadCsv()).text, /Receipt,INV-1/);
+
+  await phone.tap('Clear search');
+  await phone.tapRow('Receipt for INV-1');
+  await phone.tap(/^Invoice INV-1/);
+  await phone.seeTotals({ Total: '₹10,000' });
+});
+
+test('Month end: check a pump’s bill', async () => {
+  const phone = await openReport('Diesel Report', async (books) => {
+    await books.fuel({ litres: 100, amount: 9000, mode: 'credit' });
+    await books.fuel();
+    await books.fuel({ truck: 'KA 22 C 4410', litres: 20, amount: 1800, mode: 'credit' });
+    await books.fuel({ pump: 'Satara Auto Centre' });
+  });
+  await phone.tap('By pump');
+  await phone.search('highway');
+  await phone.seeGroups(/^Highway Fuels 170 L · ₹15,400 Credit ₹10,800 · Cash ₹4,600$/);
+  await phone.tapRow('MH 12 AB 1234');
+  await phone.seeTotals({
+    'Diesel · 2 entries': '₹13,600',
+    Litres: '150 L',
+    Credit: '₹9,000',
+    Cash: '₹4,600',
+  });
+  await phone.tapRow('₹9,000');
+  await phone.seeRows(/Pump Highway Fuels Litres 100 L Amount ₹9,000 Mode Credit$/, /₹4,600/);
+});
+
+test('Month end: see who owes what and for how long, and remind them', async () => {
+  const phone = await openReport('Outstanding Report', async (books) => {
+    const { id } = await books.invoice({ due_date: '2026-12-27', paid: 20000, status: 'non_billed' });
+    await books.receipt({ amount: 20000, invoice_id: id });
+    await books.receipt({ amount: 5000 });
+    await books.invoice({ invoice_no: 'INV-105', due_date: '2027-01-20', total: 5000 });
+    await books.invoice({
+      invoice_no: 'INV-071',
+      due_date: '2026-10-02',
+      total: 100000,
+      party: 'Konkan Cement',
+    });
+  });
+  await phone.seeTotals({
+    'Outstanding · 3 invoices': '₹1,35,000',
+    'Not due': '₹5,000',
+    '1–30 days': '₹30,000',
+    'Over 90 days': '₹1,00,000',
+    Overdue: '₹1,30,000',
+  });
+  await phone.seeRows(
+    /INV-071 .*96 days overdue/,
+    /INV-104 Non-billed ₹30,000 .*Paid ₹20,000 of ₹50,000/,
+    /INV-105 .*Not due/,
+  );
+  assert.match(
+    (await printedBy(phone, 'Share or export', 'Share PDF')).text,
+    /As of 6 Jan 2027.*Subtotal ₹35,000.00 Received on account, not set off: ₹5,000.00 Total ₹1,35,000.00/,
+  );
+
+  await phone.tap('Not due');
+  await phone.seeGroups(/^Shree Logistics ₹5,000 Received on account, not set off: ₹5,000$/);
+  await phone.tap('Remind Shree Logistics', 'Copy');
+  await phone.see('Copied');
+  const reminder = await phone.page.evaluate(() => navigator.clipboard.readText());
+  assert.match(
+    reminder,
+    /₹35,000 outstanding on 2 invoices:\s+INV-104: ₹30,000, due 27 Dec 2026 \(10 days overdue\)/,
+  );
+  assert.match(reminder, /received ₹5,000 on account/);
+  assert.doesNotMatch(reminder, /Konkan|INV-071/);
+  await phone.tap('Close', 'Call Shree Logistics');
+  await phone.see('98765 43210');
+});
+
+test('Month end: find the trips not yet billed', async () => {
+  const phone = await openReport('Pending Challan List', async (books) => {
+    await books.trip({ challan_no: '4471', date: '2026-08-01' });
+    await books.trip({ challan_no: '4502', party: 'Konkan Cement', freight: 7500 });
+    await books.trip({ bill_id: (await books.bill()).id });
+  });
+  await phone.seeTotals({ 'Freight not billed · 2 trips': '₹17,500' });
+  await phone.seeGroups(/Konkan Cement 1 trip · ₹7,500/, /Shree Logistics 1 trip · ₹10,000/);
+  await phone.see(/^As of 6 Jan 2027/);
+  await phone.tapRow('4471');
+  await phone.see('Not billed yet');
+});
+
+test('cash balances hold under a search, and the range carries to the next report', async () => {
+  const phone = await openReport('Cash Report', async (books) => {
+    await books.receipt({ date: '2026-11-10', amount: 50000, mode: 'cash' });
+    await books.voucher({ date: '2026-12-03', mode: 'cash' });
+    await books.fuel({ date: '2026-12-04' });
+    await books.bill({ date: '2026-12-08' });
+  });
+  await phone.pickRange('Last month');
+  await phone.seeTotals({ 'Recorded cash balance': '₹30,600', Opening: '₹50,000', 'Cash out': '₹19,400' });
+  assert.match(
+    (await printedBy(phone, 'Share or export', 'Share PDF')).text,
+    /Voucher Patil Transport PV-212 .*₹14,800.00 ₹35,200.00/,
+  );
+  await phone.search('highway');
+  await phone.seeTotals({ 'Recorded cash balance': '₹30,600', 'Cash out': '₹4,600' });
+  await phone.seeRows(/^Opening/, /^Highway Fuels −₹4,600 .*Balance ₹30,600$/, /^Closing balance ₹30,600/);
+
+  await phone.tap('Back');
+  await phone.openReport('Bill Register');
+  await phone.seeGroups(/^8 Dec 2026 1 bill · ₹9,750/);
+  await phone.tapRow('B-7');
+  await phone.see('Bill B-7');
+});
+
+async function threeTrips(books) {
+  await books.trip({ slip_no: 'S-10', rate: 500, freight: 5000 });
+  await books.trip({
+    slip_no: '',
+    gross_wt: 38,
+    net_wt: 30,
+    rate: 400,
+    freight: 12000,
+    truck: 'KA 22 C 4410',
+  });
+  await books.trip({ slip_no: 'S-2', destination: 'Satara', date: '2027-01-02', freight: 3000 });
+}
+
+test('summary lines show their share, and open trips with the same totals', async () => {
+  const phone = await openReport('Destination Report', threeTrips);
+  await phone.seeRows(
+    /^Nashik ₹17,000 2 trips 40.000 t Weighted average rate ₹425 Lowest rate ₹400 · Highest ₹500$/,
+    /^Satara/,
+  );
+  const widths = await phone.page
+    .getByTestId('share-bar')
+    .locator('div')
+    .evaluateAll((bars) => bars.map((bar) => bar.style.width));
+  assert.deepEqual(widths.sort(), ['15%', '85%']);
+  await phone.tapRow('Nashik');
+  await phone.seeTotals({ 'Freight · 2 trips': '₹17,000', 'Weighted average rate': '₹425' });
+
+  await phone.tap('Back', 'Back');
+  await phone.openReport('Trip Income Report');
+  await phone.search('mh12');
+  await phone.seeRows(/^2 Jan 2027 ₹3,000/, /^6 Jan 2027 ₹5,000 1 trip/);
+  await phone.tapRow('6 Jan 2027');
+  await phone.seeTotals({ 'Trip income · 1 trip': '₹5,000' });
+
+  await phone.tap('Back', 'Back');
+  await phone.openReport('Loading Slip Report');
+  await phone.seeRows(/^S-2 /, /^S-10 /, /^No slip .*30.000 t/);
+});
+
+test('a group cut by a page keeps one heading, which sticks, and its whole subtotal', async () => {
+  const phone = await openReport('Pending Challan List', async (books) => {
+    for (let trip = 1; trip <= 70; trip++) await books.trip({ challan_no: `C-${trip}`, freight: 1000 });
+  });
+  await phone.scrollToEnd(/C-70 /);
+  await phone.seeGroups(/^Shree Logistics 70 trips · ₹70,000$/);
+  await eventually(async () =>
+    assert.ok((await phone.shown(phone.page.getByTestId('group')).boundingBox()).y > 0),
+  );
+  assert.equal((await printedBy(phone, 'Share or export', 'Share PDF')).text.match(/C-\d+/g).length, 70);
+});

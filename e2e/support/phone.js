@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { setTimeout as pause } from 'node:timers/promises';
+
+const PATIENCE_MS = 15000;
+
+/** Repeats `check` until it stops throwing. */
+export async function eventually(check) {
+  const deadline = Date.now() + PATIENCE_MS;
+  for (;;) {
+    try {
+      return await check();
+    } catch (error) {
+      if (Date.now() > deadline) throw error;
+      await pause(40);
+    }
+  }
+}
+
+// Icons are private-use characters.
+const tidy = (text) =>
+  text
+    .replace(/[\ue000-\uf8ff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** What a user can do and see in the app on `page`. Screens that are covered do not count. */
+export function phoneOn(page) {
+  page.setDefaultTimeout(PATIENCE_MS);
+  const shown = (locator) =>
+    locator.filter({ visible: true }).and(page.locator(':not([aria-hidden=true] *)'));
+  const text = (words) => shown(page.getByText(words, { exact: true }));
+  const control = (name) => {
+    const roles = ['button', 'radio', 'tab'].map((role) => page.getByRole(role, { name, exact: true }));
+    return roles.reduce((all, one) => all.or(one)).last();
+  };
+  const list = () => shown(page.getByTestId('figures-list'));
+
+  // The list reuses its nodes, so their order on screen is not their order in the document.
+  async function inScreenOrder(testId) {
+    const found = await shown(page.getByTestId(testId)).evaluateAll((nodes) =>
+      nodes.map((node) => [node.getBoundingClientRect().top, node.innerText]),
+    );
+    return found.sort(([a], [b]) => a - b).map(([, words]) => tidy(words));
+  }
+
+  async function matchAll(testId, expected) {
+    await eventually(async () => {
+      const actual = await inScreenOrder(testId);
+      assert.equal(actual.length, expected.length, actual.join('\n'));
+      expected.forEach((pattern, index) => assert.match(actual[index], pattern));
+    });
+  }
+
+  const phone = {
+    page,
+    text,
+    control,
+    shown,
+    list,
+    rows: () => inScreenOrder('row'),
+    seeRows: (...patterns) => matchAll('row', patterns),
+    seeGroups: (...patterns) => matchAll('group', patterns),
+    see: (words) => text(words).first().waitFor(),
+    seeNo: (words) => text(words).first().waitFor({ state: 'hidden' }),
+    settle: () => shown(page.getByRole('progressbar')).first().waitFor({ state: 'hidden' }),
+    tapRow: (words) =>
+      shown(page.getByTestId('row')).filter({ hasText: words }).first().getByRole('button').first().click(),
+    search: (words) => page.getByRole('searchbox').fill(words),
+    scrollTo: (top) => list().evaluate((node, value) => (node.scrollTop = value), top),
+    storage: () => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage })),
+
+    async tap(...names) {
+      for (const name of names) await control(name).click();
+    },
+
+    /** Scrolls down until the last row matches. */
+    scrollToEnd: (pattern) =>
+      eventually(async () => {
+        await phone.scrollTo(1e7);
+        assert.match((await phone.rows()).at(-1), pattern);
+      }),
+
+    async seeTotals(expected) {
+      for (const [label, value] of Object.entries(expected)) {
+        const figure = shown(page.getByTestId(`total:${label}`));
+        await eventually(async () => assert.equal(tidy(await figure.innerText()), `${label} ${value}`));
+      }
+    },
+
+    async signIn({ identifier, password }) {
+      await page.getByLabel('Email or phone number').fill(identifier);
+      await page.getByLabel('Password', { exact: true }).fill(password);
+      await phone.tap('Sign in');
+    },
+
+    openReport: (title) => phone.tap('Reports', new RegExp(`^${title} `)),
+    pickRange: (preset) => phone.tap(/^Date range, /, preset),
+    switchTo: (company) => phone.tap(/, switch company$/, company),
+
+    async enterDates(from, to) {
+      await page.getByLabel('From', { exact: true }).fill(from);
+      await page.getByLabel('To', { exact: true }).fill(to);
+      await phone.tap('Show these dates');
+    },
+
+    async downloadCsv() {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        phone.tap('Share or export', 'Share CSV for Excel'),
+      ]);
+      return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+    },
+
+    /** Holds back requests that match until `release` is called. */
+    async hold(pattern) {
+      let release;
+      const released = new Promise((resolve) => (release = resolve));
+      await page.route(pattern, (route) => released.then(() => route.continue()));
+      return release;
+    },
+  };
+  return phone;
+}

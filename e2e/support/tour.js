@@ -1,0 +1,67 @@
+const REPORTS_WITH_LINES = [
+  'Account',
+  'Destination Report',
+  'Diesel Report',
+  'Trip Income Report',
+  'Transport Summary',
+];
+const OTHER_REPORTS = [
+  'Bill Register',
+  'Cash Report',
+  'Loading Slip Report',
+  'Pending Challan List',
+  'Outstanding Report',
+];
+
+/** Walks from the dashboard through every screen and sheet, calling `look(name)` at each. */
+export async function tour(phone, look) {
+  const loaded = async (name) => {
+    await phone.see(/Updated/);
+    await phone.settle();
+    await look(name.toLowerCase().replaceAll(' ', '-'));
+  };
+  const sheet = async (name, control) => {
+    await phone.tap(control);
+    await phone.page.getByRole('dialog').waitFor();
+    await phone.settle();
+    await look(name);
+    await phone.tap('Close');
+  };
+  const behindFirstRow = async (name) => {
+    await phone.tapRow('');
+    await loaded(name);
+    await phone.tap('Back');
+  };
+
+  await phone.tap('Financial year');
+  await loaded('dashboard');
+  await sheet('companies', /, switch company$/);
+
+  await phone.tap('Transactions');
+  await phone.pickRange('Last month');
+  for (const list of ['Trips', 'Bills', 'Invoices', 'Vouchers']) {
+    await phone.tap(list);
+    await loaded(list);
+    await behindFirstRow(list.slice(0, -1));
+  }
+  await sheet('range', /^Date range, /);
+  await sheet('filters', 'Filters');
+  await sheet('export', 'Share or export');
+  await phone.tap('By payee');
+  await loaded('payees');
+  await behindFirstRow('payee');
+
+  await phone.tap('Reports');
+  await look('reports');
+  for (const title of [...REPORTS_WITH_LINES, ...OTHER_REPORTS]) {
+    await phone.openReport(title);
+    if (title === 'Account') await phone.pickRange('Last month');
+    await loaded(title);
+    if (REPORTS_WITH_LINES.includes(title)) await behindFirstRow(`${title} line`);
+    if (title === 'Outstanding Report') await sheet('reminder', /^Remind /);
+    await phone.tap('Back');
+  }
+
+  await phone.tap('Organisation');
+  await loaded('organisation');
+}
