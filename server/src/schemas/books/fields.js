@@ -1,15 +1,14 @@
 import { RECORDS } from '../../services/books/records.js';
+import { nullable, text } from '../basics.js';
 
-export const text = { type: 'string' };
 export const whole = { type: 'integer' };
 export const flag = { type: 'boolean' };
 export const date = { type: 'string', description: 'YYYY-MM-DD' };
 export const decimal = { type: 'string', description: 'A decimal number' };
 
-export const nullable = (schema) => ({ ...schema, nullable: true });
 export const listOf = (items) => ({ type: 'array', items });
 
-/** Only the listed properties are sent, so a helper column cannot reach a client. */
+/** An object whose properties are all optional. Only those listed are sent, so no helper column is. */
 export const object = (properties) => ({ type: 'object', properties });
 
 export const each = (names, schema) => Object.fromEntries(names.split(/\s+/).map((name) => [name, schema]));

@@ -1,18 +1,13 @@
 import { MAX_PAGE_SIZE, MAX_SEARCH_LENGTH, PAGE_SIZE } from '../../../../common/limits.js';
 import { REPORTS } from '../../services/reports/index.js';
 import { BUCKETS } from '../../services/reports/outstanding.js';
+import { text, uuid } from '../basics.js';
 import { object } from './fields.js';
 
 const MAX_PAGE = 1000000;
 
-const oneOf = (...values) => ({ type: 'string', enum: values });
-// PostgreSQL's text cannot hold a NUL.
-const freeText = (description, maxLength) => ({
-  type: 'string',
-  maxLength,
-  pattern: '^[^\\u0000]*$',
-  description,
-});
+const oneOf = (...values) => ({ ...text, enum: values });
+const freeText = (description, maxLength) => ({ ...text, maxLength, description });
 
 const RANGE = {
   from: freeText('First day, as YYYY-MM-DD. Without from and to, the range is the current month.', 40),
@@ -57,9 +52,5 @@ export const reportQuery = object({
   drill: freeText("A summary line's drill key, for the records behind it", 100),
   by: { ...oneOf('truck', 'pump'), description: 'Diesel: what forms the groups' },
   bucket: { ...oneOf(...Object.keys(BUCKETS)), description: 'Outstanding: one age only' },
-  party: {
-    type: 'string',
-    pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$',
-    description: "Outstanding: one party's id",
-  },
+  party: { ...uuid, description: "Outstanding: one party's id" },
 });

@@ -1,6 +1,7 @@
 import { RECORDS } from '../../services/books/records.js';
 import { SUMMARY_FIGURES, VOUCHER_FIGURES } from '../../services/books/vouchers.js';
 import { REPORTS } from '../../services/reports/index.js';
+import { nullable, text } from '../basics.js';
 import {
   date,
   decimal,
@@ -8,10 +9,8 @@ import {
   figureProperties,
   flag,
   listOf,
-  nullable,
   object,
   recordProperties,
-  text,
   whole,
 } from './fields.js';
 

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { isIsoDate } from '../../../../common/dates.js';
 import { formatDate, formatMonth } from '../../../../common/format.js';
 import { monthRange } from '../../../../common/ranges.js';
+import { UUID_PATTERN } from '../../schemas/basics.js';
 import { between } from '../books/request.js';
 
 // A grouping says how records form a report's groups or its summary lines.
@@ -15,7 +16,7 @@ import { between } from '../books/request.js';
 
 const LABEL_SAMPLE = 9;
 
-export const isUuid = (text) => /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i.test(text);
+export const isUuid = (text) => UUID_PATTERN.test(text);
 
 export const oneGroup = { key: "'all'::text", label: () => '', narrow: () => ({}) };
 
