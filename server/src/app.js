@@ -1,3 +1,4 @@
+import { maxHeaderSize } from 'node:http';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -18,7 +19,7 @@ const STALLED_CONNECTION_MS = 60_000;
 const MAX_BODY_BYTES = 8192;
 
 const OPENAPI = {
-  openapi: '3.1.0',
+  openapi: '3.0.3',
   info: { title: 'Transport Fleet Dashboard', description, version },
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
   security: [{ bearer: [] }],
@@ -51,6 +52,8 @@ export async function buildApp({
     bodyLimit: MAX_BODY_BYTES,
     connectionTimeout: STALLED_CONNECTION_MS,
     requestTimeout: STALLED_CONNECTION_MS,
+    // Lets the route's schema refuse a long path parameter, by name.
+    routerOptions: { maxParamLength: maxHeaderSize },
     frameworkErrors: sendFailure,
     return503OnClosing: false,
   });

@@ -6,7 +6,7 @@ export const text = { type: 'string' };
 export const uuid = { type: 'string', format: 'uuid', pattern: UUID_PATTERN.source };
 
 export const object = (properties) => ({ type: 'object', required: Object.keys(properties), properties });
-export const nullable = (schema) => ({ ...schema, type: [schema.type, 'null'] });
+export const nullable = (schema) => ({ ...schema, nullable: true });
 
 export const refusal = {
   description: 'A refusal or failure',

@@ -67,3 +67,10 @@ export async function recordSuccess(trx, { identifier, network }, userId, now) {
     values (${userId}, ${network}, ${addDays(now, KNOWN_NETWORK_DAYS)})
     on conflict (user_id, network) do update set expires_at = excluded.expires_at`.execute(trx);
 }
+
+export async function resetThrottling(trx, user) {
+  await sql`delete from accounts.login_failures where identifier_hash = ${digest(user.identifier)}`.execute(
+    trx,
+  );
+  await sql`delete from accounts.known_networks where user_id = ${user.id}`.execute(trx);
+}

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { normaliseIdentifier } from '../../../../common/identifier.js';
 import { ApiError } from '../../errors.js';
 import { hashPassword, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './secrets.js';
+import { resetThrottling } from './throttle.js';
 
 export function parseIdentifier(text) {
   const identifier = normaliseIdentifier(text);
@@ -50,13 +51,13 @@ export async function addUser(trx, { identifier, name, password }) {
   return user;
 }
 
-/** Also ends every sign-in made with the old password. */
+/** Also ends every sign-in made with the old password, and lifts any wait after failed logins. */
 export async function changePassword(trx, identifier, password) {
-  const { id } = await requireUser(trx, identifier);
+  const { id, identifier: stored } = await requireUser(trx, identifier);
   const passwordHash = await hashNewPassword(password);
   await trx.updateTable('accounts.users').set('password_hash', passwordHash).where('id', '=', id).execute();
   await trx.deleteFrom('accounts.sign_ins').where('user_id', '=', id).execute();
-  await trx.deleteFrom('accounts.known_networks').where('user_id', '=', id).execute();
+  await resetThrottling(trx, { id, identifier: stored });
 }
 
 export async function removeUser(trx, identifier) {

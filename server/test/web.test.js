@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { after, before, it } from 'node:test';
+import { createFolder } from './support/command.js';
+import { startServer } from './support/server.js';
+
+const DIGEST = '0123456789abcdef0123456789abcdef';
+const SCRIPT = `/_expo/static/js/web/index-${DIGEST}.js`;
+const FONT = `/assets/node_modules/@expo-google-fonts/inter/Inter_400Regular.${DIGEST}.ttf`;
+const FILES = {
+  '/index.html': '<!doctype html><title>Fleet</title>',
+  [SCRIPT]: 'void 0;'.repeat(1000),
+  [FONT]: 'font',
+  '/.hidden': 'private',
+  '/../outside.txt': 'private',
+};
+
+let server, scratch;
+before(async () => {
+  scratch = await createFolder();
+  const webDir = path.join(scratch.folder, '.installed', 'web');
+  for (const [name, content] of Object.entries(FILES)) {
+    await mkdir(path.dirname(path.join(webDir, name)), { recursive: true });
+    await writeFile(path.join(webDir, name), content);
+  }
+  server = await startServer({ webDir });
+});
+after(async () => {
+  await server.close();
+  await scratch.remove();
+});
+
+it('serves the page fresh, under a policy that allows no other host and works on plain HTTP', async () => {
+  const { status, headers, body } = await server.get('/');
+  assert.deepEqual([status, body, headers['cache-control']], [200, FILES['/index.html'], 'no-cache']);
+  assert.match(headers['content-security-policy'], /^default-src 'self';/);
+  assert.doesNotMatch(headers['content-security-policy'], /http|\*|upgrade-insecure/);
+});
+
+it('lets hashed files be cached for good, and compresses scripts', async () => {
+  for (const name of [SCRIPT, FONT]) {
+    const { headers, body } = await server.get(name);
+    assert.deepEqual([body, headers['cache-control']], [FILES[name], 'public, max-age=31536000, immutable']);
+  }
+  const { headers } = await server.request(SCRIPT, { headers: { 'accept-encoding': 'gzip' } });
+  assert.equal(headers['content-encoding'], 'gzip');
+});
+
+it('serves nothing else, and never answers 403', async () => {
+  for (const name of ['/missing.js', '/.hidden', '/assets/', '/..%2foutside.txt', '/%00', '/companies/x/y']) {
+    const { status, body } = await server.get(name);
+    assert.ok([400, 404].includes(status), `${name} answered ${status}`);
+    assert.deepEqual(Object.keys(body), ['code', 'message']);
+  }
+});
+
+it('lets a page on another port call the API with a bearer token, and without cookies', async () => {
+  const origin = 'http://localhost:8081';
+  const { status, headers } = await server.request('/companies', {
+    method: 'OPTIONS',
+    headers: {
+      origin,
+      'access-control-request-method': 'GET',
+      'access-control-request-headers': 'authorization',
+    },
+  });
+  assert.deepEqual([status, headers['access-control-allow-headers']], [204, 'authorization']);
+  assert.equal(headers['access-control-allow-credentials'], undefined);
+  const refusal = await server.request('/companies', { headers: { origin } });
+  assert.deepEqual([refusal.status, refusal.headers['access-control-allow-origin']], [401, '*']);
+});
