@@ -7,7 +7,7 @@ import { addTenant } from './support/tenants.js';
 
 // No parameter of any kind takes these.
 const NEVER_VALID = ['\0', 'a\0b', 'x'.repeat(5000)];
-const BAD_NUMBERS = ['0', '-1', '1.5', '1e30', '99999999999999999999', 'NaN', 'Infinity', 'ten', ''];
+const BAD_NUMBERS = ['0', '-1', '1.5', '1e400', '0x10', '99999999999999999999', 'NaN', 'Infinity', 'ten', ''];
 const BAD_DATES = ['0000-01-01', '2027-02-30', '2027-13-01', '20270106', '6/1/2027', 'infinity', 'today'];
 const BAD_IDS = [
   '1',

@@ -3,15 +3,19 @@ import { sql } from 'kysely';
 import { migrate } from './migrate.js';
 import { connectPostgres } from './postgres.js';
 
-function asDatabase({ reader, writer, close }) {
+const writeOn = (pool) => (work) => pool.transaction().setIsolationLevel('read committed').execute(work);
+
+function asDatabase({ reader, quick, writer, close }) {
   return {
     /** One read-only snapshot, so that totals and rows agree while the desktop writes. */
     read: (work) =>
       reader.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(work),
-    write: (work) => writer.transaction().setIsolationLevel('read committed').execute(work),
+    write: writeOn(writer),
+    /** A write that a request waits for, and which is therefore limited in time. */
+    quickWrite: writeOn(quick),
     /** For a single statement, which needs no round trips to begin and commit. */
-    autocommit: (work) => work(writer),
-    ping: () => sql`select 1`.execute(writer),
+    autocommit: (work) => work(quick),
+    ping: () => sql`select 1`.execute(quick),
     close,
   };
 }

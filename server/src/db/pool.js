@@ -15,16 +15,27 @@ const SESSION_SETTINGS = {
   work_mem: '32MB',
 };
 
+const SILENCE_GRACE_MS = 3000;
+
 // A broken connection also fails the query that is using it, and that is where it is reported.
 // Without a listener, the same event would end the process.
 const ignore = () => {};
 
+// After a failover or a network fault, TCP can take a quarter of an hour to notice that the other
+// end is gone, and until then the connection would keep its place in the pool.
+function dropWhenSilent(pool, milliseconds) {
+  pool.on('connect', ({ connection: { stream } }) => stream.on('timeout', () => stream.destroy()));
+  pool.on('acquire', (client) => client.connection.stream.setTimeout(milliseconds));
+  pool.on('release', (_, client) => client.connection.stream.setTimeout(0));
+}
+
 /** Kysely over a pg pool. Both drivers come through here, so they read and write values alike. */
-export function createPool(config, settings = {}) {
-  const setUp = Object.entries({ ...SESSION_SETTINGS, ...settings })
+export function createPool(config, { statementTimeoutMs = 0 } = {}) {
+  const setUp = Object.entries({ ...SESSION_SETTINGS, statement_timeout: statementTimeoutMs })
     .map(([name, value]) => `set ${name} = '${value}'`)
     .join('; ');
   const onConnect = (client) => client.on('error', ignore).query(setUp);
   const pool = new pg.Pool({ ...config, types, onConnect }).on('error', ignore);
+  if (statementTimeoutMs) dropWhenSilent(pool, statementTimeoutMs + SILENCE_GRACE_MS);
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }

@@ -1,6 +1,11 @@
 import { createPool } from './pool.js';
 
-/** Reports get a pool of their own, so that slow ones never delay a token check or a sign-in. */
+const REQUEST_LIMITS = { statementTimeoutMs: 12_000 };
+
+/**
+ * Three pools: `reader` for reports, `quick` for token checks and sign-ins, which slow reports must
+ * not delay, and `writer` for migrations and commands, which may take as long as they need.
+ */
 export function connectPostgres(connectionString) {
   const config = {
     connectionString,
@@ -10,7 +15,10 @@ export function connectPostgres(connectionString) {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  const reader = createPool({ ...config, max: 16 }, { statement_timeout: '12s' });
-  const writer = createPool({ ...config, max: 4 });
-  return { reader, writer, close: () => Promise.all([reader.destroy(), writer.destroy()]) };
+  const pools = {
+    reader: createPool({ ...config, max: 16 }, REQUEST_LIMITS),
+    quick: createPool({ ...config, max: 4 }, REQUEST_LIMITS),
+    writer: createPool({ ...config, max: 4, idleTimeoutMillis: 1000 }),
+  };
+  return { ...pools, close: () => Promise.all(Object.values(pools).map((pool) => pool.destroy())) };
 }

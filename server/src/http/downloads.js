@@ -6,7 +6,8 @@ import { finished } from 'node:stream';
 import { ApiError } from '../errors.js';
 import { createTurns } from './turns.js';
 
-const BUILDS_AT_ONCE = 1;
+// One user takes at most one of these, so a stuck export never holds up everybody else.
+const BUILDS_AT_ONCE = 2;
 const OPEN_DOWNLOADS_PER_USER = 8;
 
 // The file loses its name before it gains its content, so nothing is left behind however we stop.

@@ -26,8 +26,13 @@ export function describeValidation(request, { validation: [failure], validationC
 
 /** Refuses what no schema expresses well and PostgreSQL would fail on. */
 export async function guardParameters(request) {
+  const queryFields = request.routeOptions.schema.querystring?.properties;
   for (const [name, value] of [...Object.entries(request.params), ...Object.entries(request.query)]) {
     if (Array.isArray(value)) throw new ApiError('invalid_request', `${name} must be given only once`);
     if (value.includes('\0')) throw new ApiError('invalid_request', `${name} must not contain a NUL byte`);
+    // Ajv would turn "Infinity" into a number that skips the schema's maximum.
+    if (queryFields?.[name]?.type === 'integer' && !/^\d{1,15}$/.test(value)) {
+      throw new ApiError('invalid_request', `${name} must be a whole number, of 15 digits at most`);
+    }
   }
 }

@@ -38,7 +38,7 @@ export async function authRoutes(app, { db, clock }) {
   app.post(
     '/auth/refresh',
     describe('Swap a refresh token for new tokens', refreshRequest),
-    async ({ body }) => db.write((trx) => renewSignIn(trx, body.refresh_token, clock())),
+    async ({ body }) => db.quickWrite((trx) => renewSignIn(trx, body.refresh_token, clock())),
   );
 
   await app.register(logoutRoute, { db });

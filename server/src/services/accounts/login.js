@@ -21,14 +21,14 @@ async function forgetExpired(db, now) {
 
 export async function logIn(db, { identifier, password, network }, now) {
   const attempt = { identifier: parseIdentifier(identifier), network };
-  const user = await db.write(async (trx) => {
+  const user = await db.quickWrite(async (trx) => {
     await countAttempt(trx, attempt, now);
     return findUser(trx, identifier);
   });
   await db.autocommit((connection) => forgetExpired(connection, now));
   if (!(await passwordMatches(user?.password_hash, password))) throw wrongCredentials();
 
-  return db.write(async (trx) => {
+  return db.quickWrite(async (trx) => {
     const signIn = await startSignIn(trx, user, now);
     if (!signIn) throw wrongCredentials();
     await recordSuccess(trx, attempt, user.id, now);
