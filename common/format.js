@@ -66,7 +66,10 @@ export const formatValue = (kind, value, options) =>
 
 /** A name that every file system takes: INV/26-27/104 becomes INV-26-27-104. */
 export function safeFileName(text, extension) {
-  const stem = text.replace(/[^\p{L}\p{M}\p{N}_.]+/gu, '-').replace(/^[-.]+|[-.]+$/g, '');
-  // 60 characters of any script stay within the 255 bytes that a file name may have.
-  return `${[...stem].slice(0, 60).join('') || 'document'}.${extension}`;
+  // 80 characters of any script stay within the 255 bytes that a file name may have.
+  const stem = text
+    .slice(0, 80)
+    .replace(/[^\p{L}\p{M}\p{N}_.]+/gu, '-')
+    .replace(/^[-.]+|[-.]+$/g, '');
+  return `${stem || 'document'}.${extension}`;
 }

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { printedBy } from './support/papers.js';
-import { eventually } from './support/phone.js';
 import { useStage } from './support/stage.js';
 
 const stage = useStage();
@@ -199,9 +198,12 @@ test('a group cut by a page keeps one heading, which sticks, and its whole subto
     for (let trip = 1; trip <= 70; trip++) await books.trip({ challan_no: `C-${trip}`, freight: 1000 });
   });
   await phone.scrollToEnd(/C-70 /);
-  await phone.seeGroups(/^Shree Logistics 70 trips · ₹70,000$/);
-  await eventually(async () =>
-    assert.ok((await phone.shown(phone.page.getByTestId('group')).boundingBox()).y > 0),
-  );
+  const headings = await phone
+    .shown(phone.page.getByTestId('group'))
+    .evaluateAll((nodes) =>
+      nodes.filter((node) => node.getBoundingClientRect().top > 0).map((node) => node.innerText),
+    );
+  assert.equal(headings.length, 1);
+  assert.match(headings[0], /^Shree Logistics\s+70 trips · ₹70,000$/);
   assert.equal((await printedBy(phone, 'Share or export', 'Share PDF')).text.match(/C-\d+/g).length, 70);
 });

@@ -6,6 +6,7 @@ import { layout, space } from '../theme/layout';
 import { palette } from '../theme/palette';
 import AppText from './AppText';
 import BrandMark from './BrandMark';
+import HeaderText from './HeaderText';
 import Icon from './Icon';
 import Sheet from './Sheet';
 import Tappable from './Tappable';
@@ -30,9 +31,7 @@ export default function CompanySwitch({ children }) {
         <BrandMark size={32} />
         <View style={layout.shrink}>
           <View style={styles.name}>
-            <AppText variant="title" style={layout.shrink}>
-              {company.name}
-            </AppText>
+            <HeaderText isTitle>{company.name}</HeaderText>
             <Icon name="chevron-down" color={palette.text} />
           </View>
           {children}

@@ -12,7 +12,17 @@ import PaperButtons from './PaperButtons';
 import TotalsCard from './TotalsCard';
 
 /** Any record's screen. Each function takes the record; `children` gives its cards. */
-export default function DetailScreen({ type, id, number, headline, sections, paper, shareLabel, children }) {
+export default function DetailScreen({
+  type,
+  id,
+  number,
+  headline,
+  sections,
+  paper,
+  shareLabel,
+  footer,
+  children,
+}) {
   const { company } = useCompany();
   const figures = useScreenFigures(resources.record(company.id, type, id));
   const record = figures.body;
@@ -24,6 +34,7 @@ export default function DetailScreen({ type, id, number, headline, sections, pap
       title={t(`record.${type}`, { number: record ? number(record) : '' }).trim()}
       runningTotal={card && `${card.lead.value} · ${card.lead.label}`}
       entries={entries}
+      footer={record && footer?.(record)}
       dock={record && paper && <PaperButtons figures={figures} paper={paper} shareLabel={shareLabel} />}
     >
       {record && (

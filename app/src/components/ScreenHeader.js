@@ -5,8 +5,8 @@ import { useCompany } from '../hooks/useCompany';
 import { t } from '../i18n/translate';
 import { layout, space } from '../theme/layout';
 import { palette } from '../theme/palette';
-import AppText from './AppText';
 import CompanySwitch from './CompanySwitch';
+import HeaderText from './HeaderText';
 import IconButton from './IconButton';
 import LoadingBar from './LoadingBar';
 
@@ -15,11 +15,7 @@ export default function ScreenHeader({ title, runningTotal, loading, children })
   const navigation = useNavigation();
   const { company } = useCompany();
   const { top } = useSafeAreaInsets();
-  const total = runningTotal && (
-    <AppText variant="tag" color={palette.accentText} testID="running-total">
-      {runningTotal}
-    </AppText>
-  );
+  const total = runningTotal && <HeaderText highlighted>{runningTotal}</HeaderText>;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
@@ -33,10 +29,8 @@ export default function ScreenHeader({ title, runningTotal, loading, children })
               onPress={navigation.goBack}
             />
             <View style={layout.fill}>
-              <AppText variant="title" role="heading">
-                {title}
-              </AppText>
-              {total || <AppText variant="small">{company.name}</AppText>}
+              <HeaderText isTitle>{title}</HeaderText>
+              {total || <HeaderText>{company.name}</HeaderText>}
             </View>
           </>
         ) : (

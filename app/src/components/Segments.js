@@ -1,17 +1,15 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { useContentWidth } from '../hooks/useContentWidth';
-import { radius, TOUCH_SIZE } from '../theme/layout';
+import { radius, space, TOUCH_SIZE } from '../theme/layout';
 import { palette } from '../theme/palette';
-import { fittedSize, type } from '../theme/type';
-
-// Letters are narrower than the digits that fittedSize allows for.
-const LETTER_ALLOWANCE = 1.08;
+import { fittedSize, SMALLEST_TEXT, type } from '../theme/type';
 
 export default function Segments({ options, value, onChange }) {
   const labels = options.map(({ label }) => label);
-  const width = (useContentWidth() / labels.length) * LETTER_ALLOWANCE;
-  const fontSize = Math.min(...labels.map((label) => fittedSize(type.label, label, width)));
+  const width = useContentWidth() / labels.length - space.tight;
+  const fitted = Math.min(...labels.map((label) => fittedSize(type.label, label, width)));
+  const fontSize = Math.max(fitted, SMALLEST_TEXT / PixelRatio.getFontScale());
   const font = { ...type.label, fontSize, fontWeight: 'normal' };
   return (
     <SegmentedControl

@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   content: { gap: space.gap },
   figures: { ...layout.spread, alignItems: 'flex-start', rowGap: space.gap },
   figure: { maxWidth: '100%' },
-  inGrid: { minWidth: '29%' },
+  inGrid: { minWidth: '29%', flexGrow: 1 },
   key: { ...layout.row, gap: space.tight },
   note: { borderTopWidth: 1, borderColor: palette.darkRaised, paddingTop: space.gap },
 });

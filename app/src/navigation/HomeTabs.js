@@ -10,6 +10,7 @@ import ReportMenuScreen from '../screens/reports/ReportMenuScreen';
 import TransactionsScreen from '../screens/transactions/TransactionsScreen';
 import { palette } from '../theme/palette';
 import { fonts, SMALLEST_TEXT } from '../theme/type';
+import { coveringLayout } from './covering';
 
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 56;
@@ -27,6 +28,7 @@ export default function HomeTabs() {
   return (
     <Tabs.Navigator
       initialRouteName={lastTab}
+      screenLayout={coveringLayout}
       screenListeners={({ route }) => ({ focus: () => setLastTab(route.name) })}
       screenOptions={{
         headerShown: false,

@@ -8,6 +8,7 @@ import TripScreen from '../screens/transactions/TripScreen';
 import VoucherLineScreen from '../screens/vouchers/VoucherLineScreen';
 import VoucherScreen from '../screens/vouchers/VoucherScreen';
 import { palette } from '../theme/palette';
+import { coveringLayout, coveringOptions } from './covering';
 import HomeTabs from './HomeTabs';
 
 const Stack = createNativeStackNavigator();
@@ -20,7 +21,10 @@ const theme = {
 export default function RootStack() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('app.name') }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, ...coveringOptions }}
+        screenLayout={coveringLayout}
+      >
         <Stack.Screen name="home" component={HomeTabs} />
         <Stack.Screen name="trip" component={TripScreen} />
         <Stack.Screen name="bill" component={BillScreen} />

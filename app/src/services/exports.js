@@ -6,7 +6,8 @@ import { t } from '../i18n/translate';
 import { shareCsv, sharePdf } from './files';
 import { tablePaper } from './pdf/tablePaper';
 
-// A table is `{ title, subject, today, resource, columns, totals, filters, groupNote }`: what to fetch, and how to head it.
+// A table is `{ title, subject, today, resource, columns, totals, filters, groupNote, footnote }`:
+// what to fetch, and how to head it.
 
 export const TOO_LONG_FOR_PDF = 'too_long_for_pdf';
 

@@ -59,6 +59,7 @@ export default function ReportScreen({ route }) {
     totals: view.totals,
     filters: narrowedTo && t('report.ageing', { bucket: narrowedTo }),
     groupNote: view.groupNote,
+    footnote: view.footnote,
   };
 
   return (

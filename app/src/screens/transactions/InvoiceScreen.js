@@ -27,6 +27,12 @@ const sections = ({ lines }) => [
   },
 ];
 
+const sum = (invoice) => (
+  <Card title={t('sum.title')}>
+    <Facts facts={invoiceSum(invoice)} />
+  </Card>
+);
+
 export default function InvoiceScreen({ route }) {
   return (
     <DetailScreen
@@ -35,18 +41,14 @@ export default function InvoiceScreen({ route }) {
       number={(invoice) => invoice.invoice_no}
       headline={headline}
       sections={sections}
+      footer={sum}
       paper={invoicePaper}
       shareLabel={t('invoice.savePdf')}
     >
       {(invoice) => (
-        <>
-          <Card>
-            <Facts facts={factsOf(['customer_name', 'contact', 'status'], invoice)} />
-          </Card>
-          <Card title={t('sum.title')}>
-            <Facts facts={invoiceSum(invoice)} />
-          </Card>
-        </>
+        <Card>
+          <Facts facts={factsOf(['customer_name', 'contact', 'status'], invoice)} />
+        </Card>
       )}
     </DetailScreen>
   );

@@ -30,6 +30,7 @@ const STYLE = markup`
   .long { overflow-wrap: anywhere; }
   .date, td.figure { white-space: nowrap; }
   .figure { text-align: right; }
+  .figure + .text { padding-left: 3mm; }
   .group { break-after: avoid; }
   .group td { padding-top: 3mm; }
   .group td, .total td { font-weight: bold; }

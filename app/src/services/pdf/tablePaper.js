@@ -5,6 +5,11 @@ import { coverageText } from '../../utils/dateText';
 import { markup } from './markup';
 import { dataRow, factStrip, ON_PAPER, paper, table, totalRow } from './page';
 
+const isBalance = ({ key }) => key === 'balance';
+
+// A running balance is totalled by where it ends.
+const closed = (totals) => ({ ...totals, balance: totals.closing });
+
 function groupRows(columns, group, groupNote) {
   const rows = group.rows.map((row) => dataRow(columns, row));
   if (!group.label) return rows;
@@ -14,21 +19,25 @@ function groupRows(columns, group, groupNote) {
   return [
     fullWidth(group.label, 'group'),
     rows,
-    totalRow(columns, t('paper.subtotal'), group.totals),
+    totalRow(columns, t('paper.subtotal'), closed(group.totals)),
     note && fullWidth(note, 'muted'),
   ];
 }
 
 /** A running balance opens with what was brought forward, so that the first row can be checked. */
 function broughtForward(columns, totals) {
-  const balance = columns.find(({ key }) => key === 'balance');
+  const balance = columns.find(isBalance);
   if (!balance) return null;
   const amount = formatField(balance, { balance: totals.opening }, ON_PAPER);
   return markup`<tr><td colspan="${columns.length - 1}">${t('report.opening')}</td><td class="figure">${amount}</td></tr>`;
 }
 
 /** The paper of a list, summary or report, holding every row of `body`. */
-export function tablePaper({ title, subject, resource, columns, totals, filters, groupNote }, body, details) {
+export function tablePaper(
+  { title, subject, resource, columns, totals, filters, groupNote, footnote },
+  body,
+  details,
+) {
   // On paper a group is a heading, not a column.
   const printed = columns.filter(({ key }) => key !== 'group');
   const { from, to, q } = resource.params;
@@ -42,11 +51,13 @@ export function tablePaper({ title, subject, resource, columns, totals, filters,
   const content = [
     factStrip(scope.filter(({ value }) => value)),
     factStrip([card.lead, ...card.figures]),
-    card.note && markup`<p class="muted">${card.note}</p>`,
+    [card.note, footnote, q && printed.some(isBalance) && t('report.balancesWhole')].map(
+      (note) => note && markup`<p class="muted">${note}</p>`,
+    ),
     table(printed, [
       broughtForward(printed, body.totals),
       groupsOf(body).map((group) => groupRows(printed, group, groupNote)),
-      totalRow(printed, t('paper.total'), { ...body.totals, balance: body.totals.closing }),
+      totalRow(printed, t('paper.total'), closed(body.totals)),
     ]),
   ];
   return paper({ ...details, title, content });
