@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, before } from 'node:test';
 import { parse } from 'csv-parse/sync';
 import { addMember } from '../../src/services/accounts/memberships.js';
@@ -38,11 +37,9 @@ const DEFAULTS = {
 
 const HAS_TRUCK = ['trips', 'fuel_entries'];
 const HAS_PARTY = ['trips', 'bills', 'invoices', 'receipts'];
-const UNOWNED = ['companies', 'bill_trips', 'invoice_lines'];
+const UNOWNED = ['bill_trips', 'invoice_lines'];
 
-async function openCompany(server, token, company) {
-  const id = randomUUID();
-
+async function joinCompany(server, token, id) {
   async function insert(table, rows) {
     if (rows.length === 0) return [];
     const owned = rows.map((row) => (UNOWNED.includes(table) ? row : { company_id: id, ...row }));
@@ -78,7 +75,6 @@ async function openCompany(server, token, company) {
   }
   const get = async (path, query) => bodyOf(await ask(path, query));
 
-  await insert('companies', [{ id, name: 'Test Roadlines', address: '', phone: '', email: '', ...company }]);
   await server.db.write((trx) =>
     addMember(trx, { identifier: USER.identifier, companyId: id, role: 'staff' }),
   );
@@ -109,7 +105,15 @@ export function useOffice(prepare = () => ({})) {
     office.server = await startServer(await prepare());
     await office.server.addUser(USER);
     const { token } = await office.server.signIn(USER.identifier, USER.password);
-    office.newCompany = (company) => openCompany(office.server, token, company);
+    office.joinCompany = (id) => joinCompany(office.server, token, id);
+    office.newCompany = async ({ fy_start_month = 4 } = {}) => {
+      const [{ id }] = await office.server.sql(
+        `insert into companies (name, address, phone, email, fy_start_month)
+         values ('Test Roadlines', '', '', '', $1) returning id`,
+        [fy_start_month],
+      );
+      return office.joinCompany(id);
+    };
   });
   after(() => office.server.close());
   return office;
