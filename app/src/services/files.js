@@ -3,7 +3,8 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
 // In points. Only iOS reads `margins`; the page's own CSS sets them on Android.
-const A4 = { width: 595, height: 842, margins: { top: 34, right: 34, bottom: 34, left: 34 } };
+// `textZoom` keeps Android's text size setting from enlarging the paper.
+const A4 = { width: 595, height: 842, textZoom: 100, margins: { top: 34, right: 34, bottom: 34, left: 34 } };
 const PDF = { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' };
 const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
 
