@@ -6,9 +6,13 @@ const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 const NAMED_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
 function parseDatabaseUrl(value) {
+  // An address for a Unix socket has a user and no host, which only PostgreSQL allows.
+  if (/^postgres(ql)?:\/\//.test(value) && URL.canParse(value.replace('@/', '@socket/'))) return value;
   // The value is not repeated, since it holds a password.
-  if (/^postgres(ql)?:\/\//.test(value)) return value;
-  throw new Error('DATABASE_URL must look like postgres://user:password@host:5432/database.');
+  throw new Error(
+    'DATABASE_URL must look like postgres://user:password@host:5432/database, ' +
+      'with any punctuation in the password percent-encoded.',
+  );
 }
 
 function parsePort(value) {

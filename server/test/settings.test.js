@@ -29,6 +29,7 @@ it('names a setting that is wrong, without repeating a database password', () =>
     ['TRUST_PROXY', '1'],
     ['LOG_LEVEL', 'loud'],
     ['DATABASE_URL', 'mysql://fleet:secret@127.0.0.1/fleet'],
+    ['DATABASE_URL', 'postgres://fleet:secret#1@127.0.0.1/fleet'],
   ];
   for (const [name, value] of wrong) {
     assert.throws(() => readSettings({ [name]: value }), {

@@ -8,13 +8,13 @@ import { createClient } from './client.js';
 import { createTestDatabase } from './database.js';
 
 /**
- * A real server on a loopback port with a clock that tests set. Its database is `databaseUrl`, else
- * a new one in TEST_DATABASE_URL's cluster, else PGlite in memory. Other options go to `buildApp`.
+ * A real server on a loopback port with a clock that tests set. Its database is in `databaseUrl` or
+ * `dataDir`, else new in TEST_DATABASE_URL's cluster, else in memory. Other options go to `buildApp`.
  */
-export async function startServer({ now = '2027-01-06T06:30:00Z', databaseUrl, ...options } = {}) {
+export async function startServer({ now = '2027-01-06T06:30:00Z', databaseUrl, dataDir, ...options } = {}) {
   let time = new Date(now);
-  const scratch = databaseUrl ? undefined : await createTestDatabase();
-  const db = await openDatabase({ databaseUrl: databaseUrl ?? scratch?.url });
+  const scratch = databaseUrl || dataDir ? undefined : await createTestDatabase();
+  const db = await openDatabase({ databaseUrl: databaseUrl ?? scratch?.url, dataDir });
   const app = await buildApp({
     db,
     clock: () => time,
