@@ -67,6 +67,7 @@ for (const file of readdirSync(RELEASES).filter((name) => name.endsWith('.sql'))
       }
     });
 
+    // Before a version is released, run releases/keep.js again after editing one of its migrations.
     it('reaches the schema of a new database, so no released migration has been edited', async (t) => {
       const fresh = await startServer();
       t.after(() => fresh.close());

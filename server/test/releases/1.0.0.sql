@@ -1,5 +1,5 @@
 -- Release 1.0.0, written by keep.js.
--- Refresh token: BCXD33Z21D1TnEoGaTQKQc930vn8Vq4EKqqV3A7Gp94
+-- Refresh token: NZ6MyDgXj1ul2myaMUM7hvzDrhTtjvnjUeG36StvDxs
 SET statement_timeout = 0;
 SET lock_timeout = 0;
 SET idle_in_transaction_session_timeout = 0;
@@ -315,7 +315,7 @@ CREATE TABLE public.vouchers (
     payee_key uuid GENERATED ALWAYS AS (public.fleet_key(payee)) STORED,
     search_text text GENERATED ALWAYS AS (((public.fleet_fold(voucher_no) || '
 '::text) || public.fleet_fold(payee))) STORED COLLATE pg_catalog."C",
-    expected_net numeric GENERATED ALWAYS AS (((gross - tds) - diesel_deduction)) STORED,
+    excess numeric GENERATED ALWAYS AS ((net - ((gross - tds) - diesel_deduction))) STORED,
     CONSTRAINT amounts_are_numbers CHECK (((((gross + tds) + diesel_deduction) + net) <> 'NaN'::numeric)),
     CONSTRAINT vouchers_date_check CHECK (((date >= '0001-01-01'::date) AND (date <= '9999-12-31'::date))),
     CONSTRAINT vouchers_mode_check CHECK ((mode = ANY (ARRAY['cash'::text, 'bank'::text])))
@@ -329,186 +329,181 @@ ALTER TABLE public.vouchers ALTER COLUMN entry_no ADD GENERATED ALWAYS AS IDENTI
     CACHE 1
 );
 INSERT INTO accounts.known_networks (user_id, network, expires_at) VALUES
-	('59554c6a-3bda-4380-a8ae-226c29ed21d3', '127.0.0.1', '2027-04-06 06:30:00+00');
+	('607d5f37-738f-4e68-bcfc-465686502ffe', '127.0.0.1', '2027-04-06 06:30:00+00');
 INSERT INTO accounts.memberships (user_id, company_id, role) VALUES
-	('59554c6a-3bda-4380-a8ae-226c29ed21d3', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'owner');
+	('607d5f37-738f-4e68-bcfc-465686502ffe', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'owner');
 INSERT INTO accounts.sign_ins (id, user_id, expires_at) VALUES
-	('d3e3a59f-fdcd-4cec-aacd-aaa1dbbe807a', '59554c6a-3bda-4380-a8ae-226c29ed21d3', '2027-03-07 06:30:00+00');
+	('b864c2f1-68e7-4e69-8b23-b316de21901f', '607d5f37-738f-4e68-bcfc-465686502ffe', '2027-03-07 06:30:00+00');
 INSERT INTO accounts.support_contact (only_row, email, phone) VALUES
 	(true, 'help@example.com', '1800 000 000');
 INSERT INTO accounts.token_pairs (id, sign_in_id, parent_id, access_hash, refresh_hash, access_expires_at) OVERRIDING SYSTEM VALUE VALUES
-	(1, 'd3e3a59f-fdcd-4cec-aacd-aaa1dbbe807a', NULL, '8699283f3b4527fd57e93645ccee08be54b4701c894fdbb3db55c62441357253', '39d61c5901169a7f7b3941453406a109d5496bf357c518a47b34810acd57778b', '2027-01-06 06:45:00+00');
+	(1, 'b864c2f1-68e7-4e69-8b23-b316de21901f', NULL, '1f516c2fa13a6e5c6ae1e7eaca3e8962ec382d671eeaf1d97fc12924ffba8e1a', '4792fdcc9565bb8f456cf4cc2d77722e6fd08c5d184d3c907fdc04af5dd08025', '2027-01-06 06:45:00+00');
 INSERT INTO accounts.users (id, identifier, display_name, password_hash) VALUES
-	('59554c6a-3bda-4380-a8ae-226c29ed21d3', '79c7cd75-3e53-4b15-8564-50a8a295753a@example.com', 'Test user', '$argon2id$v=19$m=19456,t=2,p=1$+7JfdqiqX+urVg7rRcXvqw$eIocG8JGHx3mY+wUh3r42+Mg6S7a4yV2csAw+o+5RF8');
+	('607d5f37-738f-4e68-bcfc-465686502ffe', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8@example.com', 'Test user', '$argon2id$v=19$m=19456,t=2,p=1$ioPSiZ9wQrSWxUk9mnlCrg$krrtLrPcpUaUfCR280UODnJ/b85BMM/Tnz+TsRxbSZw');
 INSERT INTO migrations.kysely_migration (name, "timestamp") VALUES
-	('001_books', '2027-01-06T07:34:30.064Z'),
-	('002_accounts', '2027-01-06T07:34:30.127Z');
+	('001_books', '2027-01-06T07:39:02.302Z'),
+	('002_accounts', '2027-01-06T07:39:02.340Z');
 INSERT INTO migrations.kysely_migration_lock (id, is_locked) VALUES
 	('migration_lock', 0);
 INSERT INTO public.bill_trips (bill_id, trip_id, quantity, rate, amount) VALUES
-	('099c850a-5a7e-47a3-8347-a73daef6513b', '8d583cee-6fed-4068-8315-669332f5a7b9', 27.340, 510.0000, 13943.40),
-	('8a98cbf3-e7e5-4fd3-87c2-f5faf05edb33', '974ab9b0-272c-484a-8557-59a8d81e8e90', 25.995, 595.0000, 15467.03),
-	('b32d2492-5597-4154-82a2-ab112b222ed1', '26d300a7-cc71-4958-8474-894cf0a87c73', 22.765, 480.0000, 10927.20),
-	('8f4b3bce-f430-436d-8c92-0032ebdf8c98', 'f8537cfd-9fe3-4abe-8384-6dd75d5ed68e', 20.660, 780.0000, 16114.80),
-	('013a166c-4758-43a7-8e6e-23bbd5388c0a', 'e7a63d10-de4e-4796-8168-220b1e3b6291', 25.800, 510.0000, 13158.00),
-	('461c88c1-3aba-4af3-8973-36cca4098b5c', '8715beaf-be90-46e9-8530-54c2e3bdcd00', 18.010, 630.0000, 11346.30),
-	('77a55eea-8148-4aaa-8f63-f8acf89248df', 'e817dd65-fc46-4436-8711-82ae16ba4dfa', 23.320, 630.0000, 14691.60),
-	('fb41542e-8be0-47e3-8574-35d4ccf91c35', '43c6d5cd-8e8a-416a-80d5-a407ae7cddf0', 18.290, 630.0000, 11522.70),
-	('25b25fba-2180-459d-87b9-fbce8545bbbf', '18838b10-14bd-49cb-8b6a-614144a1e984', 20.250, 630.0000, 12757.50),
-	('0ea123b9-2d98-446d-858e-832eb9ba3aaa', '896a6afd-5fe5-4011-8fd3-f1ec823907d1', 23.200, 895.0000, 20764.00),
-	('964a8ccd-715d-4c0d-8625-39c74c68d7dc', 'a6d1207e-ced0-4a1f-85f1-5f943dafb368', 18.345, 640.0000, 11740.80);
+	('265a03c6-5fee-4268-8a5f-a4654173cc9f', 'c466ccd1-415c-42d0-84d1-4c80a8e94355', 21.260, 900.0000, 19134.00),
+	('2e53e7e4-bca1-44c7-8be8-dc016768f921', '5240e9b2-17fc-408d-870e-a19edd8d1cd0', 18.940, 405.0000, 7670.70),
+	('8a9557e2-820e-4add-8610-cf4ed07b10f5', 'b81bf3b5-f366-48df-875e-9d3050ad5d8c', 22.005, 570.0000, 12542.85),
+	('1c88db4d-1f53-466f-82c4-3055a05427db', 'bd6faced-d3d2-48e8-8121-028b39e4fd26', 23.480, 420.0000, 9861.60),
+	('0d433a86-c184-4fc9-8502-3cf3471eb231', '46d1f0e4-7545-4281-87d0-16b51be1e252', 19.645, 570.0000, 11197.65),
+	('dfae6fd9-e6d2-427b-8d98-0c30e6a44bff', 'c2247a9e-4252-4fb3-8a05-6ef434b48615', 26.175, 720.0000, 18846.00),
+	('60a6b4e4-ab21-4f69-81cc-b581ff8fb02f', 'fa94faf4-b1fd-433a-8d5b-0f9045f0c5ff', 27.250, 720.0000, 19620.00),
+	('8871e9c6-19e8-431e-841b-7dda2225e435', 'e7b57ff0-5926-48b6-8055-1ae5c2c52f0e', 26.175, 570.0000, 14919.75),
+	('7a2d5c16-956e-4f9e-800e-ee7010894a59', 'b13f2cb6-fefe-44dc-8105-0f32b02b6403', 24.500, 640.0000, 15680.00),
+	('34240308-dc83-4be7-8f46-9a307ded7a95', 'f1500891-df49-4d08-830a-42be3290430a', 27.520, 755.0000, 20777.60),
+	('b71a0ddf-66e4-49b0-8374-0c96b3443084', 'e63d8198-7ff8-46ea-8dd7-cef38151ba1f', 26.125, 855.0000, 22336.88);
 INSERT INTO public.bills (id, company_id, bill_no, date, party_id, quantity, rate, gross, deductions, net, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('099c850a-5a7e-47a3-8347-a73daef6513b', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-001', '2025-12-17', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 27.340, 510.0000, 13943.40, 0.00, 13943.40, 1),
-	('8a98cbf3-e7e5-4fd3-87c2-f5faf05edb33', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-002', '2026-01-14', 'a5310a8a-d80a-4661-82ac-2039e7b3f239', 25.995, 595.0000, 15467.03, 150.00, 15317.03, 2),
-	('b32d2492-5597-4154-82a2-ab112b222ed1', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-003', '2026-02-18', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 22.765, 480.0000, 10927.20, 100.00, 10827.20, 3),
-	('8f4b3bce-f430-436d-8c92-0032ebdf8c98', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-004', '2026-03-25', '87ae8cc9-bc8d-466b-85da-67ab27da4f3e', 20.660, 780.0000, 16114.80, 400.00, 15714.80, 4),
-	('013a166c-4758-43a7-8e6e-23bbd5388c0a', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-005', '2026-04-22', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 25.800, 510.0000, 13158.00, 150.00, 13008.00, 5),
-	('461c88c1-3aba-4af3-8973-36cca4098b5c', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-006', '2026-05-27', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 18.010, 630.0000, 11346.30, 100.00, 11246.30, 6),
-	('77a55eea-8148-4aaa-8f63-f8acf89248df', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-007', '2026-07-08', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 23.320, 630.0000, 14691.60, 0.00, 14691.60, 7),
-	('fb41542e-8be0-47e3-8574-35d4ccf91c35', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-008', '2026-09-02', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 18.290, 630.0000, 11522.70, 0.00, 11522.70, 8),
-	('25b25fba-2180-459d-87b9-fbce8545bbbf', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-009', '2026-10-14', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 20.250, 630.0000, 12757.50, 0.00, 12757.50, 9),
-	('0ea123b9-2d98-446d-858e-832eb9ba3aaa', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-010', '2026-11-18', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 23.200, 895.0000, 20764.00, 150.00, 20614.00, 10),
-	('964a8ccd-715d-4c0d-8625-39c74c68d7dc', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'B-011', '2026-12-16', 'b2b12e60-2b0e-4dfb-8ea8-ccaebebedc8e', 18.345, 640.0000, 11740.80, 0.00, 11740.80, 11);
+	('265a03c6-5fee-4268-8a5f-a4654173cc9f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-001', '2025-12-17', '5b158a80-76c0-4e8f-8726-1ded92f53da4', 21.260, 900.0000, 19134.00, 0.00, 19134.00, 1),
+	('2e53e7e4-bca1-44c7-8be8-dc016768f921', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-002', '2026-01-14', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', 18.940, 405.0000, 7670.70, 500.00, 7170.70, 2),
+	('8a9557e2-820e-4add-8610-cf4ed07b10f5', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-003', '2026-02-18', '7bace232-8919-4bd2-8aa5-da44dcc88303', 22.005, 570.0000, 12542.85, 500.00, 12042.85, 3),
+	('1c88db4d-1f53-466f-82c4-3055a05427db', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-004', '2026-03-25', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 23.480, 420.0000, 9861.60, 300.00, 9561.60, 4),
+	('0d433a86-c184-4fc9-8502-3cf3471eb231', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-005', '2026-04-22', '7bace232-8919-4bd2-8aa5-da44dcc88303', 19.645, 570.0000, 11197.65, 0.00, 11197.65, 5),
+	('dfae6fd9-e6d2-427b-8d98-0c30e6a44bff', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-006', '2026-05-27', '03f83555-fdfe-4682-8568-0745aaa8961a', 26.175, 720.0000, 18846.00, 0.00, 18846.00, 6),
+	('60a6b4e4-ab21-4f69-81cc-b581ff8fb02f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-007', '2026-07-08', '03f83555-fdfe-4682-8568-0745aaa8961a', 27.250, 720.0000, 19620.00, 0.00, 19620.00, 7),
+	('8871e9c6-19e8-431e-841b-7dda2225e435', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-008', '2026-09-02', '7bace232-8919-4bd2-8aa5-da44dcc88303', 26.175, 570.0000, 14919.75, 0.00, 14919.75, 8),
+	('7a2d5c16-956e-4f9e-800e-ee7010894a59', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-009', '2026-10-14', '7bace232-8919-4bd2-8aa5-da44dcc88303', 24.500, 640.0000, 15680.00, 0.00, 15680.00, 9),
+	('34240308-dc83-4be7-8f46-9a307ded7a95', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-010', '2026-11-18', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', 27.520, 755.0000, 20777.60, 0.00, 20777.60, 10),
+	('b71a0ddf-66e4-49b0-8374-0c96b3443084', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-011', '2026-12-16', '03f83555-fdfe-4682-8568-0745aaa8961a', 26.125, 855.0000, 22336.88, 350.00, 21986.88, 11);
 INSERT INTO public.companies (id, name, gstin, pan, address, phone, email, fy_start_month) VALUES
-	('79c7cd75-3e53-4b15-8564-50a8a295753a', 'Sahyadri Roadlines', '27AAAAA0000A1Z5', 'AAAAA0000A', 'Plot 14, Transport Nagar
+	('6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Sahyadri Roadlines', '27AAAAA0000A1Z5', 'AAAAA0000A', 'Plot 14, Transport Nagar
 Nigdi, Pune 411044
 Maharashtra', '+91 55501 00100', 'office@sahyadri-roadlines.example', 4);
 INSERT INTO public.drivers (id, company_id, name) VALUES
-	('4fe0079b-3ef4-477d-8fc5-a1656aeb2141', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 01'),
-	('ad2c0fc3-00b9-470a-87c6-30c4f2257b91', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 15'),
-	('e224a8f3-fb1c-47f5-87c1-49b29319ebdc', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 02'),
-	('ae2a9156-bec4-48e9-8f75-ff659f22b438', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 03'),
-	('cef0983f-a74d-41db-8973-94235ef35943', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 04'),
-	('2efe4744-264f-4d6c-8d4f-361993ed34eb', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 05'),
-	('9252fb48-e344-4eab-8c72-bac0d4815a8b', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 06'),
-	('12c9c98f-fc5f-4c74-8000-599861170b59', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 16'),
-	('908f025c-0920-49ef-81c4-ef3a01109462', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 07'),
-	('297b2207-40e6-4cb7-8dd8-17ab91d36bfa', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 08'),
-	('a439e5fd-60b8-42f6-8b9b-cf99db604187', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 09'),
-	('5f33ac5f-443d-4a85-8f77-33c502ab7d9c', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 10'),
-	('0a3b955d-cbf2-4f6f-8dd6-e166f4ecc412', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 11'),
-	('04379259-6bf0-43a9-8a2f-3637094819a4', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 17'),
-	('366ea6d8-9ae9-440d-8b33-0a10b06cab89', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 12'),
-	('26c3274f-37df-415a-8c55-b9fb563ba06b', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 13'),
-	('922b4a45-b2c8-47a7-8a26-24fd3f86d4ef', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Driver 14');
+	('3df05ef2-c031-4db7-8956-9007d9a68d0d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 01'),
+	('d0e64e6b-747b-4a0e-8609-5a1fdb212293', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 15'),
+	('c11f0a29-0439-4ffd-8709-af947d6b9316', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 02'),
+	('31767baa-a35c-4e68-8406-5ff8386c0eb9', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 03'),
+	('951019e4-939f-4c27-8001-a44839fc18cc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 04'),
+	('de988949-28a4-4ed8-802a-b591eac5206f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 05'),
+	('3764d737-0735-488b-8793-cd82e2b5b03a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 06'),
+	('df48313b-0539-4437-8fce-e12e00204e60', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 16'),
+	('b6000338-f0b8-4f12-8cb8-b24421401693', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 07'),
+	('deb74e69-5c5c-44c2-89bc-2c5c76bf03f6', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 08'),
+	('2d4330bb-abc9-44d6-8f0d-9f818242630e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 09'),
+	('45248ea1-c656-4823-89f5-8a5c2f613e70', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 10'),
+	('7faeee70-25b1-4980-8f70-5317e4efb67d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 11'),
+	('1edc0b68-d5b4-4c90-89be-bb0c64c422a2', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 17'),
+	('7ea9f47c-8528-40ab-8f97-332f04ee4a8d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 12'),
+	('2208a276-9d7b-485d-8962-68cb4bb55e11', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 13'),
+	('885304f6-914d-4e7a-8634-43f4c2a5cc0e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 14');
 INSERT INTO public.fuel_entries (id, company_id, date, truck_id, pump, litres, amount, mode, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('fce20433-cf36-45fd-8b70-330838912cd8', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-05-19', '1139bcf4-884f-421b-8f71-73580fb92a29', 'Ghat Road Service Station', 53.000, 4793.32, 'credit', 1),
-	('bb82d1ad-f87b-44c8-8371-d2a976131672', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-07-01', '1139bcf4-884f-421b-8f71-73580fb92a29', 'Ghat Road Service Station', 76.000, 7015.56, 'credit', 2),
-	('2156340b-b4fc-4d0c-8254-f060509e4a6c', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2027-01-06', 'a2cbf94d-e691-4cd5-8f3a-baf5b223523e', 'Ghat Road Service Station', 100.000, 9257.00, 'credit', 3);
+	('aeb85001-f1da-479f-848b-a67d466a99ff', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-01-06', 'bc1dd337-77f0-4554-8d15-656acf0f9447', 'Chakan Diesel Point', 99.000, 9079.29, 'credit', 1),
+	('517dd97d-50f5-4f5d-8009-a70e7d57e73f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-10-04', '7c7b3c93-50fa-4968-89a9-0a54292eadeb', 'Highway Fuels', 60.000, 5474.40, 'credit', 2),
+	('4817edfc-0b42-4d7a-8b93-3f9fb6e8f9f1', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2027-01-06', 'fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', 'Nashik Phata Fuels', 98.000, 9011.10, 'cash', 3);
 INSERT INTO public.invoice_lines (invoice_id, description, hsn, quantity, rate, amount, gst_rate, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('f43f8cd6-6103-46af-868b-32c08641c6aa', 'Carriage of steel coils to Panvel', '996511', 27.340, 510.0000, 13943.40, 5.0000, 1),
-	('f43f8cd6-6103-46af-868b-32c08641c6aa', 'Loading and unloading', '996719', 1.000, 1750.0000, 1750.00, 5.0000, 2),
-	('99075e4c-e060-4a02-83ed-ef5685105f28', 'Carriage of urea to Solapur', '996511', 25.995, 595.0000, 15467.03, 18.0000, 3),
-	('6ecc2f1f-89af-4377-8912-353f684173a9', 'Carriage of cement to Hyderabad', '996511', 22.765, 480.0000, 10927.20, 18.0000, 4),
-	('6ecc2f1f-89af-4377-8912-353f684173a9', 'Loading and unloading', '996719', 1.000, 1250.0000, 1250.00, 18.0000, 5),
-	('646fbb69-6ae2-4641-8120-2dc05d835a07', 'Carriage of soya meal to Ratnagiri', '996511', 20.660, 780.0000, 16114.80, 5.0000, 6),
-	('e5b07284-39f5-4436-8305-68d099ed5cb0', 'Carriage of steel coils to Panvel', '996511', 25.800, 510.0000, 13158.00, 5.0000, 7),
-	('da3f560e-6cc0-46fb-8b2e-4b6ee2f5d3fe', 'Carriage of cement to Sangli', '996511', 18.010, 630.0000, 11346.30, 18.0000, 8),
-	('a8189e99-4e44-4e9b-8f7c-c240915334c9', 'Carriage of cement to Sangli', '996511', 23.320, 630.0000, 14691.60, 18.0000, 9),
-	('a8189e99-4e44-4e9b-8f7c-c240915334c9', 'Loading and unloading', '996719', 1.000, 1000.0000, 1000.00, 18.0000, 10),
-	('6c2369ac-64d0-4841-818c-d82fdc694ca9', 'Carriage of cement to Sangli', '996511', 18.290, 630.0000, 11522.70, 18.0000, 11),
-	('a06113be-7ab6-4d75-80f6-ca6184370d66', 'Carriage of cement to Sangli', '996511', 20.250, 630.0000, 12757.50, 18.0000, 12),
-	('a06113be-7ab6-4d75-80f6-ca6184370d66', 'Loading and unloading', '996719', 1.000, 2000.0000, 2000.00, 18.0000, 13),
-	('2c1e5f2d-1431-4028-8ca5-313ec542a1a4', 'Carriage of steel coils to Nanded', '996511', 23.200, 895.0000, 20764.00, 5.0000, 14),
-	('87080ed5-8c14-4ed3-8aa2-273b5caff67c', 'Carriage of sugar to Bhiwandi', '996511', 18.345, 640.0000, 11740.80, 18.0000, 15),
-	('87080ed5-8c14-4ed3-8aa2-273b5caff67c', 'Loading and unloading', '996719', 1.000, 1750.0000, 1750.00, 18.0000, 16);
+	('2868f247-9325-4654-8c25-553d330dcbb7', 'Carriage of crushed stone to Ratnagiri', '996511', 21.260, 900.0000, 19134.00, 18.0000, 1),
+	('2868f247-9325-4654-8c25-553d330dcbb7', 'Loading and unloading', '996719', 1.000, 1500.0000, 1500.00, 18.0000, 2),
+	('57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', 'Carriage of sugar to Mumbai', '996511', 18.940, 405.0000, 7670.70, 18.0000, 3),
+	('57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', 'Loading and unloading', '996719', 1.000, 1250.0000, 1250.00, 18.0000, 4),
+	('b584ce2b-0c6d-40a3-84ea-d31ab640286e', 'Carriage of cement to Kolhapur', '996511', 22.005, 570.0000, 12542.85, 18.0000, 5),
+	('c55744f2-34b5-468c-8a7f-af7573cbe772', 'Carriage of urea to Solapur', '996511', 23.480, 420.0000, 9861.60, 18.0000, 6),
+	('c55744f2-34b5-468c-8a7f-af7573cbe772', 'Loading and unloading', '996719', 1.000, 1500.0000, 1500.00, 18.0000, 7),
+	('5a9a6d54-1ed5-4fe3-89c4-49fbb0467732', 'Carriage of cement to Kolhapur', '996511', 19.645, 570.0000, 11197.65, 18.0000, 8),
+	('7c109f1f-80d7-4a2b-86bf-931e05b13a45', 'Carriage of steel coils to Satara', '996511', 26.175, 720.0000, 18846.00, 5.0000, 9),
+	('f019d40f-2430-406e-8186-0086efbfce5d', 'Carriage of steel coils to Satara', '996511', 27.250, 720.0000, 19620.00, 5.0000, 10),
+	('a8bf715c-9c09-4e88-8a42-fccc2d1faac0', 'Carriage of cement to Kolhapur', '996511', 26.175, 570.0000, 14919.75, 18.0000, 11),
+	('ed36751e-753f-4ac8-84b8-684cefe7b0bb', 'Carriage of cement to Chiplun', '996511', 24.500, 640.0000, 15680.00, 18.0000, 12),
+	('4d073c46-4481-4387-8a6d-060ea679b64f', 'Carriage of soya meal to Jalna', '996511', 27.520, 755.0000, 20777.60, 5.0000, 13),
+	('4d073c46-4481-4387-8a6d-060ea679b64f', 'Loading and unloading', '996719', 1.000, 2000.0000, 2000.00, 5.0000, 14),
+	('a1669890-4187-4e5e-8f8e-d0e5121f3633', 'Carriage of steel coils to Nashik', '996511', 26.125, 855.0000, 22336.88, 5.0000, 15);
 INSERT INTO public.invoices (id, company_id, invoice_no, date, due_date, party_id, customer_name, contact, status, taxable, cgst, sgst, igst, total, paid, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('f43f8cd6-6103-46af-868b-32c08641c6aa', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-001', '2025-12-17', '2026-01-16', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'Konkan Steels', '55502 10001', 'billed', 15693.40, 0.00, 0.00, 784.67, 16478.07, 16478.07, 1),
-	('99075e4c-e060-4a02-83ed-ef5685105f28', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-002', '2026-01-14', '2026-02-13', 'a5310a8a-d80a-4661-82ac-2039e7b3f239', 'Sinhagad Fertilisers', '55502 10004', 'billed', 15467.03, 0.00, 0.00, 2784.07, 18251.10, 18251.10, 2),
-	('6ecc2f1f-89af-4377-8912-353f684173a9', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-003', '2026-02-18', '2026-03-20', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Lonar Cement', '55502 10000', 'billed', 12177.20, 1095.95, 1095.95, 0.00, 14369.10, 14369.10, 3),
-	('646fbb69-6ae2-4641-8120-2dc05d835a07', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-004', '2026-03-25', '2026-05-09', '87ae8cc9-bc8d-466b-85da-67ab27da4f3e', 'Godavari Agro Foods', '55502 10003', 'billed', 16114.80, 402.87, 402.87, 0.00, 16920.54, 16920.54, 4),
-	('e5b07284-39f5-4436-8305-68d099ed5cb0', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-005', '2026-04-22', '2026-05-22', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'Konkan Steels', '55502 10001', 'billed', 13158.00, 0.00, 0.00, 657.90, 13815.90, 13815.90, 5),
-	('da3f560e-6cc0-46fb-8b2e-4b6ee2f5d3fe', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-006', '2026-05-27', '2026-06-26', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Lonar Cement', '55502 10000', 'billed', 11346.30, 1021.17, 1021.17, 0.00, 13388.64, 13388.64, 6),
-	('a8189e99-4e44-4e9b-8f7c-c240915334c9', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-007', '2026-07-08', '2026-08-07', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Lonar Cement', '55502 10000', 'billed', 15691.60, 1412.25, 1412.25, 0.00, 18516.10, 18516.10, 7),
-	('6c2369ac-64d0-4841-818c-d82fdc694ca9', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-008', '2026-09-02', '2026-10-02', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Lonar Cement', '55502 10000', 'billed', 11522.70, 1037.05, 1037.05, 0.00, 13596.80, 0.00, 8),
-	('a06113be-7ab6-4d75-80f6-ca6184370d66', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-009', '2026-10-14', '2026-11-13', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Lonar Cement', '55502 10000', 'billed', 14757.50, 1328.18, 1328.18, 0.00, 17413.86, 0.00, 9),
-	('2c1e5f2d-1431-4028-8ca5-313ec542a1a4', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-010', '2026-11-18', '2026-12-18', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'Konkan Steels', '55502 10001', 'billed', 20764.00, 0.00, 0.00, 1038.20, 21802.20, 8000.00, 10),
-	('87080ed5-8c14-4ed3-8aa2-273b5caff67c', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'INV-011', '2026-12-16', '2027-01-06', 'b2b12e60-2b0e-4dfb-8ea8-ccaebebedc8e', 'Deccan Sugar Mills', '55502 10002', 'billed', 13490.80, 1214.17, 1214.17, 0.00, 15919.14, 0.00, 11);
+	('2868f247-9325-4654-8c25-553d330dcbb7', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-001', '2025-12-17', '2026-01-07', '5b158a80-76c0-4e8f-8726-1ded92f53da4', 'Shivneri Infra Projects', '55502 10006', 'billed', 20634.00, 1857.06, 1857.06, 0.00, 24348.12, 24348.12, 1),
+	('57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-002', '2026-01-14', '2026-02-04', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', 'Om Sai Sugar Mills', '55502 10002', 'billed', 8920.70, 802.87, 802.87, 0.00, 10526.44, 10526.44, 2),
+	('b584ce2b-0c6d-40a3-84ea-d31ab640286e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-003', '2026-02-18', '2026-03-20', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'billed', 12542.85, 1128.86, 1128.86, 0.00, 14800.57, 14800.57, 3),
+	('c55744f2-34b5-468c-8a7f-af7573cbe772', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-004', '2026-03-25', '2026-04-24', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'Bhima Fertilisers', '55502 10004', 'billed', 11361.60, 0.00, 0.00, 2045.09, 13406.69, 13406.69, 4),
+	('5a9a6d54-1ed5-4fe3-89c4-49fbb0467732', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-005', '2026-04-22', '2026-05-22', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'billed', 11197.65, 1007.79, 1007.79, 0.00, 13213.23, 13213.23, 5),
+	('7c109f1f-80d7-4a2b-86bf-931e05b13a45', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-006', '2026-05-27', '2026-06-26', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Jai Malhar Steels', '55502 10001', 'billed', 18846.00, 0.00, 0.00, 942.30, 19788.30, 19788.30, 6),
+	('f019d40f-2430-406e-8186-0086efbfce5d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-007', '2026-07-08', '2026-08-07', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Jai Malhar Steels', '55502 10001', 'billed', 19620.00, 0.00, 0.00, 981.00, 20601.00, 20601.00, 7),
+	('a8bf715c-9c09-4e88-8a42-fccc2d1faac0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-008', '2026-09-02', '2026-10-02', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'billed', 14919.75, 1342.78, 1342.78, 0.00, 17605.31, 0.00, 8),
+	('ed36751e-753f-4ac8-84b8-684cefe7b0bb', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-009', '2026-10-14', '2026-11-13', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'non_billed', 15680.00, 1411.20, 1411.20, 0.00, 18502.40, 7000.00, 9),
+	('4d073c46-4481-4387-8a6d-060ea679b64f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-010', '2026-11-18', '2027-01-02', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', 'Raigad Agro Foods', '55502 10003', 'billed', 22777.60, 569.44, 569.44, 0.00, 23916.48, 9000.00, 10),
+	('a1669890-4187-4e5e-8f8e-d0e5121f3633', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-011', '2026-12-16', '2027-01-15', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Jai Malhar Steels', '55502 10001', 'non_billed', 22336.88, 0.00, 0.00, 1116.84, 23453.72, 0.00, 11);
 INSERT INTO public.parties (id, company_id, name, contact, credit_days) VALUES
-	('ddce576d-3c03-4f36-884a-04c1c7ea0c7c', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Lonar Cement', '55502 10000', 30),
-	('0182ce8f-0071-4c5b-8cd2-c76e0f834daf', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Konkan Steels', '55502 10001', 30),
-	('b2b12e60-2b0e-4dfb-8ea8-ccaebebedc8e', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Deccan Sugar Mills', '55502 10002', 21),
-	('87ae8cc9-bc8d-466b-85da-67ab27da4f3e', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Godavari Agro Foods', '55502 10003', 45),
-	('a5310a8a-d80a-4661-82ac-2039e7b3f239', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Sinhagad Fertilisers', '55502 10004', 30),
-	('5afe1492-803b-4ab6-8317-f9484372779a', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Koyna Minerals', '55502 10005', 30),
-	('1cc145d7-e715-4b17-8e10-0688db07f63e', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Ajanta Infra Projects', '55502 10006', 21),
-	('2417c316-1f49-46f4-802c-1f3bf8f827d8', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Panchganga Paper Mills', NULL, 45),
-	('0c4d9699-e283-4dd7-80a7-9559ac7d5691', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'Jai Malhar Cement', '55502 10008', 30);
+	('7bace232-8919-4bd2-8aa5-da44dcc88303', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Panchganga Cement', '55502 10000', 30),
+	('03f83555-fdfe-4682-8568-0745aaa8961a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Jai Malhar Steels', '55502 10001', 30),
+	('1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Om Sai Sugar Mills', '55502 10002', 21),
+	('99445a5a-52b4-4514-8b9f-c0830dd6ed04', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Raigad Agro Foods', '55502 10003', 45),
+	('acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Bhima Fertilisers', '55502 10004', 30),
+	('fae9e15a-dc2f-4a30-8e34-34c6b91d6ced', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Varna Minerals', '55502 10005', 30),
+	('5b158a80-76c0-4e8f-8726-1ded92f53da4', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Shivneri Infra Projects', '55502 10006', 21),
+	('71d381e7-7ea1-42b3-8ec5-79db11451918', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Indrayani Paper Mills', NULL, 45),
+	('962119d1-141d-47f5-825a-4cbc8a58a7b4', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Kalsubai Cement', '55502 10008', 30);
 INSERT INTO public.receipts (id, company_id, date, party_id, invoice_id, amount, mode, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('4fce71b6-f20f-4585-8806-8c2cb337d285', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-01-28', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'f43f8cd6-6103-46af-868b-32c08641c6aa', 16478.07, 'bank', 1),
-	('559bb7c0-0a05-4be8-8452-cc9e8627c641', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-02-03', 'a5310a8a-d80a-4661-82ac-2039e7b3f239', '99075e4c-e060-4a02-83ed-ef5685105f28', 18251.10, 'bank', 2),
-	('31089950-d288-43da-8994-a4fd09708e28', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-03-23', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', '6ecc2f1f-89af-4377-8912-353f684173a9', 14369.10, 'bank', 3),
-	('f3b3d148-aec0-4d88-88ae-865e5504d145', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-05-15', '87ae8cc9-bc8d-466b-85da-67ab27da4f3e', '646fbb69-6ae2-4641-8120-2dc05d835a07', 16920.54, 'bank', 4),
-	('2401d8cf-512d-418b-85a6-f1dbd9ab83d3', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-05-23', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'e5b07284-39f5-4436-8305-68d099ed5cb0', 13815.90, 'bank', 5),
-	('545b85c0-ddf3-4dca-8f6d-be382dc88a56', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-06-20', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'da3f560e-6cc0-46fb-8b2e-4b6ee2f5d3fe', 13388.64, 'bank', 6),
-	('970fa780-dbc1-4afb-8aff-2cfb36ac4b56', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-08-02', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'a8189e99-4e44-4e9b-8f7c-c240915334c9', 18516.10, 'cash', 7),
-	('68fd6ea3-ee57-4977-8f0e-15c522941991', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-12-20', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', '2c1e5f2d-1431-4028-8ca5-313ec542a1a4', 8000.00, 'bank', 8),
-	('5daf8083-1c57-409b-8250-bcc16ea5c0ee', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-12-23', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', NULL, 15000.00, 'bank', 9),
-	('14d002cf-4261-448c-89e9-041937da0096', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-12-30', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', NULL, 5000.00, 'bank', 10),
-	('0b3a0410-a31c-4355-8b2e-890b22fcc55e', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2027-01-06', '0c4d9699-e283-4dd7-80a7-9559ac7d5691', NULL, 10000.00, 'bank', 11);
+	('815f7094-67d7-45c3-8cfb-ffc25cb2fc13', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2025-12-24', '5b158a80-76c0-4e8f-8726-1ded92f53da4', '2868f247-9325-4654-8c25-553d330dcbb7', 24348.12, 'cash', 1),
+	('d8a8abcb-570a-43d2-8931-e921921ca9a7', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-01-31', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', '57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', 10526.44, 'bank', 2),
+	('8f8d9fda-723c-4584-8eb3-afe4cddcd9c0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-03-28', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'b584ce2b-0c6d-40a3-84ea-d31ab640286e', 14800.57, 'bank', 3),
+	('ee857415-d513-4d93-854c-9d39d9f61102', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-04-16', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'c55744f2-34b5-468c-8a7f-af7573cbe772', 13406.69, 'bank', 4),
+	('46242e0b-2e44-48d3-85c9-cc00c79b837a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-05-14', '7bace232-8919-4bd2-8aa5-da44dcc88303', '5a9a6d54-1ed5-4fe3-89c4-49fbb0467732', 13213.23, 'bank', 5),
+	('b43ccf29-50cf-4708-892b-44060a5268c0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-07-03', '03f83555-fdfe-4682-8568-0745aaa8961a', '7c109f1f-80d7-4a2b-86bf-931e05b13a45', 19788.30, 'bank', 6),
+	('f75e8082-c0b5-48d9-842e-add1fc42df5c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-08-08', '03f83555-fdfe-4682-8568-0745aaa8961a', 'f019d40f-2430-406e-8186-0086efbfce5d', 20601.00, 'cash', 7),
+	('b58fa29a-8ee2-48a6-861e-4a6f167fef5f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-11-11', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'ed36751e-753f-4ac8-84b8-684cefe7b0bb', 7000.00, 'bank', 8),
+	('ee3c4468-2e54-44ef-8ff5-808d66a91629', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-23', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', '4d073c46-4481-4387-8a6d-060ea679b64f', 9000.00, 'bank', 9),
+	('10162bca-e077-4421-8336-78956901d202', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-23', '03f83555-fdfe-4682-8568-0745aaa8961a', NULL, 25000.00, 'bank', 10),
+	('c7aac3fa-4fa1-4687-8eff-56101c161038', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-30', '7bace232-8919-4bd2-8aa5-da44dcc88303', NULL, 15000.00, 'bank', 11),
+	('461e5022-fcf1-42ed-81b3-4c16ba043068', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2027-01-06', '962119d1-141d-47f5-825a-4cbc8a58a7b4', NULL, 5000.00, 'cash', 12);
 INSERT INTO public.trips (id, company_id, date, truck_id, driver_id, party_id, destination, material, gross_wt, tare_wt, net_wt, challan_no, slip_no, rate, freight, advance, bill_id, voucher_id, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('8d583cee-6fed-4068-8315-669332f5a7b9', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2025-12-06', '9be48d70-8070-403a-8022-afcc13129249', NULL, '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'Panvel', 'Steel coils', 39.134, 11.794, 27.340, '4001', 'S-1', 510.0000, 13943.40, 2000.00, '099c850a-5a7e-47a3-8347-a73daef6513b', '97bfb155-501c-4e2e-83d0-0fca252c309d', 1),
-	('974ab9b0-272c-484a-8557-59a8d81e8e90', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-01-06', '21708162-c222-4bab-8555-ecc99efea1fe', 'cef0983f-a74d-41db-8973-94235ef35943', 'a5310a8a-d80a-4661-82ac-2039e7b3f239', 'Solapur', 'Urea', 37.141, 11.146, 25.995, '4002', 'S-2', 595.0000, 15467.03, 2000.00, '8a98cbf3-e7e5-4fd3-87c2-f5faf05edb33', '409ff2a9-0fbb-4d0c-8735-a250e6fab96f', 2),
-	('26d300a7-cc71-4958-8474-894cf0a87c73', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-02-09', '9be48d70-8070-403a-8022-afcc13129249', 'e224a8f3-fb1c-47f5-87c1-49b29319ebdc', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Hyderabad', 'Cement', 34.574, 11.809, 22.765, '4003', 'S-3', 480.0000, 10927.20, 1500.00, 'b32d2492-5597-4154-82a2-ab112b222ed1', '38b22ea7-35cb-4fdb-8077-34a9193802b6', 3),
-	('f8537cfd-9fe3-4abe-8384-6dd75d5ed68e', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-03-13', '891a24c0-2bb9-4b06-8b42-e707d1d17668', '4fe0079b-3ef4-477d-8fc5-a1656aeb2141', '87ae8cc9-bc8d-466b-85da-67ab27da4f3e', 'Ratnagiri', 'Soya meal', 31.162, 10.502, 20.660, '4004', 'S-4', 780.0000, 16114.80, 2000.00, '8f4b3bce-f430-436d-8c92-0032ebdf8c98', 'd7651f28-1d79-4b05-8848-0602bd33a15a', 4),
-	('e7a63d10-de4e-4796-8168-220b1e3b6291', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-04-14', '1276ac04-261e-4daa-8f21-a4f531b5d549', '908f025c-0920-49ef-81c4-ef3a01109462', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'Panvel', 'Steel coils', 34.890, 9.090, 25.800, '4005', 'S-5', 510.0000, 13158.00, 500.00, '013a166c-4758-43a7-8e6e-23bbd5388c0a', 'ea211a57-0030-4430-83e2-8459a656705e', 5),
-	('8715beaf-be90-46e9-8530-54c2e3bdcd00', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-05-19', '1139bcf4-884f-421b-8f71-73580fb92a29', '922b4a45-b2c8-47a7-8a26-24fd3f86d4ef', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Sangli', 'Cement', 27.309, 9.299, 18.010, '4006', 'S-6', 630.0000, 11346.30, 500.00, '461c88c1-3aba-4af3-8973-36cca4098b5c', '95779de2-0c0a-45c9-86a0-b1aa931d602e', 6),
-	('e817dd65-fc46-4436-8711-82ae16ba4dfa', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-07-01', '1139bcf4-884f-421b-8f71-73580fb92a29', '922b4a45-b2c8-47a7-8a26-24fd3f86d4ef', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Sangli', 'Cement', 32.536, 9.216, 23.320, '4007', 'S-7', 630.0000, 14691.60, 500.00, '77a55eea-8148-4aaa-8f63-f8acf89248df', 'ea372950-162f-4459-8bb8-1e81738ffc11', 7),
-	('43c6d5cd-8e8a-416a-80d5-a407ae7cddf0', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-08-22', '9be48d70-8070-403a-8022-afcc13129249', NULL, 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Sangli', 'Cement', 29.971, 11.681, 18.290, '4008', 'S-8', 630.0000, 11522.70, 0.00, 'fb41542e-8be0-47e3-8574-35d4ccf91c35', '1e076956-5b12-4e48-8fac-cf928d42038c', 8),
-	('18838b10-14bd-49cb-8b6a-614144a1e984', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-10-04', '1b17c83f-f47d-4981-8577-e66af9cdf463', '366ea6d8-9ae9-440d-8b33-0a10b06cab89', 'ddce576d-3c03-4f36-884a-04c1c7ea0c7c', 'Sangli', 'Cement', 32.123, 11.873, 20.250, '4009', 'S-9', 630.0000, 12757.50, 500.00, '25b25fba-2180-459d-87b9-fbce8545bbbf', 'a3123aac-9702-4277-8956-32a0a58d9b50', 9),
-	('896a6afd-5fe5-4011-8fd3-f1ec823907d1', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-11-06', '21708162-c222-4bab-8555-ecc99efea1fe', 'cef0983f-a74d-41db-8973-94235ef35943', '0182ce8f-0071-4c5b-8cd2-c76e0f834daf', 'Nanded', 'Steel coils', 34.451, 11.251, 23.200, '4010', 'S-10', 895.0000, 20764.00, 0.00, '0ea123b9-2d98-446d-858e-832eb9ba3aaa', '4b8b196f-7e9a-4435-8d2b-d1a3bee217aa', 10),
-	('a6d1207e-ced0-4a1f-85f1-5f943dafb368', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2026-12-06', '891a24c0-2bb9-4b06-8b42-e707d1d17668', 'ad2c0fc3-00b9-470a-87c6-30c4f2257b91', 'b2b12e60-2b0e-4dfb-8ea8-ccaebebedc8e', 'Bhiwandi', 'Sugar', 28.943, 10.598, 18.345, '4011', 'S-11', 640.0000, 11740.80, 1500.00, '964a8ccd-715d-4c0d-8625-39c74c68d7dc', '86efcef5-c8ff-44a9-8053-fcef330f436d', 11),
-	('e0da3fb1-ebb4-404d-8a4a-354a694b639f', '79c7cd75-3e53-4b15-8564-50a8a295753a', '2027-01-06', 'a2cbf94d-e691-4cd5-8f3a-baf5b223523e', 'ae2a9156-bec4-48e9-8f75-ff659f22b438', '87ae8cc9-bc8d-466b-85da-67ab27da4f3e', 'Ratnagiri', 'Soya meal', 31.048, 11.648, 19.400, '4012', 'S-12', 780.0000, 15132.00, 0.00, NULL, NULL, 12);
+	('c466ccd1-415c-42d0-84d1-4c80a8e94355', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2025-12-06', 'f458a11d-4d35-4e42-8ef6-b8385bd436e2', 'deb74e69-5c5c-44c2-89bc-2c5c76bf03f6', '5b158a80-76c0-4e8f-8726-1ded92f53da4', 'Ratnagiri', 'Crushed stone', 31.919, 10.659, 21.260, '4001', 'S-1', 900.0000, 19134.00, 2000.00, '265a03c6-5fee-4268-8a5f-a4654173cc9f', NULL, 1),
+	('5240e9b2-17fc-408d-870e-a19edd8d1cd0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-01-06', 'bc1dd337-77f0-4554-8d15-656acf0f9447', '885304f6-914d-4e7a-8634-43f4c2a5cc0e', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', 'Mumbai', 'Sugar', 28.960, 10.020, 18.940, '4002', 'S-2', 405.0000, 7670.70, 500.00, '2e53e7e4-bca1-44c7-8be8-dc016768f921', '3cd6a551-c27b-4bfc-88ce-dece40a5e28a', 2),
+	('b81bf3b5-f366-48df-875e-9d3050ad5d8c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-02-09', 'f458a11d-4d35-4e42-8ef6-b8385bd436e2', 'deb74e69-5c5c-44c2-89bc-2c5c76bf03f6', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Kolhapur', 'Cement', 32.674, 10.669, 22.005, '4003', 'S-3', 570.0000, 12542.85, 1500.00, '8a9557e2-820e-4add-8610-cf4ed07b10f5', NULL, 3),
+	('bd6faced-d3d2-48e8-8121-028b39e4fd26', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-03-13', 'fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', '31767baa-a35c-4e68-8406-5ff8386c0eb9', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'Solapur', 'Urea', 33.649, 10.169, 23.480, '4004', 'S-4', 420.0000, 9861.60, 500.00, '1c88db4d-1f53-466f-82c4-3055a05427db', '4143af93-6164-4644-80ad-553757c54032', 4),
+	('46d1f0e4-7545-4281-87d0-16b51be1e252', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-04-14', '3eb28bee-22f2-4412-803a-40b11751f4fc', '951019e4-939f-4c27-8001-a44839fc18cc', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Kolhapur', 'Cement', 29.287, 9.642, 19.645, '4005', 'S-5', 570.0000, 11197.65, 500.00, '0d433a86-c184-4fc9-8502-3cf3471eb231', 'e7eb783b-d595-4717-80e6-42db48dbcfb9', 5),
+	('c2247a9e-4252-4fb3-8a05-6ef434b48615', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-05-19', '4b38740e-bfb3-4cdf-81cd-a858db56d3fa', '45248ea1-c656-4823-89f5-8a5c2f613e70', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Satara', 'Steel coils', 36.269, 10.094, 26.175, '4006', 'S-6', 720.0000, 18846.00, 500.00, 'dfae6fd9-e6d2-427b-8d98-0c30e6a44bff', NULL, 6),
+	('fa94faf4-b1fd-433a-8d5b-0f9045f0c5ff', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-07-01', '3eb28bee-22f2-4412-803a-40b11751f4fc', '951019e4-939f-4c27-8001-a44839fc18cc', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Satara', 'Steel coils', 36.900, 9.650, 27.250, '4007', 'S-7', 720.0000, 19620.00, 1500.00, '60a6b4e4-ab21-4f69-81cc-b581ff8fb02f', 'ea5c9ec7-2305-499c-8fe6-9cb052db1a46', 7),
+	('e7b57ff0-5926-48b6-8055-1ae5c2c52f0e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-08-22', '5576f3e7-070a-4916-8a6a-fea6962ca11a', '2d4330bb-abc9-44d6-8f0d-9f818242630e', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Kolhapur', 'Cement', 36.462, 10.287, 26.175, '4008', 'S-8', 570.0000, 14919.75, 2000.00, '8871e9c6-19e8-431e-841b-7dda2225e435', NULL, 8),
+	('b13f2cb6-fefe-44dc-8105-0f32b02b6403', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-10-04', '7c7b3c93-50fa-4968-89a9-0a54292eadeb', 'b6000338-f0b8-4f12-8cb8-b24421401693', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Chiplun', 'Cement', 33.669, 9.169, 24.500, '4009', 'S-9', 640.0000, 15680.00, 1000.00, '7a2d5c16-956e-4f9e-800e-ee7010894a59', '7d462bc0-10f7-4640-8ba7-5cbb78cf7fb5', 9),
+	('f1500891-df49-4d08-830a-42be3290430a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-11-06', '4b38740e-bfb3-4cdf-81cd-a858db56d3fa', '45248ea1-c656-4823-89f5-8a5c2f613e70', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', 'Jalna', 'Soya meal', 37.687, 10.167, 27.520, '4010', 'S-10', 755.0000, 20777.60, 2000.00, '34240308-dc83-4be7-8f46-9a307ded7a95', NULL, 10),
+	('e63d8198-7ff8-46ea-8dd7-cef38151ba1f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-06', '50c79c28-4bf4-43d6-8904-e34c553e3d52', 'df48313b-0539-4437-8fce-e12e00204e60', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Nashik', 'Steel coils', 36.215, 10.090, 26.125, '4011', 'S-11', 855.0000, 22336.88, 0.00, 'b71a0ddf-66e4-49b0-8374-0c96b3443084', '2060bf53-2170-48a8-8ff3-3c7c9aa36dad', 11),
+	('759b33e8-601c-4920-8b7c-0156afc8bc1c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2027-01-06', 'fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', '31767baa-a35c-4e68-8406-5ff8386c0eb9', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'Solapur', 'Urea', 32.119, 10.099, 22.020, '4012', 'S-12', 420.0000, 9248.40, 2000.00, NULL, NULL, 12);
 INSERT INTO public.trucks (id, company_id, reg_no) VALUES
-	('891a24c0-2bb9-4b06-8b42-e707d1d17668', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 12 AB 5831'),
-	('9be48d70-8070-403a-8022-afcc13129249', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 14 GD 8598'),
-	('a2cbf94d-e691-4cd5-8f3a-baf5b223523e', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 09 EM 2365'),
-	('21708162-c222-4bab-8555-ecc99efea1fe', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'KA 22 CK 5132'),
-	('f46a9e32-b9d8-4c07-8ca7-de29c9b36dc0', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 11 QW 7899'),
-	('0fdc5126-dd47-4b79-84a8-26d203c6b69c', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 19 LT 1666'),
-	('1276ac04-261e-4daa-8f21-a4f531b5d549', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'GJ 15 HN 4433'),
-	('2b489fed-0c45-47cf-8a76-7bef0326d0b5', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 12 RS 7200'),
-	('9aacbe9d-46eb-4850-8a8e-bf70c7a7daa7', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 14 BX 9967'),
-	('c5b7f2cb-a736-485a-88c9-78cdd470d762', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 09 FY 3734'),
-	('bc29bf33-c4bb-4c08-88da-22caa442772e', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'KA 22 JP 6501'),
-	('1b17c83f-f47d-4981-8577-e66af9cdf463', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 11 AB 9268'),
-	('24ca9bb7-a665-4005-85bf-bbb1d022d50c', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'MH 19 GD 3035'),
-	('1139bcf4-884f-421b-8f71-73580fb92a29', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'GJ 15 EM 5802');
+	('2efcbeb4-8150-4f13-8b07-4d3129878c87', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 12 AB 3824'),
+	('5253a97e-d216-4928-8f95-476adbe931af', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 14 GD 6591'),
+	('fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 09 EM 9358'),
+	('3eb28bee-22f2-4412-803a-40b11751f4fc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'KA 22 CK 3125'),
+	('0aade3d9-3a6a-4ac7-88f1-5d64c1f6c87b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 11 QW 5892'),
+	('50c79c28-4bf4-43d6-8904-e34c553e3d52', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 19 LT 8659'),
+	('7c7b3c93-50fa-4968-89a9-0a54292eadeb', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'GJ 15 HN 2426'),
+	('f458a11d-4d35-4e42-8ef6-b8385bd436e2', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 12 RS 5193'),
+	('5576f3e7-070a-4916-8a6a-fea6962ca11a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 14 BX 7960'),
+	('4b38740e-bfb3-4cdf-81cd-a858db56d3fa', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 09 FY 1727'),
+	('76a765a1-29ee-4cc8-8f47-3ddb665b12fb', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'KA 22 JP 4494'),
+	('c89f9f33-b4cd-400e-8be2-94022e76af15', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 11 AB 7261'),
+	('28a7ba32-7ecd-4e18-8ada-fe2b6ceadc33', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 19 GD 1028'),
+	('bc1dd337-77f0-4554-8d15-656acf0f9447', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'GJ 15 EM 3795');
 INSERT INTO public.vouchers (id, company_id, voucher_no, date, payee, gross, tds, diesel_deduction, net, mode, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('1e986786-59ef-4d54-833a-7fb81e32186b', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-001', '2025-11-27', 'Highway Tyres and Repairs', 18500.00, 370.00, 0.00, 18130.00, 'bank', 1),
-	('97bfb155-501c-4e2e-83d0-0fca252c309d', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-002', '2025-12-17', 'Ajanta Transport', 11800.00, 118.00, 0.00, 11682.00, 'bank', 2),
-	('ae8706f1-704f-40b6-888d-f54d9a133f77', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-003', '2025-12-25', 'Highway Tyres and Repairs', 5000.00, 100.00, 0.00, 4900.00, 'cash', 3),
-	('409ff2a9-0fbb-4d0c-8735-a250e6fab96f', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-004', '2026-01-14', 'Jai Malhar Roadways', 13100.00, 131.00, 0.00, 12969.00, 'bank', 4),
-	('2366c79b-0458-42b9-828b-7d35f1f6b1b7', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-005', '2026-01-22', 'Highway Tyres and Repairs', 6000.00, 120.00, 0.00, 5880.00, 'bank', 5),
-	('38b22ea7-35cb-4fdb-8077-34a9193802b6', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-006', '2026-02-18', 'Ajanta Transport', 9200.00, 92.00, 0.00, 9108.00, 'bank', 6),
-	('ee732e04-c8c8-490e-8572-0a631cb90afd', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-007', '2026-02-19', 'Highway Tyres and Repairs', 11500.00, 230.00, 0.00, 11270.00, 'cash', 7),
-	('186cbedf-ab20-4ce7-827b-cddef5770a73', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-008', '2026-03-19', 'Highway Tyres and Repairs', 16500.00, 330.00, 0.00, 16170.00, 'cash', 8),
-	('d7651f28-1d79-4b05-8848-0602bd33a15a', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-009', '2026-03-25', 'Ajanta Transport', 13600.00, 136.00, 0.00, 13464.00, 'bank', 9),
-	('312cbe31-f90a-4a58-83cc-0e4435622618', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-010', '2026-04-16', 'Highway Tyres and Repairs', 17000.00, 340.00, 0.00, 16660.00, 'bank', 10),
-	('ea211a57-0030-4430-83e2-8459a656705e', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-011', '2026-04-22', 'Bhima Transport', 11100.00, 222.00, 0.00, 10878.00, 'cash', 11),
-	('5fa0ac2a-c538-44b6-8c44-55c34ecc2a4f', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-012', '2026-05-14', 'Highway Tyres and Repairs', 11000.00, 220.00, 0.00, 10780.00, 'cash', 12),
-	('95779de2-0c0a-45c9-86a0-b1aa931d602e', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-013', '2026-05-27', 'Indrayani Tippers', 9600.00, 96.00, 4793.00, 4711.00, 'bank', 13),
-	('9c857db8-7dcb-4420-862b-f3d52f8eb824', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-014', '2026-06-11', 'Highway Tyres and Repairs', 13000.00, 260.00, 0.00, 12740.00, 'bank', 14),
-	('ea372950-162f-4459-8bb8-1e81738ffc11', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-015', '2026-07-08', 'Indrayani Tippers', 12400.00, 124.00, 7015.00, 5361.00, 'bank', 15),
-	('2651a293-6896-475d-83c3-953444462301', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-016', '2026-07-09', 'Highway Tyres and Repairs', 5000.00, 100.00, 0.00, 4900.00, 'bank', 16),
-	('dc0160ac-d090-4a2e-8d54-f2a21a64f476', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-017', '2026-08-06', 'Highway Tyres and Repairs', 13000.00, 260.00, 0.00, 12740.00, 'cash', 17),
-	('1e076956-5b12-4e48-8fac-cf928d42038c', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-018', '2026-09-02', 'Ajanta Transport', 9700.00, 97.00, 0.00, 9603.00, 'bank', 18),
-	('768ab9e9-a775-4989-8a9a-189d72817642', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-019', '2026-09-03', 'Highway Tyres and Repairs', 18500.00, 370.00, 0.00, 18130.00, 'bank', 19),
-	('df1317ae-133e-4bd2-87dc-c33d84e5fd43', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-020', '2026-10-01', 'Highway Tyres and Repairs', 10000.00, 200.00, 0.00, 9800.00, 'bank', 20),
-	('a3123aac-9702-4277-8956-32a0a58d9b50', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-021', '2026-10-14', 'Varna Carriers', 10800.00, 108.00, 0.00, 10692.00, 'bank', 21),
-	('d74f5888-4534-4282-80ba-fac770194813', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-022', '2026-10-29', 'Highway Tyres and Repairs', 11500.00, 230.00, 0.00, 11270.00, 'bank', 22),
-	('4b8b196f-7e9a-4435-8d2b-d1a3bee217aa', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-023', '2026-11-18', 'Jai Malhar Roadways', 17600.00, 176.00, 0.00, 17424.00, 'cash', 23),
-	('aff3389f-b830-4ac2-8ab9-6f8fd9c5a6ef', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-024', '2026-11-26', 'Highway Tyres and Repairs', 20000.00, 400.00, 0.00, 19600.00, 'bank', 24),
-	('86efcef5-c8ff-44a9-8053-fcef330f436d', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-025', '2026-12-16', 'Ajanta Transport', 9900.00, 99.00, 0.00, 9801.00, 'bank', 25),
-	('90171e23-2d2a-44d2-8e0d-a05170314612', '79c7cd75-3e53-4b15-8564-50a8a295753a', 'PV-026', '2026-12-24', 'Highway Tyres and Repairs', 20000.00, 400.00, 0.00, 19600.00, 'bank', 26);
+	('4fbf3a0b-5f0a-422d-8554-37b7275534f2', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-001', '2025-11-27', 'Highway Tyres and Repairs', 19000.00, 380.00, 0.00, 18620.00, 'bank', 1),
+	('5510e1fe-8ad7-4a58-8e00-44507a0b344c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-002', '2025-12-25', 'Highway Tyres and Repairs', 19500.00, 390.00, 0.00, 19110.00, 'bank', 2),
+	('3cd6a551-c27b-4bfc-88ce-dece40a5e28a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-003', '2026-01-14', 'Sinhagad Tippers', 6500.00, 65.00, 3200.00, 3235.00, 'bank', 3),
+	('fc13a342-716e-4a6d-8326-35dc78708ba1', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-004', '2026-01-22', 'Highway Tyres and Repairs', 19500.00, 390.00, 0.00, 19110.00, 'bank', 4),
+	('c6b77621-7317-4756-8a35-9b50bdc520fc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-005', '2026-02-19', 'Highway Tyres and Repairs', 11000.00, 220.00, 0.00, 10780.00, 'bank', 5),
+	('9b5c99c8-b8fd-4922-88fd-07c415a019a9', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-006', '2026-03-19', 'Highway Tyres and Repairs', 15000.00, 300.00, 0.00, 14700.00, 'bank', 6),
+	('4143af93-6164-4644-80ad-553757c54032', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-007', '2026-03-25', 'Girna Carriers', 8300.00, 166.00, 0.00, 8134.00, 'cash', 7),
+	('264f897c-bbdc-46b2-88dc-dec9e2769cc4', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-008', '2026-04-16', 'Highway Tyres and Repairs', 10500.00, 210.00, 0.00, 10290.00, 'cash', 8),
+	('e7eb783b-d595-4717-80e6-42db48dbcfb9', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-009', '2026-04-22', 'Manjara Roadways', 9500.00, 95.00, 0.00, 9405.00, 'bank', 9),
+	('785ec865-73ca-4a3b-8707-96b022843e2b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-010', '2026-05-14', 'Highway Tyres and Repairs', 9000.00, 180.00, 0.00, 8820.00, 'bank', 10),
+	('66f514ab-cc87-4db3-87a0-8980dd3923bd', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-011', '2026-06-11', 'Highway Tyres and Repairs', 7000.00, 140.00, 0.00, 6860.00, 'bank', 11),
+	('ea5c9ec7-2305-499c-8fe6-9cb052db1a46', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-012', '2026-07-08', 'Manjara Roadways', 16600.00, 166.00, 0.00, 16534.00, 'cash', 12),
+	('79922c05-4809-4bc8-89b2-8ea9deeee2a3', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-013', '2026-07-09', 'Highway Tyres and Repairs', 7500.00, 150.00, 0.00, 7350.00, 'bank', 13),
+	('2312f873-fa26-45c0-80a4-60900ecdee45', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-014', '2026-08-06', 'Highway Tyres and Repairs', 18000.00, 360.00, 0.00, 17640.00, 'cash', 14),
+	('48de0df4-58f4-4422-89a5-acf77d09c03d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-015', '2026-09-03', 'Highway Tyres and Repairs', 6500.00, 130.00, 0.00, 6370.00, 'bank', 15),
+	('c90ebc0c-79f1-4821-8934-b0c19dfb5a47', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-016', '2026-10-01', 'Highway Tyres and Repairs', 11500.00, 230.00, 0.00, 11270.00, 'bank', 16),
+	('7d462bc0-10f7-4640-8ba7-5cbb78cf7fb5', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-017', '2026-10-14', 'Konkan Transport', 13300.00, 266.00, 5474.00, 7560.00, 'bank', 17),
+	('8b6dfecf-a27b-4d3b-8fbc-0f21d8d83167', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-018', '2026-10-29', 'Highway Tyres and Repairs', 11500.00, 230.00, 0.00, 11270.00, 'bank', 18),
+	('3a0e0275-67c4-4cd2-8064-d17d6288de08', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-019', '2026-11-26', 'Highway Tyres and Repairs', 19000.00, 380.00, 0.00, 18620.00, 'bank', 19),
+	('2060bf53-2170-48a8-8ff3-3c7c9aa36dad', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-020', '2026-12-16', 'Lonar Logistics', 18900.00, 189.00, 0.00, 18711.00, 'bank', 20),
+	('8a74eaf0-0530-4b5e-84a8-60eecadeb7b6', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-021', '2026-12-24', 'Highway Tyres and Repairs', 4500.00, 90.00, 0.00, 4410.00, 'bank', 21);
 SELECT pg_catalog.setval('accounts.token_pairs_id_seq', 1, true);
 SELECT pg_catalog.setval('public.bills_entry_no_seq', 11, true);
 SELECT pg_catalog.setval('public.fuel_entries_entry_no_seq', 3, true);
-SELECT pg_catalog.setval('public.invoice_lines_entry_no_seq', 16, true);
+SELECT pg_catalog.setval('public.invoice_lines_entry_no_seq', 15, true);
 SELECT pg_catalog.setval('public.invoices_entry_no_seq', 11, true);
-SELECT pg_catalog.setval('public.receipts_entry_no_seq', 11, true);
+SELECT pg_catalog.setval('public.receipts_entry_no_seq', 12, true);
 SELECT pg_catalog.setval('public.trips_entry_no_seq', 12, true);
-SELECT pg_catalog.setval('public.vouchers_entry_no_seq', 26, true);
+SELECT pg_catalog.setval('public.vouchers_entry_no_seq', 21, true);
 ALTER TABLE ONLY accounts.known_networks
     ADD CONSTRAINT known_networks_pkey PRIMARY KEY (user_id, network);
 ALTER TABLE ONLY accounts.login_failures
@@ -576,18 +571,20 @@ CREATE INDEX sign_ins_expires_at_idx ON accounts.sign_ins USING btree (expires_a
 CREATE INDEX sign_ins_user_id_idx ON accounts.sign_ins USING btree (user_id);
 CREATE INDEX token_pairs_sign_in_id_idx ON accounts.token_pairs USING btree (sign_in_id);
 CREATE INDEX bill_trips_by_trip ON public.bill_trips USING btree (trip_id);
-CREATE INDEX bills_by_date ON public.bills USING btree (company_id, date, entry_no, id);
+CREATE INDEX bills_by_date ON public.bills USING btree (company_id, date, entry_no, id) INCLUDE (quantity, gross, deductions, net);
 CREATE INDEX bills_by_party ON public.bills USING btree (company_id, party_id, date);
 CREATE INDEX bills_by_text ON public.bills USING gin (search_text public.gin_trgm_ops);
-CREATE INDEX fuel_by_date ON public.fuel_entries USING btree (company_id, date, entry_no, id);
+CREATE INDEX fuel_by_date ON public.fuel_entries USING btree (company_id, date) INCLUDE (amount);
 CREATE INDEX fuel_by_pump ON public.fuel_entries USING btree (company_id, pump_key, date);
-CREATE INDEX fuel_by_truck ON public.fuel_entries USING btree (company_id, truck_id, date);
+CREATE INDEX fuel_by_truck ON public.fuel_entries USING btree (company_id, truck_id, pump_key, date) INCLUDE (litres, amount, mode);
+CREATE INDEX fuel_in_cash ON public.fuel_entries USING btree (company_id, date) INCLUDE (amount, truck_id, pump_key) WHERE (mode = 'cash'::text);
 CREATE INDEX invoices_by_date ON public.invoices USING btree (company_id, date, entry_no, id);
-CREATE INDEX invoices_by_party ON public.invoices USING btree (company_id, party_id, date);
+CREATE INDEX invoices_by_party ON public.invoices USING btree (company_id, party_id, date) INCLUDE (total, paid);
 CREATE INDEX invoices_by_text ON public.invoices USING gin (search_text public.gin_trgm_ops, contact_text public.gin_trgm_ops);
-CREATE INDEX receipts_by_date ON public.receipts USING btree (company_id, date, entry_no, id);
+CREATE INDEX invoices_unpaid ON public.invoices USING btree (company_id, party_id, due_date) INCLUDE (total, paid) WHERE (total > paid);
 CREATE INDEX receipts_by_invoice ON public.receipts USING btree (invoice_id);
-CREATE INDEX receipts_by_party ON public.receipts USING btree (company_id, party_id, date);
+CREATE INDEX receipts_by_party ON public.receipts USING btree (company_id, party_id, date) INCLUDE (amount);
+CREATE INDEX receipts_in_cash ON public.receipts USING btree (company_id, date) INCLUDE (amount, party_id) WHERE (mode = 'cash'::text);
 CREATE INDEX trips_by_bill ON public.trips USING btree (bill_id);
 CREATE INDEX trips_by_date ON public.trips USING btree (company_id, date, entry_no, id);
 CREATE INDEX trips_by_destination ON public.trips USING btree (company_id, destination_key, date) INCLUDE (net_wt, freight, rate);
@@ -596,10 +593,15 @@ CREATE INDEX trips_by_party ON public.trips USING btree (company_id, party_id, d
 CREATE INDEX trips_by_slip ON public.trips USING btree (company_id, slip_order, date, entry_no, id);
 CREATE INDEX trips_by_text ON public.trips USING gin (search_text public.gin_trgm_ops);
 CREATE INDEX trips_by_truck ON public.trips USING btree (company_id, truck_id, date) INCLUDE (net_wt, freight);
-CREATE INDEX trips_by_voucher ON public.trips USING btree (voucher_id);
-CREATE INDEX vouchers_by_date ON public.vouchers USING btree (company_id, date, entry_no, id);
+CREATE INDEX trips_by_voucher ON public.trips USING btree (company_id, voucher_id, truck_id);
+CREATE INDEX trips_counted ON public.trips USING btree (company_id, date);
+CREATE INDEX trips_summed ON public.trips USING btree (company_id, date) INCLUDE (freight, net_wt, gross_wt, tare_wt);
+CREATE INDEX trips_unbilled ON public.trips USING btree (company_id, party_id) INCLUDE (net_wt, freight) WHERE (bill_id IS NULL);
+CREATE INDEX vouchers_by_date ON public.vouchers USING btree (company_id, date, entry_no, id) INCLUDE (gross, tds, diesel_deduction, net, excess, mode);
 CREATE INDEX vouchers_by_payee ON public.vouchers USING btree (company_id, payee_key, date);
 CREATE INDEX vouchers_by_text ON public.vouchers USING gin (search_text public.gin_trgm_ops);
+CREATE INDEX vouchers_in_cash ON public.vouchers USING btree (company_id, date) INCLUDE (net) WHERE (mode = 'cash'::text);
+CREATE INDEX vouchers_not_adding_up ON public.vouchers USING btree (company_id, date) WHERE (excess <> (0)::numeric);
 ALTER TABLE ONLY accounts.known_networks
     ADD CONSTRAINT known_networks_user_id_fkey FOREIGN KEY (user_id) REFERENCES accounts.users(id) ON DELETE CASCADE;
 ALTER TABLE ONLY accounts.memberships
