@@ -84,7 +84,7 @@ const TABLES = {
     gross ${MONEY}, tds ${MONEY}, diesel_deduction ${MONEY}, net ${MONEY},
     mode text not null check (mode in ('cash', 'bank')),
     ${ENTRY_NO}, ${groupKey('payee')}, ${searchText('voucher_no', 'payee')},
-    ${derived('expected_net', 'numeric', 'gross - tds - diesel_deduction')},
+    ${derived('excess', 'numeric', 'net - (gross - tds - diesel_deduction)')},
     ${numbers('gross', 'tds', 'diesel_deduction', 'net')}, unique (company_id, id)`,
   trips: `${OWNED}, ${DAY('date')}, truck_id uuid not null, driver_id uuid, party_id uuid not null,
     destination text not null, material text not null,
@@ -124,34 +124,42 @@ const TABLES = {
 
 const BY_DATE = '(company_id, date, entry_no, id)';
 const BY_TEXT = 'using gin (search_text gin_trgm_ops)';
+const IN_CASH = "where mode = 'cash'";
 
 // The included columns let totals be read from an index alone.
 const INDEXES = {
   trips_by_date: `trips ${BY_DATE}`,
+  trips_counted: 'trips (company_id, date)',
+  trips_summed: 'trips (company_id, date) include (freight, net_wt, gross_wt, tare_wt)',
   trips_by_truck: 'trips (company_id, truck_id, date) include (net_wt, freight)',
   trips_by_driver: 'trips (company_id, driver_id, date)',
   trips_by_party: 'trips (company_id, party_id, date)',
   trips_by_destination: 'trips (company_id, destination_key, date) include (net_wt, freight, rate)',
-  trips_by_slip: `trips (company_id, slip_order, date, entry_no, id)`,
+  trips_by_slip: 'trips (company_id, slip_order, date, entry_no, id)',
   trips_by_bill: 'trips (bill_id)',
-  trips_by_voucher: 'trips (voucher_id)',
+  trips_by_voucher: 'trips (company_id, voucher_id, truck_id)',
   trips_by_text: `trips ${BY_TEXT}`,
-  fuel_by_date: `fuel_entries ${BY_DATE}`,
-  fuel_by_truck: 'fuel_entries (company_id, truck_id, date)',
+  trips_unbilled: 'trips (company_id, party_id) include (net_wt, freight) where bill_id is null',
+  fuel_by_date: 'fuel_entries (company_id, date) include (amount)',
+  fuel_by_truck: 'fuel_entries (company_id, truck_id, pump_key, date) include (litres, amount, mode)',
   fuel_by_pump: 'fuel_entries (company_id, pump_key, date)',
-  bills_by_date: `bills ${BY_DATE}`,
+  fuel_in_cash: `fuel_entries (company_id, date) include (amount, truck_id, pump_key) ${IN_CASH}`,
+  bills_by_date: `bills ${BY_DATE} include (quantity, gross, deductions, net)`,
   bills_by_party: 'bills (company_id, party_id, date)',
   bills_by_text: `bills ${BY_TEXT}`,
   bill_trips_by_trip: 'bill_trips (trip_id)',
   invoices_by_date: `invoices ${BY_DATE}`,
-  invoices_by_party: 'invoices (company_id, party_id, date)',
+  invoices_by_party: 'invoices (company_id, party_id, date) include (total, paid)',
   invoices_by_text: 'invoices using gin (search_text gin_trgm_ops, contact_text gin_trgm_ops)',
-  vouchers_by_date: `vouchers ${BY_DATE}`,
+  invoices_unpaid: 'invoices (company_id, party_id, due_date) include (total, paid) where total > paid',
+  vouchers_by_date: `vouchers ${BY_DATE} include (gross, tds, diesel_deduction, net, excess, mode)`,
   vouchers_by_payee: 'vouchers (company_id, payee_key, date)',
   vouchers_by_text: `vouchers ${BY_TEXT}`,
-  receipts_by_date: `receipts ${BY_DATE}`,
-  receipts_by_party: 'receipts (company_id, party_id, date)',
+  vouchers_in_cash: `vouchers (company_id, date) include (net) ${IN_CASH}`,
+  vouchers_not_adding_up: 'vouchers (company_id, date) where excess <> 0',
+  receipts_by_party: 'receipts (company_id, party_id, date) include (amount)',
   receipts_by_invoice: 'receipts (invoice_id)',
+  receipts_in_cash: `receipts (company_id, date) include (amount, party_id) ${IN_CASH}`,
 };
 
 export async function up(db) {

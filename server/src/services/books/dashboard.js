@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import { monthRange } from '../../../../common/ranges.js';
+import { byMonth } from '../reports/groupings.js';
 import { between, readRequest } from './request.js';
 
 const CHART_MONTHS = 12;
 
 export async function readDashboard({ query: { from, to }, ...input }) {
-  const { trx, today, owned, scope, range } = await readRequest({ ...input, query: { from, to } });
+  const { trx, today, owned, scope, range } = readRequest({ ...input, query: { from, to } });
   const months = Array.from({ length: CHART_MONTHS }, (_, i) => monthRange(today, CHART_MONTHS - 1 - i));
 
   const total = (column, table) =>
@@ -14,14 +15,16 @@ export async function readDashboard({ query: { from, to }, ...input }) {
   const used = (table, column) => sql`(select count(*) from ${sql.table(table)} member, lateral (
       select from trips where ${scope} and ${sql.ref(column)} = member.id limit 1) trip
     where ${owned})`;
-  const monthCounts = months.map(
-    (month) => sql`(select count(*)::int from trips where ${owned} and ${between(month.from, month.to)})`,
-  );
+  const tripsByMonth = sql`(select json_object_agg(month, trips) from (
+      select ${sql.raw(byMonth.key)} as month, sum(trips) as trips
+      from (select date, count(*) as trips from trips
+        where ${owned} and ${between(months[0].from, months.at(-1).to)} group by date) days
+      group by 1) months)`;
 
   const { rows } = await sql`select *,
       ${total('net', 'vouchers')} as voucher_total, ${total('net', 'bills')} as bill_total,
       ${used('trucks', 'truck_id')} as trucks_used, ${used('drivers', 'driver_id')} as drivers,
-      array[${sql.join(monthCounts)}] as counts
+      ${tripsByMonth} as counts
     from (select coalesce(sum(freight), 0.00) as trip_income, count(*) as trip_count
           from trips where ${scope}) income,
       (select coalesce(sum(amount), 0.00) as fuel_spend, count(*) as fuel_entry_count
@@ -31,6 +34,8 @@ export async function readDashboard({ query: { from, to }, ...input }) {
     as_of: today,
     ...range,
     ...figures,
-    trips_by_month: months.map((month, i) => ({ month: month.from.slice(0, 7), count: counts[i] })),
+    trips_by_month: months
+      .map(({ from }) => from.slice(0, 7))
+      .map((month) => ({ month, count: counts?.[month] ?? 0 })),
   };
 }

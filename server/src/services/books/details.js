@@ -9,7 +9,7 @@ const FORMULAS = {
     total: 'taxable + cgst + sgst + igst',
     igst: 'case when cgst <> 0 or sgst <> 0 then 0.00 else igst end',
   },
-  voucher: { net: 'expected_net' },
+  voucher: { net: 'net - excess' },
 };
 
 function mismatches(type) {
@@ -67,7 +67,8 @@ export async function readInvoice(input) {
 export async function readVoucher(input) {
   const percent = sql`trim_scale(round(100 * tds / nullif(gross, 0), 2)) as tds_percent`;
   const voucher = await readRecord('voucher', input, percent);
-  const paid = await readTrips(input.trx, sql`trips record where voucher_id = ${voucher.id}`, {
+  const source = sql`trips record where company_id = ${voucher.company_id} and voucher_id = ${voucher.id}`;
+  const paid = await readTrips(input.trx, source, {
     figures: sql`coalesce(sum(net_wt), 0.000) as net_wt, coalesce(sum(freight), 0.00) as freight,
       coalesce(sum(advance), 0.00) as advance`,
   });

@@ -9,12 +9,12 @@ const STATUS_FILTERS = {
 
 /** A page of trips, bills or invoices. Nothing is counted, so a page costs the same in any size of books. */
 export async function listRecords(type, input) {
-  const request = await readRequest(input);
+  const request = readRequest(input);
   const { trx, query, scope, search } = request;
   const { table } = RECORDS[type];
   const { offset, limit } = pageSlice(query);
   const { rows } = await sql`select ${sql.lit(type)} as type, id from ${sql.table(table)}
-    where ${allOf(scope, search?.[type], STATUS_FILTERS[type]?.[query.status])}
+    where ${allOf(scope, await search?.[type](), STATUS_FILTERS[type]?.[query.status])}
     order by ${NEWEST_FIRST} offset ${offset} limit ${limit + 1}`.execute(trx);
   return {
     as_of: request.today,

@@ -24,9 +24,9 @@ export const RECORDS = {
     PARTY,
   ),
   voucher: record('vouchers', 'voucher_no payee gross tds diesel_deduction net mode', {
-    mismatch: 'net <> expected_net',
+    mismatch: 'excess <> 0',
     trucks: `array(select distinct reg_no collate "C" from trips join trucks on trucks.id = truck_id
-      where voucher_id = record.id order by 1)`,
+      where trips.company_id = record.company_id and voucher_id = record.id order by 1)`,
   }),
   receipt: record('receipts', 'party_id invoice_id amount mode', {
     ...PARTY,

@@ -32,7 +32,7 @@ export const allOf = (...conditions) => sql`(${sql.join(conditions.filter(Boolea
  * Checks a request and returns what every query needs of it. `scope` is the condition for the
  * company's records in the range; `search` is undefined when nothing is searched for.
  */
-export async function readRequest({ trx, companyId, query, today }, { allDates = false } = {}) {
+export function readRequest({ trx, companyId, query, today }, { allDates = false } = {}) {
   const range = allDates ? undefined : readRange(query, today);
   const owned = sql`company_id = ${companyId}`;
   return {
@@ -42,7 +42,7 @@ export async function readRequest({ trx, companyId, query, today }, { allDates =
     range,
     owned,
     scope: allOf(owned, range && between(range.from, range.to)),
-    search: await readSearch(trx, owned, query.q),
+    search: readSearch(trx, owned, query.q),
   };
 }
 

@@ -8,7 +8,7 @@ import { recordView } from '../reports/recordView.js';
 import { NEWEST_FIRST } from './records.js';
 import { allOf, readRequest } from './request.js';
 
-const HAS = { tds: 'tds <> 0', diesel: 'diesel_deduction <> 0', mismatch: 'net <> expected_net' };
+const HAS = { tds: 'tds <> 0', diesel: 'diesel_deduction <> 0', mismatch: 'excess <> 0' };
 
 export const SUMMARY_FIGURES = {
   count: count(),
@@ -23,13 +23,13 @@ export const VOUCHER_FIGURES = {
   cash_net: money('net', "mode = 'cash'"),
   bank_net: remainder('net', 'cash_net'),
   mismatch_count: count(HAS.mismatch),
-  difference: money('net - expected_net', HAS.mismatch),
+  difference: money('excess', HAS.mismatch),
 };
 
-function matching({ scope, search, query: { mode, has, payee } }) {
+async function matching({ scope, search, query: { mode, has, payee } }) {
   return allOf(
     scope,
-    search?.voucher,
+    await search?.voucher(),
     mode && sql`mode = ${mode}`,
     has && sql.raw(HAS[has]),
     payee && sql`payee_key = ${isUuid(payee) ? payee : sql`fleet_key(${payee})`}`,
@@ -45,9 +45,9 @@ async function respond(request, view, { by, toItem = (row) => row }) {
 }
 
 export async function listVouchers(input) {
-  const request = await readRequest(input);
+  const request = readRequest(input);
   const view = recordView('voucher', {
-    where: matching(request),
+    where: await matching(request),
     figures: VOUCHER_FIGURES,
     group: oneGroup,
     order: NEWEST_FIRST,
@@ -56,7 +56,7 @@ export async function listVouchers(input) {
 }
 
 export async function summariseVouchers(input) {
-  const request = await readRequest(input);
+  const request = readRequest(input);
   const { by } = request.query;
   const line = {
     payee: { ...byFreeText(request, 'vouchers', 'payee'), order: 'tds desc, sort' },
@@ -64,7 +64,7 @@ export async function summariseVouchers(input) {
     quarter: byQuarter,
   }[by];
   const view = {
-    source: sql`vouchers where ${matching(request)}`,
+    source: sql`vouchers where ${await matching(request)}`,
     figures: VOUCHER_FIGURES,
     group: oneGroup,
     line,

@@ -21,8 +21,8 @@ const ledger = (where, invoiceMatches, receiptMatches) => [
 export default {
   sources: ['invoices', 'receipts'],
   figures,
-  view(request) {
-    const book = ledger(request.search?.party ?? sql`true`);
+  async view(request) {
+    const book = ledger((await request.search?.party()) ?? sql`true`);
     return {
       source: sql`(select *, bool_or(shown) over party as moved,
             case sign(sum(added - taken) over party)

@@ -14,6 +14,6 @@ const figures = {
 export default {
   sources: ['bills'],
   figures,
-  view: ({ scope, search }) =>
-    recordView('bill', { where: allOf(scope, search?.bill), figures, group: byDay }),
+  view: async ({ scope, search }) =>
+    recordView('bill', { where: allOf(scope, await search?.bill()), figures, group: byDay }),
 };

@@ -14,7 +14,7 @@ export default {
     const { search } = request;
     const where = sql.raw(IN_CASH);
     const book = [
-      { type: 'receipt', amount: 'amount', adds: true, where, matches: search?.party },
+      { type: 'receipt', amount: 'amount', adds: true, where, matches: await search?.party() },
       { type: 'voucher', amount: 'net', where, matches: search?.text },
       { type: 'fuel', amount: 'amount', where, matches: await search?.fuel() },
     ];

@@ -11,5 +11,5 @@ export default tripSummary({
     max_rate: highest('rate'),
   },
   line: (request) => byHighestFreight(byFreeText(request, 'trips', 'destination')),
-  searched: (search) => search.destination(),
+  searched: 'destination',
 });

@@ -95,7 +95,7 @@ export function byFreeText({ owned }, table, column) {
   return byId(
     `${column}_key`,
     sql`select coalesce(tidied, '(blank)') as label, fleet_fold(tidied) collate "C" as sort
-      from (select nullif(mode() within group (order by fleet_tidy(spelling) collate "C"), '') as tidied
+      from (select nullif(fleet_tidy(mode() within group (order by btrim(spelling) collate "C")), '') as tidied
         from (${latest}) latest) commonest`,
   );
 }

@@ -37,7 +37,7 @@ export async function readReport(input) {
   const { name } = input.params;
   const { drill, by, format } = input.query;
   const report = REPORTS[name];
-  const request = await readRequest(input, report);
+  const request = readRequest(input, report);
   const view = await (drill === undefined ? report.view(request) : report.drill?.(request, drill));
   if (!view) throw new ApiError('invalid_request', `drill is not the key of a line of the ${name} report`);
   if (format !== 'csv') return readPage(request, view, report.sources);

@@ -15,9 +15,9 @@ const figures = {
 export default {
   sources: ['trips'],
   figures,
-  view: ({ scope, search }) =>
+  view: async ({ scope, search }) =>
     recordView('trip', {
-      where: allOf(scope, search?.trip),
+      where: allOf(scope, await search?.trip()),
       figures,
       group: oneGroup,
       order: sql`slip_order nulls last, ${OLDEST_FIRST}`,

@@ -36,13 +36,13 @@ export default {
   sources: ['invoices'],
   allDates: true,
   figures,
-  view: ({ owned, search, today, query: { bucket, party } }) =>
+  view: async ({ owned, search, today, query: { bucket, party } }) =>
     recordView('invoice', {
       from: sql`(select *, total - paid as outstanding, greatest(0, ${today}::date - due_date) as days_overdue
         from invoices where total > paid) unpaid`,
       where: allOf(
         owned,
-        search?.debt,
+        await search?.debt(),
         bucket && sql.raw(BUCKETS[bucket]),
         party && sql`party_id = ${party}`,
       ),

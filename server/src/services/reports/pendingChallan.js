@@ -8,9 +8,9 @@ export default {
   sources: ['trips'],
   allDates: true,
   figures: HAULAGE,
-  view: ({ scope, search }) =>
+  view: async ({ scope, search }) =>
     recordView('trip', {
-      where: allOf(scope, sql`bill_id is null`, search?.trip),
+      where: allOf(scope, sql`bill_id is null`, await search?.trip()),
       figures: HAULAGE,
       group: byParty,
     }),

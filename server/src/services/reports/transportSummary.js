@@ -5,5 +5,5 @@ import { byHighestFreight, tripSummary } from './tripSummary.js';
 export default tripSummary({
   figures: HAULAGE,
   line: () => byHighestFreight(byTruck),
-  searched: (search) => search.truck,
+  searched: 'truck',
 });

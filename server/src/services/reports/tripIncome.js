@@ -6,5 +6,5 @@ export default tripSummary({
   figures: { trips: count(), freight: money('freight') },
   group: byMonth,
   line: () => byDay,
-  searched: (search) => search.trip,
+  searched: 'trip',
 });

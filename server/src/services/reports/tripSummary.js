@@ -11,12 +11,12 @@ export function tripSummary({ figures, group = oneGroup, line, searched }) {
     sources: ['trips'],
     figures,
     async view(request) {
-      const where = allOf(request.scope, request.search && (await searched(request.search)));
+      const where = allOf(request.scope, await request.search?.[searched]());
       return { source: sql`trips where ${where}`, figures, group, line: line(request) };
     },
-    drill(request, key) {
+    async drill(request, key) {
       const { column, isKey } = line(request);
-      const where = allOf(request.scope, sql`${sql.ref(column)} = ${key}`, request.search?.trip);
+      const where = allOf(request.scope, sql`${sql.ref(column)} = ${key}`, await request.search?.trip());
       return isKey(key) && recordView('trip', { where, figures });
     },
   };
