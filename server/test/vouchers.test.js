@@ -27,6 +27,25 @@ test('a voucher whose three trips match a truck search is counted once', async (
   );
 });
 
+test('a search that matches hundreds of trucks finds their vouchers, and those that match by name', async () => {
+  const company = await office.newCompany();
+  const trucks = await company.addAll(
+    'trucks',
+    Array.from({ length: 200 }, (_, i) => ({ reg_no: `KA 22 C ${i}` })),
+  );
+  const [voucher] = await company.addAll('vouchers', [
+    { net: 1 },
+    { net: 20, payee: 'KA22 Tippers' },
+    { net: 300 },
+  ]);
+  await company.addAll(
+    'trips',
+    trucks.map((truck) => ({ truck_id: truck.id, voucher_id: voucher.id })),
+  );
+  const { totals, items } = await company.get('/vouchers', { q: 'ka22' });
+  assert.deepEqual([totals.net, pluck(items, 'net')], ['21.00', ['20.00', '1.00']]);
+});
+
 test('TDS counts whether or not a voucher has trips', async () => {
   const company = await office.newCompany();
   const [voucher] = await company.addAll('vouchers', [{ tds: 200 }, { tds: 250 }]);

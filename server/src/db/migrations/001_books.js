@@ -25,8 +25,9 @@ const routine = (signature, body) =>
   `create function ${signature} language plpgsql immutable strict parallel safe as $$ ${body} $$`;
 
 // lower() follows the database's locale, so accented Latin, Greek and Cyrillic are mapped here.
-const CAPITALS = Array.from({ length: 0x500 - 0xc0 }, (_, i) => String.fromCodePoint(0xc0 + i)).filter(
-  (letter) => letter.toLowerCase() !== letter && letter.toLowerCase().length === 1,
+const CASED = '[\u00c0-\u04ff\u1e00-\u1eff]';
+const CAPITALS = Array.from({ length: 0x2000 }, (_, code) => String.fromCodePoint(code)).filter(
+  (letter) => letter.match(CASED) && letter.toLowerCase() !== letter && letter.toLowerCase().length === 1,
 );
 
 const FUNCTIONS = [
@@ -40,6 +41,7 @@ const FUNCTIONS = [
     `declare folded text := lower(public.fleet_tidy(value) collate "C");
      begin
        if octet_length(folded) = length(folded) then return folded; end if;
+       if folded collate "C" !~ '${CASED}' then return folded; end if;
        return translate(folded, '${CAPITALS.join('')}', '${CAPITALS.map((c) => c.toLowerCase()).join('')}');
      end`,
   ),
@@ -139,7 +141,8 @@ const INDEXES = {
   trips_by_bill: 'trips (bill_id)',
   trips_by_voucher: 'trips (company_id, voucher_id, truck_id)',
   trips_by_text: `trips ${BY_TEXT}`,
-  trips_unbilled: 'trips (company_id, party_id) include (net_wt, freight) where bill_id is null',
+  trips_unbilled: `trips (company_id, party_id, date, entry_no, id) include (net_wt, freight)
+    where bill_id is null`,
   fuel_by_date: 'fuel_entries (company_id, date) include (amount)',
   fuel_by_truck: 'fuel_entries (company_id, truck_id, pump_key, date) include (litres, amount, mode)',
   fuel_by_pump: 'fuel_entries (company_id, pump_key, date)',

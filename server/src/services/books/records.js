@@ -25,8 +25,10 @@ export const RECORDS = {
   ),
   voucher: record('vouchers', 'voucher_no payee gross tds diesel_deduction net mode', {
     mismatch: 'excess <> 0',
-    trucks: `array(select distinct reg_no collate "C" from trips join trucks on trucks.id = truck_id
-      where trips.company_id = record.company_id and voucher_id = record.id order by 1)`,
+    trucks: `array(select distinct (select reg_no collate "C" from trucks where id = truck_id)
+      from (select distinct truck_id from trips
+        where company_id = record.company_id and voucher_id = record.id) paid
+      order by 1)`,
   }),
   receipt: record('receipts', 'party_id invoice_id amount mode', {
     ...PARTY,
@@ -38,9 +40,10 @@ export const RECORDS = {
 export const OLDEST_FIRST = sql`date, entry_no, id`;
 export const NEWEST_FIRST = sql`date desc, entry_no desc, id desc`;
 
-/** The select list of a record whose table goes by the name `record`. */
-export function recordFields(type) {
-  const { columns, shown } = RECORDS[type];
+/** The select list of a record whose table goes by the name `record`, with or without its `links` to others. */
+export function recordFields(type, { links = true } = {}) {
+  const { shown } = RECORDS[type];
+  const columns = RECORDS[type].columns.filter((name) => links || !name.endsWith('_id'));
   const fields = Object.entries(shown).map(([name, value]) => `(${value}) as ${name}`);
   return sql.raw([...columns.map((name) => `record.${name}`), ...fields].join(', '));
 }
@@ -49,13 +52,13 @@ export function recordFields(type) {
  * Fills in rows that have only a `type`, an `id` and a report's own figures. Paging such rows first
  * means that skipped records are never read from their tables.
  */
-export async function fillRecords(trx, rows) {
+export async function fillRecords(trx, rows, options) {
   const records = new Map();
   for (const [type, { table }] of Object.entries(RECORDS)) {
     const ids = rows.filter((row) => row.type === type).map((row) => row.id);
     if (ids.length === 0) continue;
-    const found = await sql`select ${recordFields(type)} from ${sql.table(table)} record
-      where id = any(${`{${ids}}`}::uuid[])`.execute(trx);
+    const found = await sql`select ${sql.lit(type)} as type, ${recordFields(type, options)}
+      from ${sql.table(table)} record where id = any(${`{${ids}}`}::uuid[])`.execute(trx);
     records.set(type, new Map(found.rows.map((row) => [row.id, row])));
   }
   return rows.map((row) => Object.assign(records.get(row.type).get(row.id), row));

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { stringify } from 'csv-stringify/sync';
 import { formatNumber, safeFileName } from '../../../../common/format.js';
 import { MAX_CSV_ROWS } from '../../../../common/limits.js';
@@ -16,7 +17,8 @@ function toCell({ kind, value }, row, group) {
 
 /** Every row of a view as a CSV file, named after `title` and the dates that it covers. */
 export async function exportCsv({ trx, range, today }, view, title, columns) {
-  const { size, locate, complete } = await openSlice(trx, view, { offset: 0, limit: MAX_CSV_ROWS });
+  const everything = { offset: 0, limit: MAX_CSV_ROWS };
+  const { size, locate, complete } = await openSlice(trx, { ...view, groupDetails: undefined }, everything);
   if (size > MAX_CSV_ROWS) {
     throw new ApiError(
       'export_too_large',
@@ -26,10 +28,15 @@ export async function exportCsv({ trx, range, today }, view, title, columns) {
   }
   const { rows, owners } = await locate();
   const chunks = [Buffer.from(stringify([columns.map((column) => column.title)], { ...EXCEL, bom: true }))];
-  for (let start = 0; start < size; start += BATCH_ROWS) {
-    const batch = await complete(rows.slice(start, start + BATCH_ROWS));
-    const cells = batch.map((row, i) => columns.map((column) => toCell(column, row, owners[start + i])));
+  const readBatch = () => complete(rows.splice(0, BATCH_ROWS), { links: false });
+  function writeBatch(batch) {
+    const groups = owners.splice(0, batch.length);
+    const cells = batch.map((row, i) => columns.map((column) => toCell(column, row, groups[i])));
     chunks.push(Buffer.from(stringify(cells, EXCEL)));
+  }
+  // The database reads the next batch while this one is written.
+  for (let batch = await readBatch(); batch.length > 0;) {
+    [batch] = await Promise.all([readBatch(), setImmediate(batch).then(writeBatch)]);
   }
   const dates = range ? `${range.from} to ${range.to}` : today;
   return { fileName: safeFileName(`${title} ${dates}`, 'csv'), csv: Buffer.concat(chunks) };

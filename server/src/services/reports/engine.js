@@ -48,7 +48,8 @@ export async function openSlice(trx, view, slice) {
     const within = { offset: slice.offset - groups[0].start, limit: owners.length };
     return { owners, rows: (await view.records(groups, within).execute(trx)).rows };
   }
-  return { totals, size, locate, complete: async (rows) => (view.line ? rows : fillRecords(trx, rows)) };
+  const complete = async (rows, options) => (view.line ? rows : fillRecords(trx, rows, options));
+  return { totals, size, locate, complete };
 }
 
 /** The requested page of a view. `sources` are the tables whose records the view is about. */
