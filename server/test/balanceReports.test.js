@@ -98,6 +98,30 @@ test('Outstanding ages each debt, and narrows to a bucket or a party', async () 
   assert.deepEqual(await owed({ party: party.id, bucket: 'days_over_90' }), []);
 });
 
+test('each bucket holds its first and its last day, and due today is not overdue', async () => {
+  const company = await office.newCompany();
+  const edges = {
+    not_due: ['2027-01-07', '2027-01-06'],
+    days_1_30: ['2027-01-05', '2026-12-07'],
+    days_31_60: ['2026-12-06', '2026-11-07'],
+    days_61_90: ['2026-11-06', '2026-10-08'],
+    days_over_90: ['2026-10-07', '2020-01-01'],
+  };
+  await company.addAll(
+    'invoices',
+    Object.values(edges)
+      .flat()
+      .map((due_date) => ({ due_date, total: 1 })),
+  );
+  for (const [bucket, dates] of Object.entries(edges)) {
+    const report = await company.report('outstanding', { bucket });
+    assert.deepEqual(
+      [report.totals[bucket], pluck(rowsOf(report), 'due_date')],
+      ['2.00', dates.toReversed()],
+    );
+  }
+});
+
 test('money that is not set off shows as on account', async () => {
   const company = await office.newCompany();
   const invoice = await company.add('invoices', { invoice_no: 'INV-104', total: 50000, paid: 20000 });
