@@ -37,7 +37,7 @@ function formatBalance(decimal, options) {
   return isZero(decimal) ? amount : `${amount} ${isNegative(decimal) ? 'Cr' : 'Dr'}`;
 }
 
-export const monthName = (isoMonth) => MONTHS[Number(isoMonth.slice(5, 7)) - 1];
+const monthName = (isoMonth) => MONTHS[Number(isoMonth.slice(5, 7)) - 1];
 export const shortMonthName = (isoMonth) => monthName(isoMonth).slice(0, 3);
 
 /** 2026-12 reads December 2026. */

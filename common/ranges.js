@@ -33,6 +33,12 @@ export function presetRanges(today, fyStartMonth) {
   };
 }
 
+/** The longest allowed run of whole years that ends with `year`. */
+export const longestRangeEnding = (year) => ({
+  ...year,
+  from: monthRange(year.from, 12 * (MAX_RANGE_YEARS - 1)).from,
+});
+
 const asDigits = (isoDate) => Number(isoDate.replaceAll('-', ''));
 
 /** The API's error code for a range of two valid dates, or null when the range is allowed. */

@@ -25,6 +25,7 @@ test('2. Empty company', async () => {
     'Trucks used': '0',
     Drivers: '0',
   });
+  await phone.see('Nothing recorded yet for New Carriers');
   const chart = await phone.page.getByRole('img', { name: /^Trips per month/ }).getAttribute('aria-label');
   assert.equal(chart.match(/20\d\d: 0/g).length, 12);
   assert.match(chart, /February 2026: 0.*January 2027: 0$/);

@@ -52,6 +52,17 @@ test('a write between pages reloads the list instead of mixing two states', asyn
   assert.equal((await voucherNumbersScrolledPast(phone)).size, 121);
 });
 
+test('a trip deleted between pages makes no other trip go missing', async () => {
+  const books = await stage.books();
+  const trips = [];
+  for (let count = 1; count <= 51; count++) trips.push(await books.trip({ challan_no: `C-${count}` }));
+  const phone = await stage.open(books);
+  await phone.tap('Transactions');
+  await phone.see(/C-51/);
+  await stage.server.sql('delete from trips where id = $1', [trips[50].id]);
+  await phone.scrollToEnd(/Challan C-1 /);
+});
+
 test('a page that fails can be tried again', async () => {
   const { phone } = await openManyVouchers(60);
   await phone.page.route(/page=2/, (route) => route.abort(), { times: 1 });
@@ -91,6 +102,9 @@ test('an empty range and an unmatched search say which they are, and offer a wid
   );
   await phone.search('%');
   await phone.see('No match for “%”');
+  await phone.tap('Show three financial years');
+  await phone.see(/^1 Apr 2024 – 31 Mar 2027 · Updated/);
+  await phone.seeNo(/^Show .* financial/);
   await phone.search(' mh12ab1234 ');
   await phone.seeRows(/MH 12 AB 1234/);
   await phone.tap('Clear search');

@@ -61,6 +61,10 @@ test('Month end: check a pump’s bill', async () => {
   await phone.tap('By pump');
   await phone.search('highway');
   await phone.seeGroups(/^Highway Fuels 170 L · ₹15,400 Credit ₹10,800 · Cash ₹4,600$/);
+  await phone.tap('All entries of Highway Fuels');
+  await phone.seeRows(/₹9,000/, /₹4,600/, /₹1,800 KA 22 C 4410/);
+  await phone.seeTotals({ Credit: '₹10,800' });
+  await phone.tap('Back');
   await phone.tapRow('MH 12 AB 1234');
   await phone.seeTotals({
     'Diesel · 2 entries': '₹13,600',
@@ -99,7 +103,7 @@ test('Month end: see who owes what and for how long, and remind them', async () 
   );
   assert.match(
     (await printedBy(phone, 'Share or export', 'Share PDF')).text,
-    /As of 6 Jan 2027.*Subtotal ₹35,000.00 Received on account, not set off: ₹5,000.00 Total ₹1,35,000.00/,
+    /As of 6 Jan 2027.*Subtotal, Shree Logistics ₹35,000.00 Received on account, not set off: ₹5,000.00 Total ₹1,35,000.00/,
   );
 
   await phone.tap('Not due');
@@ -115,6 +119,17 @@ test('Month end: see who owes what and for how long, and remind them', async () 
   assert.doesNotMatch(reminder, /Konkan|INV-071/);
   await phone.tap('Close', 'Call Shree Logistics');
   await phone.see('98765 43210');
+});
+
+test('a reminder mentions credit on other invoices, which it does not deduct', async () => {
+  const phone = await openReport('Outstanding Report', async (books) => {
+    await books.invoice({ total: 5000 });
+    await books.invoice({ total: 10000, paid: 12000 });
+    await books.invoice({ total: -400 });
+  });
+  await phone.seeGroups(/₹5,000 Credit on overpaid invoices, not set off: ₹2,400$/);
+  await phone.tap('Remind Shree Logistics');
+  await phone.see(/₹5,000 outstanding.*₹2,400 to your credit/s);
 });
 
 test('Month end: find the trips not yet billed', async () => {
@@ -187,6 +202,9 @@ test('summary lines show their share, and open trips with the same totals', asyn
   await phone.seeRows(/^2 Jan 2027 ₹3,000/, /^6 Jan 2027 ₹5,000 1 trip/);
   await phone.tapRow('6 Jan 2027');
   await phone.seeTotals({ 'Trip income · 1 trip': '₹5,000' });
+  const day = await printedBy(phone, 'Share or export', 'Share PDF');
+  assert.equal(day.fileName, 'Trip-Income-Report-2027-01-06.pdf');
+  assert.match(day.text, /Period Search 6 Jan 2027 mh12/);
 
   await phone.tap('Back', 'Back');
   await phone.openReport('Loading Slip Report');

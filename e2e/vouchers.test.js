@@ -88,7 +88,10 @@ test('a quarter’s line lists only what the range and filter let into it', asyn
   await phone.tap(/^Date range, /);
   await phone.enterDates('2026-12-01', '2027-01-31');
   await phone.tap('Filters', 'With TDS', 'Done', 'By quarter');
-  await phone.seeRows(/^2026-27 Q3 TDS ₹250/, /^2026-27 Q4 TDS ₹300/);
+  await phone.seeRows(
+    /^2026-27 Q3 Only 1 Dec 2026 – 31 Dec 2026 TDS ₹250/,
+    /^2026-27 Q4 Only 1 Jan 2027 – 31 Jan 2027 TDS ₹300/,
+  );
   await phone.tapRow('Q3');
   await phone.seeRows(/PV-2/);
   await phone.seeTotals({ TDS: '₹250' });
@@ -141,6 +144,24 @@ test('the payment advice holds the trips and deductions, and nothing of the marg
   assert.doesNotMatch(html, /Konkan|₹500|12,000|11,000|23,000|freight|\brate/i);
 });
 
+test('an advice is made from the voucher as it is now, and not at all once it is deleted', async () => {
+  let voucher;
+  const phone = await openVouchers(async (books) => (voucher = await books.voucher()));
+  await phone.tapRow('PV-212');
+  await phone.see('How it adds up');
+  await stage.server.sql('update vouchers set diesel_deduction = 9000, net = 10800 where id = $1', [
+    voucher.id,
+  ]);
+  assert.match((await printedBy(phone, 'Print')).text, /Net paid ₹10,800.00/);
+  await phone.seeTotals({ 'Net paid to Patil Transport': '₹10,800' });
+
+  await stage.server.sql('delete from vouchers where id = $1', [voucher.id]);
+  await phone.page.evaluate(() => delete window.printed);
+  await phone.tap('Print');
+  await phone.see('This record has been deleted');
+  assert.equal(await phone.page.evaluate(() => window.printed), undefined);
+});
+
 test('a 500-trip voucher scrolls to its totals, and its advice repeats the headings on each page', async () => {
   const phone = await openVouchers(async (books) => {
     const { id } = await books.voucher({ voucher_no: 'PV-500' });
@@ -175,7 +196,9 @@ test('voucher, trip and bill lead to each other, and a deleted record says so', 
   await phone.see('Voucher PV-212');
 
   await stage.server.sql('delete from bills where id = $1', [bill.id]);
-  await phone.tap('Back', 'Back');
+  await phone.page.goBack();
+  await phone.see('Trip 4471');
+  await phone.page.goBack();
   await phone.see('This record has been deleted');
   await phone.seeNo('₹11,750');
 });

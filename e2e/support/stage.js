@@ -7,7 +7,7 @@ import { catchPrinting } from './papers.js';
 import { phoneOn } from './phone.js';
 
 // Noon in India.
-export const NOW = '2027-01-06T06:30:00Z';
+const NOW = '2027-01-06T06:30:00Z';
 
 /**
  * One real server and browser for a test file. Every test also checks that the app threw nothing

@@ -11,6 +11,8 @@ export class RequestError extends Error {
   }
 }
 
+export const isUnreachable = (error) => error.code === 'offline' || error.code === 'server';
+
 const REFUSALS = new Set([
   'invalid_request',
   'invalid_range',

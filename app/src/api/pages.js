@@ -10,6 +10,8 @@ export function continues(shown, next) {
   const seen = new Set(rowsOf(shown).map(rowKey));
   return (
     shown.as_of === next.as_of &&
+    // Lists without totals name the row before the page instead.
+    (next.follows === undefined || next.follows === rowKey(rowsOf(shown).at(-1))) &&
     JSON.stringify(shown.totals) === JSON.stringify(next.totals) &&
     !rowsOf(next).some((row) => seen.has(rowKey(row)))
   );

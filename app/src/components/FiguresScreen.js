@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/translate';
@@ -48,6 +48,13 @@ export default function FiguresScreen({
     [entries],
   );
 
+  // The end may be reached during a refresh or while offline, so the wish for more is kept until it is met.
+  const lastKey = entries.at(-1)?.key;
+  const [endReachedAt, setEndReachedAt] = useState(null);
+  useEffect(() => {
+    if (endReachedAt === lastKey && !figures.moreError) figures.loadMore();
+  });
+
   const renderEntry = ({ item }) => (
     <View style={[styles.entry, item.apart && styles.apart, outdated && styles.outdated]}>
       {item.heading ? (
@@ -91,7 +98,7 @@ export default function FiguresScreen({
         getItemType={(entry) => (entry.heading ? 'heading' : 'row')}
         stickyHeaderIndices={headings}
         maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => !figures.moreError && figures.loadMore()}
+        onEndReached={() => setEndReachedAt(lastKey)}
         onEndReachedThreshold={1.5}
         onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > TOTALS_OUT_OF_SIGHT)}
         keyboardShouldPersistTaps="handled"

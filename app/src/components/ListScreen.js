@@ -23,7 +23,7 @@ export default function ListScreen({
   hint,
   period,
   covers,
-  filtered,
+  clearFilter,
   allClear,
   sections,
   table,
@@ -51,7 +51,7 @@ export default function ListScreen({
         <EmptyCard
           hasRecords={body.has_records}
           search={search}
-          filtered={filtered}
+          clearFilter={clearFilter}
           period={period}
           allClear={allClear}
         />

@@ -12,9 +12,11 @@ export default function PaperButtons({ figures, paper, shareLabel }) {
 
   function start(name, deliver) {
     const job = async (signal) => {
-      const company = await fetchLetterhead(figures.body.company_id, signal);
-      if (!signal.aborted)
-        await deliver(paper(figures.body, { company, fetchedAt: figures.fetchedAt }), signal);
+      const [{ body, fetchedAt }, company] = await Promise.all([
+        figures.latest(),
+        fetchLetterhead(figures.body.company_id, signal),
+      ]);
+      if (!signal.aborted) await deliver(paper(body, { company, fetchedAt }), signal);
     };
     task.run(name, job, () => toast(t('export.failed.pdf')));
   }

@@ -4,6 +4,7 @@ import { isIsoDate } from '../../../common/dates';
 import { rangeProblem } from '../../../common/ranges';
 import { t } from '../i18n/translate';
 import { layout } from '../theme/layout';
+import { rangeText } from '../utils/dateText';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
 import Callout from './Callout';
@@ -42,6 +43,8 @@ export default function RangeSheet({ period, onClose }) {
             />
           </View>
         ))}
+        {/* A picker may write dates month first, by the device's locale. */}
+        {!problem && <AppText variant="small">{rangeText(draft)}</AppText>}
         {tried && problem && <Callout tone="red" message={t(`range.${problem}`)} />}
         <ActionButton label={t('range.apply')} onPress={() => (problem ? setTried(true) : choose(draft))} />
       </Card>

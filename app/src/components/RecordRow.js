@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useOpen } from '../hooks/useOpen';
+import { t } from '../i18n/translate';
 import { BORDER_WIDTH, layout, radius, space } from '../theme/layout';
 import { palette } from '../theme/palette';
 import AppText from './AppText';
@@ -29,8 +30,7 @@ export default function RecordRow({
   expanded,
   onExpand,
 }) {
-  const navigation = useNavigation();
-  const open = (target) => target && (() => navigation.push(...target));
+  const open = useOpen();
   const onPress = facts ? () => onExpand(!expanded) : open(opens);
   const Body = onPress ? Tappable : View;
   const [firstLine, ...otherLines] = lines.filter(Boolean);
@@ -41,7 +41,7 @@ export default function RecordRow({
         <View style={styles.pair}>
           <View style={[styles.left, styles.title]}>
             <AppText variant={quiet ? 'body' : 'strong'} color={quiet && palette.muted} style={layout.shrink}>
-              {title}
+              {title.trim() || t('row.blank')}
             </AppText>
             {tags.filter(Boolean).map((tag) => (
               <Tag key={tag.label} {...tag} />

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { cachedFigures, fetchAndCache, fetchNextPage, pagesIn } from '../api/figures';
+import { isUnreachable } from '../api/http';
 import { queryClient } from '../api/queryClient';
 import { cacheKeyOf } from '../api/resources';
 import { t } from '../i18n/translate';
@@ -51,6 +52,12 @@ export function useFigures(resource, { active = true } = {}) {
     error: query.error?.code === 'cancelled' ? null : query.error,
     offline: !connected || query.error?.code === 'offline',
     refresh,
+    /** Fresh figures for a paper; those on screen only if the server cannot be reached. */
+    async latest() {
+      const { data, error } = await query.refetch();
+      if (error && !isUnreachable(error)) throw error;
+      return data;
+    },
     pulling,
     pull() {
       setPulling(true);

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { t } from '../i18n/translate';
 import ReportScreen from '../screens/reports/ReportScreen';
@@ -10,6 +10,7 @@ import VoucherScreen from '../screens/vouchers/VoucherScreen';
 import { palette } from '../theme/palette';
 import { coveringLayout, coveringOptions } from './covering';
 import HomeTabs from './HomeTabs';
+import { useBackButton } from './useBackButton';
 
 const Stack = createNativeStackNavigator();
 const theme = {
@@ -19,8 +20,10 @@ const theme = {
 
 // A record's screen is named after its type, so that any row can open its record.
 export default function RootStack() {
+  const navigation = useNavigationContainerRef();
+  useBackButton(navigation);
   return (
-    <NavigationContainer theme={theme} documentTitle={{ formatter: () => t('app.name') }}>
+    <NavigationContainer ref={navigation} theme={theme} documentTitle={{ formatter: () => t('app.name') }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, ...coveringOptions }}
         screenLayout={coveringLayout}

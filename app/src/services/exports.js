@@ -1,20 +1,21 @@
 import { formatNumber, safeFileName } from '../../../common/format';
 import { MAX_PAGE_SIZE, PAGE_SIZE } from '../../../common/limits';
 import { cachedFigures, fetchCsv, fetchFresh } from '../api/figures';
+import { isUnreachable } from '../api/http';
 import { resources } from '../api/resources';
 import { t } from '../i18n/translate';
 import { shareCsv, sharePdf } from './files';
 import { tablePaper } from './pdf/tablePaper';
 
-// A table is `{ title, subject, today, resource, columns, totals, filters, groupNote, footnote }`:
-// what to fetch, and how to head it.
+// A table says what to fetch (`resource`), how to lay it out (`columns`, `totals`, `groupNote`, `footnote`)
+// and how to head it (`title`, `subject`, `filters`, and `day` when it covers only that of its range).
 
 export const TOO_LONG_FOR_PDF = 'too_long_for_pdf';
 
-function fileNameOf({ title, subject, resource, today }, extension) {
+function fileNameOf({ title, subject, day, resource, today }, extension) {
   const { from, to } = resource.params;
   return safeFileName(
-    [title, from ? `${from} to ${to}` : today, subject].filter(Boolean).join(' '),
+    [title, day ?? (from ? `${from} to ${to}` : today), subject].filter(Boolean).join(' '),
     extension,
   );
 }
@@ -24,7 +25,7 @@ export async function fetchLetterhead(companyId, signal) {
   try {
     return (await fetchFresh(profile, { signal })).body;
   } catch (error) {
-    const cached = ['offline', 'server'].includes(error.code) && cachedFigures(profile);
+    const cached = isUnreachable(error) && cachedFigures(profile);
     if (!cached) throw error;
     return cached.body;
   }
@@ -37,8 +38,9 @@ export async function exportPdf(table, { signal, onProgress }) {
   ]);
   if (body.next_page) throw Object.assign(new Error(TOO_LONG_FOR_PDF), { code: TOO_LONG_FOR_PDF });
   onProgress(t('export.building'));
-  const fileName = fileNameOf(table, 'pdf');
-  await sharePdf(tablePaper(table, body, { company, fetchedAt, fileName }), signal);
+  const named = { ...table, subject: table.subjectIn?.(body) ?? table.subject };
+  const fileName = fileNameOf(named, 'pdf');
+  await sharePdf(tablePaper(named, body, { company, fetchedAt, fileName }), signal);
 }
 
 export async function exportCsv(table, { signal, onProgress }) {

@@ -3,6 +3,7 @@ import { openCacheFor } from '../offline/figureCache';
 import { saved, savedSecrets } from '../offline/saved';
 import { createStore } from '../utils/store';
 import { deleteExports } from './files';
+import { toastStore } from './toast';
 
 const USER_KEY = 'user';
 const TOKENS_KEY = 'tokens';
@@ -33,6 +34,7 @@ export async function startSession({ user, ...tokens }) {
 
 export async function endSession({ expired = false } = {}) {
   sessionStore.set({ restored: true, session: null, expired });
+  toastStore.set(null);
   queryClient.clear();
   await Promise.all([
     saved.remove(USER_KEY),

@@ -1,5 +1,5 @@
 -- Release 1.0.0, written by keep.js.
--- Refresh token: NZ6MyDgXj1ul2myaMUM7hvzDrhTtjvnjUeG36StvDxs
+-- Refresh token: 5xESweUHOCvrYN3igBZpXnuR81BeCBlpENXZA3LoTHE
 SET statement_timeout = 0;
 SET lock_timeout = 0;
 SET idle_in_transaction_session_timeout = 0;
@@ -19,7 +19,8 @@ CREATE FUNCTION public.fleet_fold(value text) RETURNS text
     AS $$ declare folded text := lower(public.fleet_tidy(value) collate "C");
      begin
        if octet_length(folded) = length(folded) then return folded; end if;
-       return translate(folded, 'ÀÁÂÃÄÅÆÇÈÉÊËÌÍÎÏÐÑÒÓÔÕÖØÙÚÛÜÝÞĀĂĄĆĈĊČĎĐĒĔĖĘĚĜĞĠĢĤĦĨĪĬĮĲĴĶĹĻĽĿŁŃŅŇŊŌŎŐŒŔŖŘŚŜŞŠŢŤŦŨŪŬŮŰŲŴŶŸŹŻŽƁƂƄƆƇƉƊƋƎƏƐƑƓƔƖƗƘƜƝƟƠƢƤƦƧƩƬƮƯƱƲƳƵƷƸƼǄǅǇǈǊǋǍǏǑǓǕǗǙǛǞǠǢǤǦǨǪǬǮǱǲǴǶǷǸǺǼǾȀȂȄȆȈȊȌȎȐȒȔȖȘȚȜȞȠȢȤȦȨȪȬȮȰȲȺȻȽȾɁɃɄɅɆɈɊɌɎͰͲͶͿΆΈΉΊΌΎΏΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩΪΫϏϘϚϜϞϠϢϤϦϨϪϬϮϴϷϹϺϽϾϿЀЁЂЃЄЅІЇЈЉЊЋЌЍЎЏАБВГДЕЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯѠѢѤѦѨѪѬѮѰѲѴѶѸѺѼѾҀҊҌҎҐҒҔҖҘҚҜҞҠҢҤҦҨҪҬҮҰҲҴҶҸҺҼҾӀӁӃӅӇӉӋӍӐӒӔӖӘӚӜӞӠӢӤӦӨӪӬӮӰӲӴӶӸӺӼӾ', 'àáâãäåæçèéêëìíîïðñòóôõöøùúûüýþāăąćĉċčďđēĕėęěĝğġģĥħĩīĭįĳĵķĺļľŀłńņňŋōŏőœŕŗřśŝşšţťŧũūŭůűųŵŷÿźżžɓƃƅɔƈɖɗƌǝəɛƒɠɣɩɨƙɯɲɵơƣƥʀƨʃƭʈưʊʋƴƶʒƹƽǆǆǉǉǌǌǎǐǒǔǖǘǚǜǟǡǣǥǧǩǫǭǯǳǳǵƕƿǹǻǽǿȁȃȅȇȉȋȍȏȑȓȕȗșțȝȟƞȣȥȧȩȫȭȯȱȳⱥȼƚⱦɂƀʉʌɇɉɋɍɏͱͳͷϳάέήίόύώαβγδεζηθικλμνξοπρστυφχψωϊϋϗϙϛϝϟϡϣϥϧϩϫϭϯθϸϲϻͻͼͽѐёђѓєѕіїјљњћќѝўџабвгдежзийклмнопрстуфхцчшщъыьэюяѡѣѥѧѩѫѭѯѱѳѵѷѹѻѽѿҁҋҍҏґғҕҗҙқҝҟҡңҥҧҩҫҭүұҳҵҷҹһҽҿӏӂӄӆӈӊӌӎӑӓӕӗәӛӝӟӡӣӥӧөӫӭӯӱӳӵӷӹӻӽӿ');
+       if folded collate "C" !~ '[À-ӿḀ-ỿ]' then return folded; end if;
+       return translate(folded, 'ÀÁÂÃÄÅÆÇÈÉÊËÌÍÎÏÐÑÒÓÔÕÖØÙÚÛÜÝÞĀĂĄĆĈĊČĎĐĒĔĖĘĚĜĞĠĢĤĦĨĪĬĮĲĴĶĹĻĽĿŁŃŅŇŊŌŎŐŒŔŖŘŚŜŞŠŢŤŦŨŪŬŮŰŲŴŶŸŹŻŽƁƂƄƆƇƉƊƋƎƏƐƑƓƔƖƗƘƜƝƟƠƢƤƦƧƩƬƮƯƱƲƳƵƷƸƼǄǅǇǈǊǋǍǏǑǓǕǗǙǛǞǠǢǤǦǨǪǬǮǱǲǴǶǷǸǺǼǾȀȂȄȆȈȊȌȎȐȒȔȖȘȚȜȞȠȢȤȦȨȪȬȮȰȲȺȻȽȾɁɃɄɅɆɈɊɌɎͰͲͶͿΆΈΉΊΌΎΏΑΒΓΔΕΖΗΘΙΚΛΜΝΞΟΠΡΣΤΥΦΧΨΩΪΫϏϘϚϜϞϠϢϤϦϨϪϬϮϴϷϹϺϽϾϿЀЁЂЃЄЅІЇЈЉЊЋЌЍЎЏАБВГДЕЖЗИЙКЛМНОПРСТУФХЦЧШЩЪЫЬЭЮЯѠѢѤѦѨѪѬѮѰѲѴѶѸѺѼѾҀҊҌҎҐҒҔҖҘҚҜҞҠҢҤҦҨҪҬҮҰҲҴҶҸҺҼҾӀӁӃӅӇӉӋӍӐӒӔӖӘӚӜӞӠӢӤӦӨӪӬӮӰӲӴӶӸӺӼӾḀḂḄḆḈḊḌḎḐḒḔḖḘḚḜḞḠḢḤḦḨḪḬḮḰḲḴḶḸḺḼḾṀṂṄṆṈṊṌṎṐṒṔṖṘṚṜṞṠṢṤṦṨṪṬṮṰṲṴṶṸṺṼṾẀẂẄẆẈẊẌẎẐẒẔẞẠẢẤẦẨẪẬẮẰẲẴẶẸẺẼẾỀỂỄỆỈỊỌỎỐỒỔỖỘỚỜỞỠỢỤỦỨỪỬỮỰỲỴỶỸỺỼỾ', 'àáâãäåæçèéêëìíîïðñòóôõöøùúûüýþāăąćĉċčďđēĕėęěĝğġģĥħĩīĭįĳĵķĺļľŀłńņňŋōŏőœŕŗřśŝşšţťŧũūŭůűųŵŷÿźżžɓƃƅɔƈɖɗƌǝəɛƒɠɣɩɨƙɯɲɵơƣƥʀƨʃƭʈưʊʋƴƶʒƹƽǆǆǉǉǌǌǎǐǒǔǖǘǚǜǟǡǣǥǧǩǫǭǯǳǳǵƕƿǹǻǽǿȁȃȅȇȉȋȍȏȑȓȕȗșțȝȟƞȣȥȧȩȫȭȯȱȳⱥȼƚⱦɂƀʉʌɇɉɋɍɏͱͳͷϳάέήίόύώαβγδεζηθικλμνξοπρστυφχψωϊϋϗϙϛϝϟϡϣϥϧϩϫϭϯθϸϲϻͻͼͽѐёђѓєѕіїјљњћќѝўџабвгдежзийклмнопрстуфхцчшщъыьэюяѡѣѥѧѩѫѭѯѱѳѵѷѹѻѽѿҁҋҍҏґғҕҗҙқҝҟҡңҥҧҩҫҭүұҳҵҷҹһҽҿӏӂӄӆӈӊӌӎӑӓӕӗәӛӝӟӡӣӥӧөӫӭӯӱӳӵӷӹӻӽӿḁḃḅḇḉḋḍḏḑḓḕḗḙḛḝḟḡḣḥḧḩḫḭḯḱḳḵḷḹḻḽḿṁṃṅṇṉṋṍṏṑṓṕṗṙṛṝṟṡṣṥṧṩṫṭṯṱṳṵṷṹṻṽṿẁẃẅẇẉẋẍẏẑẓẕßạảấầẩẫậắằẳẵặẹẻẽếềểễệỉịọỏốồổỗộớờởỡợụủứừửữựỳỵỷỹỻỽỿ');
      end $$;
 CREATE FUNCTION public.fleet_key(value text) RETURNS uuid
     LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE
@@ -329,181 +330,182 @@ ALTER TABLE public.vouchers ALTER COLUMN entry_no ADD GENERATED ALWAYS AS IDENTI
     CACHE 1
 );
 INSERT INTO accounts.known_networks (user_id, network, expires_at) VALUES
-	('607d5f37-738f-4e68-bcfc-465686502ffe', '127.0.0.1', '2027-04-06 06:30:00+00');
+	('5702d6ed-baf0-491c-80c3-9cbb3d736eb8', '127.0.0.1', '2027-04-06 06:30:00+00');
 INSERT INTO accounts.memberships (user_id, company_id, role) VALUES
-	('607d5f37-738f-4e68-bcfc-465686502ffe', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'owner');
+	('5702d6ed-baf0-491c-80c3-9cbb3d736eb8', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'owner');
 INSERT INTO accounts.sign_ins (id, user_id, expires_at) VALUES
-	('b864c2f1-68e7-4e69-8b23-b316de21901f', '607d5f37-738f-4e68-bcfc-465686502ffe', '2027-03-07 06:30:00+00');
+	('9c0794ac-6369-4f2c-8f93-3c16ff9fd979', '5702d6ed-baf0-491c-80c3-9cbb3d736eb8', '2027-03-07 06:30:00+00');
 INSERT INTO accounts.support_contact (only_row, email, phone) VALUES
 	(true, 'help@example.com', '1800 000 000');
 INSERT INTO accounts.token_pairs (id, sign_in_id, parent_id, access_hash, refresh_hash, access_expires_at) OVERRIDING SYSTEM VALUE VALUES
-	(1, 'b864c2f1-68e7-4e69-8b23-b316de21901f', NULL, '1f516c2fa13a6e5c6ae1e7eaca3e8962ec382d671eeaf1d97fc12924ffba8e1a', '4792fdcc9565bb8f456cf4cc2d77722e6fd08c5d184d3c907fdc04af5dd08025', '2027-01-06 06:45:00+00');
+	(1, '9c0794ac-6369-4f2c-8f93-3c16ff9fd979', NULL, '30523610484d7c075535a9810c748fd3bb95765ea11e21ae62974e4a928e65e4', '89491c225fffc6aff6b5008229b47f1cea7d5432c285078c3df159731bc6ce2f', '2027-01-06 06:45:00+00');
 INSERT INTO accounts.users (id, identifier, display_name, password_hash) VALUES
-	('607d5f37-738f-4e68-bcfc-465686502ffe', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8@example.com', 'Test user', '$argon2id$v=19$m=19456,t=2,p=1$ioPSiZ9wQrSWxUk9mnlCrg$krrtLrPcpUaUfCR280UODnJ/b85BMM/Tnz+TsRxbSZw');
+	('5702d6ed-baf0-491c-80c3-9cbb3d736eb8', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102@example.com', 'Test user', '$argon2id$v=19$m=19456,t=2,p=1$gGeN6aUjrduhetbDajK4Aw$kQ2tXU4mGoFOK/LiGmpTMNWdqaVzKKyX3q3bYnynr5I');
 INSERT INTO migrations.kysely_migration (name, "timestamp") VALUES
-	('001_books', '2027-01-06T07:39:02.302Z'),
-	('002_accounts', '2027-01-06T07:39:02.340Z');
+	('001_books', '2027-01-06T09:02:38.402Z'),
+	('002_accounts', '2027-01-06T09:02:38.435Z');
 INSERT INTO migrations.kysely_migration_lock (id, is_locked) VALUES
 	('migration_lock', 0);
 INSERT INTO public.bill_trips (bill_id, trip_id, quantity, rate, amount) VALUES
-	('265a03c6-5fee-4268-8a5f-a4654173cc9f', 'c466ccd1-415c-42d0-84d1-4c80a8e94355', 21.260, 900.0000, 19134.00),
-	('2e53e7e4-bca1-44c7-8be8-dc016768f921', '5240e9b2-17fc-408d-870e-a19edd8d1cd0', 18.940, 405.0000, 7670.70),
-	('8a9557e2-820e-4add-8610-cf4ed07b10f5', 'b81bf3b5-f366-48df-875e-9d3050ad5d8c', 22.005, 570.0000, 12542.85),
-	('1c88db4d-1f53-466f-82c4-3055a05427db', 'bd6faced-d3d2-48e8-8121-028b39e4fd26', 23.480, 420.0000, 9861.60),
-	('0d433a86-c184-4fc9-8502-3cf3471eb231', '46d1f0e4-7545-4281-87d0-16b51be1e252', 19.645, 570.0000, 11197.65),
-	('dfae6fd9-e6d2-427b-8d98-0c30e6a44bff', 'c2247a9e-4252-4fb3-8a05-6ef434b48615', 26.175, 720.0000, 18846.00),
-	('60a6b4e4-ab21-4f69-81cc-b581ff8fb02f', 'fa94faf4-b1fd-433a-8d5b-0f9045f0c5ff', 27.250, 720.0000, 19620.00),
-	('8871e9c6-19e8-431e-841b-7dda2225e435', 'e7b57ff0-5926-48b6-8055-1ae5c2c52f0e', 26.175, 570.0000, 14919.75),
-	('7a2d5c16-956e-4f9e-800e-ee7010894a59', 'b13f2cb6-fefe-44dc-8105-0f32b02b6403', 24.500, 640.0000, 15680.00),
-	('34240308-dc83-4be7-8f46-9a307ded7a95', 'f1500891-df49-4d08-830a-42be3290430a', 27.520, 755.0000, 20777.60),
-	('b71a0ddf-66e4-49b0-8374-0c96b3443084', 'e63d8198-7ff8-46ea-8dd7-cef38151ba1f', 26.125, 855.0000, 22336.88);
+	('8fce2107-18a9-4381-82b6-a8d888fc883c', '40875b03-4808-4a4c-851a-203793222c72', 22.215, 735.0000, 16328.03),
+	('00a3d8da-7b38-4e0a-8fba-ebf63ed18496', '88191d63-bc50-4927-85fe-994dd5f589c4', 24.140, 610.0000, 14725.40),
+	('4269ee5d-718a-40e8-8538-d943281326e0', '689ff2be-8ec2-4ba2-8740-7a33ea1a9fa4', 22.015, 650.0000, 14309.75),
+	('a85f3ec6-2ef9-401b-82c4-926b128cf3fd', 'e667aaad-6e22-47f9-8241-a1262c40bad0', 24.530, 650.0000, 15944.50),
+	('61998264-43f0-4c55-8b6a-474ff35264f9', 'ebb196fd-0098-4580-8966-7e6605ed6826', 25.790, 525.0000, 13539.75),
+	('9f059f9c-9608-4e11-8d1c-6992031c01fa', 'c298fdbc-57f8-4e33-833a-bfe36ab4974d', 23.315, 700.0000, 16320.50),
+	('1d5e9c01-fb2b-4e0f-83f5-d0c98458dad0', '02656fc0-6d2b-4d4a-8811-40e7f6a9976e', 21.085, 485.0000, 10226.23),
+	('77120774-7046-4247-8c3e-38aee185d181', 'b8984cb2-0dc9-49ea-8b86-857532c45111', 26.425, 650.0000, 17176.25),
+	('48529b5b-f99c-4266-8e6f-a15570528c06', '0847530a-1e36-4521-88c6-6082830455a3', 26.530, 650.0000, 17244.50),
+	('b8c7438e-56a7-46c2-8c5e-0025d646b205', '2d83adb1-41eb-4967-88d4-2366fc39b9da', 22.925, 735.0000, 16849.88),
+	('82eab507-797f-490a-8648-058f642ea345', '94838076-1d97-4c78-8dab-addca791a877', 22.745, 700.0000, 15921.50);
 INSERT INTO public.bills (id, company_id, bill_no, date, party_id, quantity, rate, gross, deductions, net, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('265a03c6-5fee-4268-8a5f-a4654173cc9f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-001', '2025-12-17', '5b158a80-76c0-4e8f-8726-1ded92f53da4', 21.260, 900.0000, 19134.00, 0.00, 19134.00, 1),
-	('2e53e7e4-bca1-44c7-8be8-dc016768f921', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-002', '2026-01-14', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', 18.940, 405.0000, 7670.70, 500.00, 7170.70, 2),
-	('8a9557e2-820e-4add-8610-cf4ed07b10f5', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-003', '2026-02-18', '7bace232-8919-4bd2-8aa5-da44dcc88303', 22.005, 570.0000, 12542.85, 500.00, 12042.85, 3),
-	('1c88db4d-1f53-466f-82c4-3055a05427db', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-004', '2026-03-25', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 23.480, 420.0000, 9861.60, 300.00, 9561.60, 4),
-	('0d433a86-c184-4fc9-8502-3cf3471eb231', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-005', '2026-04-22', '7bace232-8919-4bd2-8aa5-da44dcc88303', 19.645, 570.0000, 11197.65, 0.00, 11197.65, 5),
-	('dfae6fd9-e6d2-427b-8d98-0c30e6a44bff', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-006', '2026-05-27', '03f83555-fdfe-4682-8568-0745aaa8961a', 26.175, 720.0000, 18846.00, 0.00, 18846.00, 6),
-	('60a6b4e4-ab21-4f69-81cc-b581ff8fb02f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-007', '2026-07-08', '03f83555-fdfe-4682-8568-0745aaa8961a', 27.250, 720.0000, 19620.00, 0.00, 19620.00, 7),
-	('8871e9c6-19e8-431e-841b-7dda2225e435', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-008', '2026-09-02', '7bace232-8919-4bd2-8aa5-da44dcc88303', 26.175, 570.0000, 14919.75, 0.00, 14919.75, 8),
-	('7a2d5c16-956e-4f9e-800e-ee7010894a59', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-009', '2026-10-14', '7bace232-8919-4bd2-8aa5-da44dcc88303', 24.500, 640.0000, 15680.00, 0.00, 15680.00, 9),
-	('34240308-dc83-4be7-8f46-9a307ded7a95', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-010', '2026-11-18', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', 27.520, 755.0000, 20777.60, 0.00, 20777.60, 10),
-	('b71a0ddf-66e4-49b0-8374-0c96b3443084', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'B-011', '2026-12-16', '03f83555-fdfe-4682-8568-0745aaa8961a', 26.125, 855.0000, 22336.88, 350.00, 21986.88, 11);
+	('8fce2107-18a9-4381-82b6-a8d888fc883c', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-001', '2025-12-17', '9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', 22.215, 735.0000, 16328.03, 0.00, 16328.03, 1),
+	('00a3d8da-7b38-4e0a-8fba-ebf63ed18496', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-002', '2026-01-14', '994dca69-70a9-4b84-891d-571dd78adcc0', 24.140, 610.0000, 14725.40, 0.00, 14725.40, 2),
+	('4269ee5d-718a-40e8-8538-d943281326e0', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-003', '2026-02-18', '92087151-33e1-4778-8323-1f781eaf8c93', 22.015, 650.0000, 14309.75, 0.00, 14309.75, 3),
+	('a85f3ec6-2ef9-401b-82c4-926b128cf3fd', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-004', '2026-03-25', '92087151-33e1-4778-8323-1f781eaf8c93', 24.530, 650.0000, 15944.50, 0.00, 15944.50, 4),
+	('61998264-43f0-4c55-8b6a-474ff35264f9', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-005', '2026-04-22', '994dca69-70a9-4b84-891d-571dd78adcc0', 25.790, 525.0000, 13539.75, 0.00, 13539.75, 5),
+	('9f059f9c-9608-4e11-8d1c-6992031c01fa', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-006', '2026-05-27', '626f0a14-7311-4f48-8049-81d61628def2', 23.315, 700.0000, 16320.50, 0.00, 16320.50, 6),
+	('1d5e9c01-fb2b-4e0f-83f5-d0c98458dad0', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-007', '2026-07-08', 'cdb3a7d8-5936-4149-819f-4eaab41b8cce', 21.085, 485.0000, 10226.23, 0.00, 10226.23, 7),
+	('77120774-7046-4247-8c3e-38aee185d181', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-008', '2026-09-02', '92087151-33e1-4778-8323-1f781eaf8c93', 26.425, 650.0000, 17176.25, 0.00, 17176.25, 8),
+	('48529b5b-f99c-4266-8e6f-a15570528c06', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-009', '2026-10-14', '92087151-33e1-4778-8323-1f781eaf8c93', 26.530, 650.0000, 17244.50, 0.00, 17244.50, 9),
+	('b8c7438e-56a7-46c2-8c5e-0025d646b205', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-010', '2026-11-18', '9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', 22.925, 735.0000, 16849.88, 150.00, 16699.88, 10),
+	('82eab507-797f-490a-8648-058f642ea345', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'B-011', '2026-12-16', '626f0a14-7311-4f48-8049-81d61628def2', 22.745, 700.0000, 15921.50, 0.00, 15921.50, 11);
 INSERT INTO public.companies (id, name, gstin, pan, address, phone, email, fy_start_month) VALUES
-	('6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Sahyadri Roadlines', '27AAAAA0000A1Z5', 'AAAAA0000A', 'Plot 14, Transport Nagar
+	('7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Sahyadri Roadlines', '27AAAAA0000A1Z5', 'AAAAA0000A', 'Plot 14, Transport Nagar
 Nigdi, Pune 411044
 Maharashtra', '+91 55501 00100', 'office@sahyadri-roadlines.example', 4);
 INSERT INTO public.drivers (id, company_id, name) VALUES
-	('3df05ef2-c031-4db7-8956-9007d9a68d0d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 01'),
-	('d0e64e6b-747b-4a0e-8609-5a1fdb212293', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 15'),
-	('c11f0a29-0439-4ffd-8709-af947d6b9316', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 02'),
-	('31767baa-a35c-4e68-8406-5ff8386c0eb9', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 03'),
-	('951019e4-939f-4c27-8001-a44839fc18cc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 04'),
-	('de988949-28a4-4ed8-802a-b591eac5206f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 05'),
-	('3764d737-0735-488b-8793-cd82e2b5b03a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 06'),
-	('df48313b-0539-4437-8fce-e12e00204e60', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 16'),
-	('b6000338-f0b8-4f12-8cb8-b24421401693', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 07'),
-	('deb74e69-5c5c-44c2-89bc-2c5c76bf03f6', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 08'),
-	('2d4330bb-abc9-44d6-8f0d-9f818242630e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 09'),
-	('45248ea1-c656-4823-89f5-8a5c2f613e70', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 10'),
-	('7faeee70-25b1-4980-8f70-5317e4efb67d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 11'),
-	('1edc0b68-d5b4-4c90-89be-bb0c64c422a2', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 17'),
-	('7ea9f47c-8528-40ab-8f97-332f04ee4a8d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 12'),
-	('2208a276-9d7b-485d-8962-68cb4bb55e11', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 13'),
-	('885304f6-914d-4e7a-8634-43f4c2a5cc0e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Driver 14');
+	('5fd0ec4f-bbed-44e7-828f-1669073c54df', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 01'),
+	('b64f515c-0397-4236-82d0-a7f32a1ee490', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 15'),
+	('2ccb7f3e-e4f8-472c-8662-1a9167423394', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 02'),
+	('4bc33218-7d8f-49c8-8351-0e11d4d3d119', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 03'),
+	('a6a5bd26-54be-49ac-8569-dcf2947bf0d6', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 04'),
+	('6ca1d057-59e6-47cf-8600-840431abc7fd', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 05'),
+	('31bf5e6d-3143-4e75-883a-79916d4358ab', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 06'),
+	('3dad432c-77ec-4d2d-882c-b464dfe49115', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 16'),
+	('f54d9a77-1497-4a2f-8dfe-925c94a1ba95', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 07'),
+	('3dd88ea0-3d74-4e61-8eb5-5317f8387464', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 08'),
+	('fb177cd0-c8d1-4c8b-8118-81db79c8c998', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 09'),
+	('34cbc63b-a550-4f5d-8838-190f26e0d0dd', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 10'),
+	('c6cdbfca-7fba-4902-8e01-3a6a4ff552c0', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 11'),
+	('30c2eab7-feeb-4dcd-8d20-bfb88a0cc47c', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 17'),
+	('ffe45f7c-dc05-4ca6-86c0-6c12900e1947', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 12'),
+	('22bea599-eab3-4469-870b-a9bf482eba1c', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 13'),
+	('9c74ef88-b8c8-4d89-8b1a-bb5b7be14c00', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Driver 14');
 INSERT INTO public.fuel_entries (id, company_id, date, truck_id, pump, litres, amount, mode, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('aeb85001-f1da-479f-848b-a67d466a99ff', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-01-06', 'bc1dd337-77f0-4554-8d15-656acf0f9447', 'Chakan Diesel Point', 99.000, 9079.29, 'credit', 1),
-	('517dd97d-50f5-4f5d-8009-a70e7d57e73f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-10-04', '7c7b3c93-50fa-4968-89a9-0a54292eadeb', 'Highway Fuels', 60.000, 5474.40, 'credit', 2),
-	('4817edfc-0b42-4d7a-8b93-3f9fb6e8f9f1', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2027-01-06', 'fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', 'Nashik Phata Fuels', 98.000, 9011.10, 'cash', 3);
+	('e584267f-4680-4ad0-8692-977594523200', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2025-12-06', '4f63b349-30ab-40b5-85bd-262ccb07c1b8', 'Expressway Petroleum', 88.000, 8083.68, 'credit', 1),
+	('dbd6a778-30bc-4ecd-829e-2a46848b8cc7', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-04-14', 'd34e590d-5e36-43f5-8a24-17d2822bf442', 'Ghat Road Service Station', 65.000, 6006.00, 'cash', 2),
+	('24695298-67e8-453e-8e1b-a1098154d4a0', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-10-04', 'd852b182-b878-44b6-82bf-6bdcc92af215', 'Kisan Fuel Stop', 61.000, 5569.91, 'credit', 3),
+	('a9e57ead-29ef-48fd-8338-6b4a921ecd70', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2027-01-06', '37985157-76a0-42a9-82c4-191ddf7f1aa8', 'Expressway Petroleum', 85.000, 7853.15, 'credit', 4);
 INSERT INTO public.invoice_lines (invoice_id, description, hsn, quantity, rate, amount, gst_rate, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('2868f247-9325-4654-8c25-553d330dcbb7', 'Carriage of crushed stone to Ratnagiri', '996511', 21.260, 900.0000, 19134.00, 18.0000, 1),
-	('2868f247-9325-4654-8c25-553d330dcbb7', 'Loading and unloading', '996719', 1.000, 1500.0000, 1500.00, 18.0000, 2),
-	('57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', 'Carriage of sugar to Mumbai', '996511', 18.940, 405.0000, 7670.70, 18.0000, 3),
-	('57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', 'Loading and unloading', '996719', 1.000, 1250.0000, 1250.00, 18.0000, 4),
-	('b584ce2b-0c6d-40a3-84ea-d31ab640286e', 'Carriage of cement to Kolhapur', '996511', 22.005, 570.0000, 12542.85, 18.0000, 5),
-	('c55744f2-34b5-468c-8a7f-af7573cbe772', 'Carriage of urea to Solapur', '996511', 23.480, 420.0000, 9861.60, 18.0000, 6),
-	('c55744f2-34b5-468c-8a7f-af7573cbe772', 'Loading and unloading', '996719', 1.000, 1500.0000, 1500.00, 18.0000, 7),
-	('5a9a6d54-1ed5-4fe3-89c4-49fbb0467732', 'Carriage of cement to Kolhapur', '996511', 19.645, 570.0000, 11197.65, 18.0000, 8),
-	('7c109f1f-80d7-4a2b-86bf-931e05b13a45', 'Carriage of steel coils to Satara', '996511', 26.175, 720.0000, 18846.00, 5.0000, 9),
-	('f019d40f-2430-406e-8186-0086efbfce5d', 'Carriage of steel coils to Satara', '996511', 27.250, 720.0000, 19620.00, 5.0000, 10),
-	('a8bf715c-9c09-4e88-8a42-fccc2d1faac0', 'Carriage of cement to Kolhapur', '996511', 26.175, 570.0000, 14919.75, 18.0000, 11),
-	('ed36751e-753f-4ac8-84b8-684cefe7b0bb', 'Carriage of cement to Chiplun', '996511', 24.500, 640.0000, 15680.00, 18.0000, 12),
-	('4d073c46-4481-4387-8a6d-060ea679b64f', 'Carriage of soya meal to Jalna', '996511', 27.520, 755.0000, 20777.60, 5.0000, 13),
-	('4d073c46-4481-4387-8a6d-060ea679b64f', 'Loading and unloading', '996719', 1.000, 2000.0000, 2000.00, 5.0000, 14),
-	('a1669890-4187-4e5e-8f8e-d0e5121f3633', 'Carriage of steel coils to Nashik', '996511', 26.125, 855.0000, 22336.88, 5.0000, 15);
+	('214e3a63-0673-4fa8-8476-27cf25c73b0a', 'Carriage of paper reels to Mumbai', '996511', 22.215, 735.0000, 16328.03, 5.0000, 1),
+	('1b92f222-86ad-4e0a-84b5-91beabe4a8c1', 'Carriage of cement to Panvel', '996511', 24.140, 610.0000, 14725.40, 18.0000, 2),
+	('1b92f222-86ad-4e0a-84b5-91beabe4a8c1', 'Loading and unloading', '996719', 1.000, 1000.0000, 1000.00, 18.0000, 3),
+	('54625cd6-7620-466f-8404-7506707740f5', 'Carriage of urea to Solapur', '996511', 22.015, 650.0000, 14309.75, 18.0000, 4),
+	('835d06a0-3ee4-4687-8de0-7889e3d7bca6', 'Carriage of urea to Solapur', '996511', 24.530, 650.0000, 15944.50, 18.0000, 5),
+	('4ba4710b-865f-4256-877c-2a7908042645', 'Carriage of cement to Nanded', '996511', 25.790, 525.0000, 13539.75, 18.0000, 6),
+	('4ba4710b-865f-4256-877c-2a7908042645', 'Loading and unloading', '996719', 1.000, 500.0000, 500.00, 18.0000, 7),
+	('47ba8e3f-9ff1-4302-8520-0d63c7cdc7dd', 'Carriage of steel coils to Ahilyanagar', '996511', 23.315, 700.0000, 16320.50, 5.0000, 8),
+	('3569f5fb-75e8-4937-8901-0dc24bae62d7', 'Carriage of sugar to Nashik', '996511', 21.085, 485.0000, 10226.23, 18.0000, 9),
+	('6b58effc-b506-4b3d-865b-8a6c9f080598', 'Carriage of urea to Solapur', '996511', 26.425, 650.0000, 17176.25, 18.0000, 10),
+	('4b9d349d-aa1b-4a98-89b2-b23d188c94bd', 'Carriage of urea to Solapur', '996511', 26.530, 650.0000, 17244.50, 18.0000, 11),
+	('4b9d349d-aa1b-4a98-89b2-b23d188c94bd', 'Loading and unloading', '996719', 1.000, 1250.0000, 1250.00, 18.0000, 12),
+	('414141d9-483e-4f4a-8265-071691db3cf3', 'Carriage of paper reels to Mumbai', '996511', 22.925, 735.0000, 16849.88, 5.0000, 13),
+	('3b267359-4657-41ed-8684-b37aee0ab1ec', 'Carriage of steel coils to Ahilyanagar', '996511', 22.745, 700.0000, 15921.50, 5.0000, 14),
+	('3b267359-4657-41ed-8684-b37aee0ab1ec', 'Loading and unloading', '996719', 1.000, 1500.0000, 1500.00, 5.0000, 15);
 INSERT INTO public.invoices (id, company_id, invoice_no, date, due_date, party_id, customer_name, contact, status, taxable, cgst, sgst, igst, total, paid, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('2868f247-9325-4654-8c25-553d330dcbb7', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-001', '2025-12-17', '2026-01-07', '5b158a80-76c0-4e8f-8726-1ded92f53da4', 'Shivneri Infra Projects', '55502 10006', 'billed', 20634.00, 1857.06, 1857.06, 0.00, 24348.12, 24348.12, 1),
-	('57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-002', '2026-01-14', '2026-02-04', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', 'Om Sai Sugar Mills', '55502 10002', 'billed', 8920.70, 802.87, 802.87, 0.00, 10526.44, 10526.44, 2),
-	('b584ce2b-0c6d-40a3-84ea-d31ab640286e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-003', '2026-02-18', '2026-03-20', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'billed', 12542.85, 1128.86, 1128.86, 0.00, 14800.57, 14800.57, 3),
-	('c55744f2-34b5-468c-8a7f-af7573cbe772', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-004', '2026-03-25', '2026-04-24', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'Bhima Fertilisers', '55502 10004', 'billed', 11361.60, 0.00, 0.00, 2045.09, 13406.69, 13406.69, 4),
-	('5a9a6d54-1ed5-4fe3-89c4-49fbb0467732', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-005', '2026-04-22', '2026-05-22', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'billed', 11197.65, 1007.79, 1007.79, 0.00, 13213.23, 13213.23, 5),
-	('7c109f1f-80d7-4a2b-86bf-931e05b13a45', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-006', '2026-05-27', '2026-06-26', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Jai Malhar Steels', '55502 10001', 'billed', 18846.00, 0.00, 0.00, 942.30, 19788.30, 19788.30, 6),
-	('f019d40f-2430-406e-8186-0086efbfce5d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-007', '2026-07-08', '2026-08-07', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Jai Malhar Steels', '55502 10001', 'billed', 19620.00, 0.00, 0.00, 981.00, 20601.00, 20601.00, 7),
-	('a8bf715c-9c09-4e88-8a42-fccc2d1faac0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-008', '2026-09-02', '2026-10-02', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'billed', 14919.75, 1342.78, 1342.78, 0.00, 17605.31, 0.00, 8),
-	('ed36751e-753f-4ac8-84b8-684cefe7b0bb', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-009', '2026-10-14', '2026-11-13', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Panchganga Cement', '55502 10000', 'non_billed', 15680.00, 1411.20, 1411.20, 0.00, 18502.40, 7000.00, 9),
-	('4d073c46-4481-4387-8a6d-060ea679b64f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-010', '2026-11-18', '2027-01-02', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', 'Raigad Agro Foods', '55502 10003', 'billed', 22777.60, 569.44, 569.44, 0.00, 23916.48, 9000.00, 10),
-	('a1669890-4187-4e5e-8f8e-d0e5121f3633', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'INV-011', '2026-12-16', '2027-01-15', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Jai Malhar Steels', '55502 10001', 'non_billed', 22336.88, 0.00, 0.00, 1116.84, 23453.72, 0.00, 11);
+	('214e3a63-0673-4fa8-8476-27cf25c73b0a', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-001', '2025-12-17', '2026-01-31', '9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', 'Sinhagad Paper Mills', NULL, 'billed', 16328.03, 0.00, 0.00, 816.40, 17144.43, 17144.43, 1),
+	('1b92f222-86ad-4e0a-84b5-91beabe4a8c1', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-002', '2026-01-14', '2026-02-13', '994dca69-70a9-4b84-891d-571dd78adcc0', 'Girna Cement', '55502 10000', 'billed', 15725.40, 1415.29, 1415.29, 0.00, 18555.98, 18555.98, 2),
+	('54625cd6-7620-466f-8404-7506707740f5', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-003', '2026-02-18', '2026-03-20', '92087151-33e1-4778-8323-1f781eaf8c93', 'Konkan Fertilisers', '55502 10004', 'billed', 14309.75, 0.00, 0.00, 2575.76, 16885.51, 16885.51, 3),
+	('835d06a0-3ee4-4687-8de0-7889e3d7bca6', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-004', '2026-03-25', '2026-04-24', '92087151-33e1-4778-8323-1f781eaf8c93', 'Konkan Fertilisers', '55502 10004', 'billed', 15944.50, 0.00, 0.00, 2870.01, 18814.51, 18814.51, 4),
+	('4ba4710b-865f-4256-877c-2a7908042645', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-005', '2026-04-22', '2026-05-22', '994dca69-70a9-4b84-891d-571dd78adcc0', 'Girna Cement', '55502 10000', 'billed', 14039.75, 1263.58, 1263.58, 0.00, 16566.91, 16566.91, 5),
+	('47ba8e3f-9ff1-4302-8520-0d63c7cdc7dd', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-006', '2026-05-27', '2026-06-26', '626f0a14-7311-4f48-8049-81d61628def2', 'Manjara Steels', '55502 10001', 'billed', 16320.50, 0.00, 0.00, 816.03, 17136.53, 17136.53, 6),
+	('3569f5fb-75e8-4937-8901-0dc24bae62d7', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-007', '2026-07-08', '2026-07-29', 'cdb3a7d8-5936-4149-819f-4eaab41b8cce', 'Pravara Sugar Mills', '55502 10002', 'billed', 10226.23, 920.36, 920.36, 0.00, 12066.95, 12066.95, 7),
+	('6b58effc-b506-4b3d-865b-8a6c9f080598', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-008', '2026-09-02', '2026-10-02', '92087151-33e1-4778-8323-1f781eaf8c93', 'Konkan Fertilisers', '55502 10004', 'billed', 17176.25, 0.00, 0.00, 3091.73, 20267.98, 0.00, 8),
+	('4b9d349d-aa1b-4a98-89b2-b23d188c94bd', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-009', '2026-10-14', '2026-11-13', '92087151-33e1-4778-8323-1f781eaf8c93', 'Konkan Fertilisers', '55502 10004', 'billed', 18494.50, 0.00, 0.00, 3329.01, 21823.51, 0.00, 9),
+	('414141d9-483e-4f4a-8265-071691db3cf3', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-010', '2026-11-18', '2027-01-02', '9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', 'Sinhagad Paper Mills', NULL, 'billed', 16849.88, 0.00, 0.00, 842.49, 17692.37, 0.00, 10),
+	('3b267359-4657-41ed-8684-b37aee0ab1ec', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'INV-011', '2026-12-16', '2027-01-15', '626f0a14-7311-4f48-8049-81d61628def2', 'Manjara Steels', '55502 10001', 'billed', 17421.50, 0.00, 0.00, 871.08, 18292.58, 0.00, 11);
 INSERT INTO public.parties (id, company_id, name, contact, credit_days) VALUES
-	('7bace232-8919-4bd2-8aa5-da44dcc88303', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Panchganga Cement', '55502 10000', 30),
-	('03f83555-fdfe-4682-8568-0745aaa8961a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Jai Malhar Steels', '55502 10001', 30),
-	('1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Om Sai Sugar Mills', '55502 10002', 21),
-	('99445a5a-52b4-4514-8b9f-c0830dd6ed04', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Raigad Agro Foods', '55502 10003', 45),
-	('acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Bhima Fertilisers', '55502 10004', 30),
-	('fae9e15a-dc2f-4a30-8e34-34c6b91d6ced', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Varna Minerals', '55502 10005', 30),
-	('5b158a80-76c0-4e8f-8726-1ded92f53da4', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Shivneri Infra Projects', '55502 10006', 21),
-	('71d381e7-7ea1-42b3-8ec5-79db11451918', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Indrayani Paper Mills', NULL, 45),
-	('962119d1-141d-47f5-825a-4cbc8a58a7b4', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'Kalsubai Cement', '55502 10008', 30);
+	('994dca69-70a9-4b84-891d-571dd78adcc0', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Girna Cement', '55502 10000', 30),
+	('626f0a14-7311-4f48-8049-81d61628def2', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Manjara Steels', '55502 10001', 30),
+	('cdb3a7d8-5936-4149-819f-4eaab41b8cce', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Pravara Sugar Mills', '55502 10002', 21),
+	('109ce8f7-4172-4756-8d25-b717c041f631', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Lonar Agro Foods', '55502 10003', 45),
+	('92087151-33e1-4778-8323-1f781eaf8c93', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Konkan Fertilisers', '55502 10004', 30),
+	('3dc85f8c-73fc-4385-807a-0da08a193c52', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Deccan Minerals', '55502 10005', 30),
+	('808d1bd2-6457-4bdb-8b3d-a10d4f6077b4', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Godavari Infra Projects', '55502 10006', 21),
+	('9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Sinhagad Paper Mills', NULL, 45),
+	('c5fe1c76-fcca-4daa-83ab-1efb7db7c3cb', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'Koyna Cement', '55502 10008', 30);
 INSERT INTO public.receipts (id, company_id, date, party_id, invoice_id, amount, mode, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('815f7094-67d7-45c3-8cfb-ffc25cb2fc13', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2025-12-24', '5b158a80-76c0-4e8f-8726-1ded92f53da4', '2868f247-9325-4654-8c25-553d330dcbb7', 24348.12, 'cash', 1),
-	('d8a8abcb-570a-43d2-8931-e921921ca9a7', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-01-31', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', '57229f3e-e8dd-4fc5-8a37-1f7c9938cecc', 10526.44, 'bank', 2),
-	('8f8d9fda-723c-4584-8eb3-afe4cddcd9c0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-03-28', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'b584ce2b-0c6d-40a3-84ea-d31ab640286e', 14800.57, 'bank', 3),
-	('ee857415-d513-4d93-854c-9d39d9f61102', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-04-16', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'c55744f2-34b5-468c-8a7f-af7573cbe772', 13406.69, 'bank', 4),
-	('46242e0b-2e44-48d3-85c9-cc00c79b837a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-05-14', '7bace232-8919-4bd2-8aa5-da44dcc88303', '5a9a6d54-1ed5-4fe3-89c4-49fbb0467732', 13213.23, 'bank', 5),
-	('b43ccf29-50cf-4708-892b-44060a5268c0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-07-03', '03f83555-fdfe-4682-8568-0745aaa8961a', '7c109f1f-80d7-4a2b-86bf-931e05b13a45', 19788.30, 'bank', 6),
-	('f75e8082-c0b5-48d9-842e-add1fc42df5c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-08-08', '03f83555-fdfe-4682-8568-0745aaa8961a', 'f019d40f-2430-406e-8186-0086efbfce5d', 20601.00, 'cash', 7),
-	('b58fa29a-8ee2-48a6-861e-4a6f167fef5f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-11-11', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'ed36751e-753f-4ac8-84b8-684cefe7b0bb', 7000.00, 'bank', 8),
-	('ee3c4468-2e54-44ef-8ff5-808d66a91629', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-23', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', '4d073c46-4481-4387-8a6d-060ea679b64f', 9000.00, 'bank', 9),
-	('10162bca-e077-4421-8336-78956901d202', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-23', '03f83555-fdfe-4682-8568-0745aaa8961a', NULL, 25000.00, 'bank', 10),
-	('c7aac3fa-4fa1-4687-8eff-56101c161038', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-30', '7bace232-8919-4bd2-8aa5-da44dcc88303', NULL, 15000.00, 'bank', 11),
-	('461e5022-fcf1-42ed-81b3-4c16ba043068', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2027-01-06', '962119d1-141d-47f5-825a-4cbc8a58a7b4', NULL, 5000.00, 'cash', 12);
+	('b913bc21-e29b-4fad-8a69-c08ea7fd1f7a', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-01-20', '9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', '214e3a63-0673-4fa8-8476-27cf25c73b0a', 17144.43, 'bank', 1),
+	('f371e5ee-253d-417a-8bfa-9495a98ba0d9', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-02-16', '994dca69-70a9-4b84-891d-571dd78adcc0', '1b92f222-86ad-4e0a-84b5-91beabe4a8c1', 18555.98, 'bank', 2),
+	('2c07e1af-b786-4c1d-815a-47975ed0143e', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-03-09', '92087151-33e1-4778-8323-1f781eaf8c93', '54625cd6-7620-466f-8404-7506707740f5', 16885.51, 'bank', 3),
+	('f2b2419b-97e1-4ea8-843b-d21fa0b3032b', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-04-12', '92087151-33e1-4778-8323-1f781eaf8c93', '835d06a0-3ee4-4687-8de0-7889e3d7bca6', 18814.51, 'bank', 4),
+	('88363956-6e30-46eb-8b61-b65b42334828', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-05-21', '994dca69-70a9-4b84-891d-571dd78adcc0', '4ba4710b-865f-4256-877c-2a7908042645', 16566.91, 'bank', 5),
+	('49f56cd6-3c5a-4f30-8fe8-18a3508d59fb', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-06-20', '626f0a14-7311-4f48-8049-81d61628def2', '47ba8e3f-9ff1-4302-8520-0d63c7cdc7dd', 17136.53, 'cash', 6),
+	('60c315c5-6d73-41c0-8deb-ed4f091b1f69', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-07-28', 'cdb3a7d8-5936-4149-819f-4eaab41b8cce', '3569f5fb-75e8-4937-8901-0dc24bae62d7', 12066.95, 'cash', 7),
+	('4c7d7df5-2f10-4c7f-898d-f7c24cb21cad', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-12-23', '626f0a14-7311-4f48-8049-81d61628def2', NULL, 20000.00, 'bank', 8),
+	('0fea6b8d-60e7-466f-8c2c-c34f7b3f7dee', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-12-30', '994dca69-70a9-4b84-891d-571dd78adcc0', NULL, 15000.00, 'bank', 9),
+	('5a198274-6da3-445b-82f0-89ecf3be09db', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2027-01-06', 'c5fe1c76-fcca-4daa-83ab-1efb7db7c3cb', NULL, 20000.00, 'bank', 10);
 INSERT INTO public.trips (id, company_id, date, truck_id, driver_id, party_id, destination, material, gross_wt, tare_wt, net_wt, challan_no, slip_no, rate, freight, advance, bill_id, voucher_id, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('c466ccd1-415c-42d0-84d1-4c80a8e94355', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2025-12-06', 'f458a11d-4d35-4e42-8ef6-b8385bd436e2', 'deb74e69-5c5c-44c2-89bc-2c5c76bf03f6', '5b158a80-76c0-4e8f-8726-1ded92f53da4', 'Ratnagiri', 'Crushed stone', 31.919, 10.659, 21.260, '4001', 'S-1', 900.0000, 19134.00, 2000.00, '265a03c6-5fee-4268-8a5f-a4654173cc9f', NULL, 1),
-	('5240e9b2-17fc-408d-870e-a19edd8d1cd0', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-01-06', 'bc1dd337-77f0-4554-8d15-656acf0f9447', '885304f6-914d-4e7a-8634-43f4c2a5cc0e', '1ea0457d-2fe2-4f7f-8de5-3201cfb83d1b', 'Mumbai', 'Sugar', 28.960, 10.020, 18.940, '4002', 'S-2', 405.0000, 7670.70, 500.00, '2e53e7e4-bca1-44c7-8be8-dc016768f921', '3cd6a551-c27b-4bfc-88ce-dece40a5e28a', 2),
-	('b81bf3b5-f366-48df-875e-9d3050ad5d8c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-02-09', 'f458a11d-4d35-4e42-8ef6-b8385bd436e2', 'deb74e69-5c5c-44c2-89bc-2c5c76bf03f6', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Kolhapur', 'Cement', 32.674, 10.669, 22.005, '4003', 'S-3', 570.0000, 12542.85, 1500.00, '8a9557e2-820e-4add-8610-cf4ed07b10f5', NULL, 3),
-	('bd6faced-d3d2-48e8-8121-028b39e4fd26', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-03-13', 'fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', '31767baa-a35c-4e68-8406-5ff8386c0eb9', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'Solapur', 'Urea', 33.649, 10.169, 23.480, '4004', 'S-4', 420.0000, 9861.60, 500.00, '1c88db4d-1f53-466f-82c4-3055a05427db', '4143af93-6164-4644-80ad-553757c54032', 4),
-	('46d1f0e4-7545-4281-87d0-16b51be1e252', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-04-14', '3eb28bee-22f2-4412-803a-40b11751f4fc', '951019e4-939f-4c27-8001-a44839fc18cc', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Kolhapur', 'Cement', 29.287, 9.642, 19.645, '4005', 'S-5', 570.0000, 11197.65, 500.00, '0d433a86-c184-4fc9-8502-3cf3471eb231', 'e7eb783b-d595-4717-80e6-42db48dbcfb9', 5),
-	('c2247a9e-4252-4fb3-8a05-6ef434b48615', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-05-19', '4b38740e-bfb3-4cdf-81cd-a858db56d3fa', '45248ea1-c656-4823-89f5-8a5c2f613e70', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Satara', 'Steel coils', 36.269, 10.094, 26.175, '4006', 'S-6', 720.0000, 18846.00, 500.00, 'dfae6fd9-e6d2-427b-8d98-0c30e6a44bff', NULL, 6),
-	('fa94faf4-b1fd-433a-8d5b-0f9045f0c5ff', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-07-01', '3eb28bee-22f2-4412-803a-40b11751f4fc', '951019e4-939f-4c27-8001-a44839fc18cc', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Satara', 'Steel coils', 36.900, 9.650, 27.250, '4007', 'S-7', 720.0000, 19620.00, 1500.00, '60a6b4e4-ab21-4f69-81cc-b581ff8fb02f', 'ea5c9ec7-2305-499c-8fe6-9cb052db1a46', 7),
-	('e7b57ff0-5926-48b6-8055-1ae5c2c52f0e', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-08-22', '5576f3e7-070a-4916-8a6a-fea6962ca11a', '2d4330bb-abc9-44d6-8f0d-9f818242630e', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Kolhapur', 'Cement', 36.462, 10.287, 26.175, '4008', 'S-8', 570.0000, 14919.75, 2000.00, '8871e9c6-19e8-431e-841b-7dda2225e435', NULL, 8),
-	('b13f2cb6-fefe-44dc-8105-0f32b02b6403', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-10-04', '7c7b3c93-50fa-4968-89a9-0a54292eadeb', 'b6000338-f0b8-4f12-8cb8-b24421401693', '7bace232-8919-4bd2-8aa5-da44dcc88303', 'Chiplun', 'Cement', 33.669, 9.169, 24.500, '4009', 'S-9', 640.0000, 15680.00, 1000.00, '7a2d5c16-956e-4f9e-800e-ee7010894a59', '7d462bc0-10f7-4640-8ba7-5cbb78cf7fb5', 9),
-	('f1500891-df49-4d08-830a-42be3290430a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-11-06', '4b38740e-bfb3-4cdf-81cd-a858db56d3fa', '45248ea1-c656-4823-89f5-8a5c2f613e70', '99445a5a-52b4-4514-8b9f-c0830dd6ed04', 'Jalna', 'Soya meal', 37.687, 10.167, 27.520, '4010', 'S-10', 755.0000, 20777.60, 2000.00, '34240308-dc83-4be7-8f46-9a307ded7a95', NULL, 10),
-	('e63d8198-7ff8-46ea-8dd7-cef38151ba1f', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2026-12-06', '50c79c28-4bf4-43d6-8904-e34c553e3d52', 'df48313b-0539-4437-8fce-e12e00204e60', '03f83555-fdfe-4682-8568-0745aaa8961a', 'Nashik', 'Steel coils', 36.215, 10.090, 26.125, '4011', 'S-11', 855.0000, 22336.88, 0.00, 'b71a0ddf-66e4-49b0-8374-0c96b3443084', '2060bf53-2170-48a8-8ff3-3c7c9aa36dad', 11),
-	('759b33e8-601c-4920-8b7c-0156afc8bc1c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', '2027-01-06', 'fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', '31767baa-a35c-4e68-8406-5ff8386c0eb9', 'acd126c9-0a56-4c0c-8f13-ae7738f7bf0d', 'Solapur', 'Urea', 32.119, 10.099, 22.020, '4012', 'S-12', 420.0000, 9248.40, 2000.00, NULL, NULL, 12);
+	('40875b03-4808-4a4c-851a-203793222c72', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2025-12-06', '4f63b349-30ab-40b5-85bd-262ccb07c1b8', '34cbc63b-a550-4f5d-8838-190f26e0d0dd', '9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', 'Mumbai', 'Paper reels', 33.557, 11.342, 22.215, '4001', 'S-1', 735.0000, 16328.03, 1500.00, '8fce2107-18a9-4381-82b6-a8d888fc883c', NULL, 1),
+	('88191d63-bc50-4927-85fe-994dd5f589c4', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-01-06', '4f63b349-30ab-40b5-85bd-262ccb07c1b8', '34cbc63b-a550-4f5d-8838-190f26e0d0dd', '994dca69-70a9-4b84-891d-571dd78adcc0', 'Panvel', 'Cement', 35.458, 11.318, 24.140, '4002', 'S-2', 610.0000, 14725.40, 1500.00, '00a3d8da-7b38-4e0a-8fba-ebf63ed18496', NULL, 2),
+	('689ff2be-8ec2-4ba2-8740-7a33ea1a9fa4', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-02-09', 'd34e590d-5e36-43f5-8a24-17d2822bf442', '9c74ef88-b8c8-4d89-8b1a-bb5b7be14c00', '92087151-33e1-4778-8323-1f781eaf8c93', 'Solapur', 'Urea', 33.796, 11.781, 22.015, '4003', 'S-3', 650.0000, 14309.75, 1500.00, '4269ee5d-718a-40e8-8538-d943281326e0', 'b1370518-3f3c-48f9-883e-52bcb4d86286', 3),
+	('e667aaad-6e22-47f9-8241-a1262c40bad0', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-03-13', '439ced8a-da4a-4cc0-8093-170757ce2307', 'f54d9a77-1497-4a2f-8dfe-925c94a1ba95', '92087151-33e1-4778-8323-1f781eaf8c93', 'Solapur', 'Urea', 36.262, 11.732, 24.530, '4004', 'S-4', 650.0000, 15944.50, 1500.00, 'a85f3ec6-2ef9-401b-82c4-926b128cf3fd', '45f805b5-f9d2-4b25-84cb-00233c7359c4', 4),
+	('ebb196fd-0098-4580-8966-7e6605ed6826', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-04-14', 'd34e590d-5e36-43f5-8a24-17d2822bf442', '9c74ef88-b8c8-4d89-8b1a-bb5b7be14c00', '994dca69-70a9-4b84-891d-571dd78adcc0', 'Nanded', 'Cement', 37.591, 11.801, 25.790, '4005', 'S-5', 525.0000, 13539.75, 2000.00, '61998264-43f0-4c55-8b6a-474ff35264f9', '31f76f51-6312-4f42-825a-6bb4db522fff', 5),
+	('c298fdbc-57f8-4e33-833a-bfe36ab4974d', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-05-19', '4f63b349-30ab-40b5-85bd-262ccb07c1b8', '34cbc63b-a550-4f5d-8838-190f26e0d0dd', '626f0a14-7311-4f48-8049-81d61628def2', 'Ahilyanagar', 'Steel coils', 34.612, 11.297, 23.315, '4006', 'S-6', 700.0000, 16320.50, 2000.00, '9f059f9c-9608-4e11-8d1c-6992031c01fa', NULL, 6),
+	('02656fc0-6d2b-4d4a-8811-40e7f6a9976e', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-07-01', 'a38b1d40-5a44-4705-881d-23e3ee61c253', NULL, 'cdb3a7d8-5936-4149-819f-4eaab41b8cce', 'Nashik', 'Sugar', 32.530, 11.445, 21.085, '4007', 'S-7', 485.0000, 10226.23, 1000.00, '1d5e9c01-fb2b-4e0f-83f5-d0c98458dad0', '30985f4f-8f8e-43fe-8e2a-499db1b8d454', 7),
+	('b8984cb2-0dc9-49ea-8b86-857532c45111', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-08-22', 'd852b182-b878-44b6-82bf-6bdcc92af215', '31bf5e6d-3143-4e75-883a-79916d4358ab', '92087151-33e1-4778-8323-1f781eaf8c93', 'Solapur', 'Urea', 35.717, 9.292, 26.425, '4008', 'S-8', 650.0000, 17176.25, 500.00, '77120774-7046-4247-8c3e-38aee185d181', '38253aac-f8d0-4c0e-8dce-aca64543712f', 8),
+	('0847530a-1e36-4521-88c6-6082830455a3', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-10-04', 'd852b182-b878-44b6-82bf-6bdcc92af215', '31bf5e6d-3143-4e75-883a-79916d4358ab', '92087151-33e1-4778-8323-1f781eaf8c93', 'Solapur', 'Urea', 35.680, 9.150, 26.530, '4009', 'S-9', 650.0000, 17244.50, 1500.00, '48529b5b-f99c-4266-8e6f-a15570528c06', 'ecc6848d-820e-4c31-8739-952eafd19c44', 9),
+	('2d83adb1-41eb-4967-88d4-2366fc39b9da', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-11-06', '7e15390b-b28d-4055-8873-51cd8324662c', '6ca1d057-59e6-47cf-8600-840431abc7fd', '9bf0b9c7-1481-4bbf-88a1-9a1cbe97e2eb', 'Mumbai', 'Paper reels', 33.890, 10.965, 22.925, '4010', 'S-10', 735.0000, 16849.88, 0.00, 'b8c7438e-56a7-46c2-8c5e-0025d646b205', 'e1a70039-3dc4-40f0-8ef1-70d16fa2272e', 10),
+	('94838076-1d97-4c78-8dab-addca791a877', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2026-12-06', '89e998be-3436-4b59-860b-bf74fe5e2a87', '22bea599-eab3-4469-870b-a9bf482eba1c', '626f0a14-7311-4f48-8049-81d61628def2', 'Ahilyanagar', 'Steel coils', 31.942, 9.197, 22.745, '4011', 'S-11', 700.0000, 15921.50, 0.00, '82eab507-797f-490a-8648-058f642ea345', 'dabadf7d-79f2-470d-82bd-cc80cb2d2668', 11),
+	('433a479e-c6bd-420a-838c-fe5f4b748251', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', '2027-01-06', '37985157-76a0-42a9-82c4-191ddf7f1aa8', 'b64f515c-0397-4236-82d0-a7f32a1ee490', '994dca69-70a9-4b84-891d-571dd78adcc0', 'Panvel', 'Cement', 34.790, 10.395, 24.395, '4012', 'S-12', 610.0000, 14880.95, 2000.00, NULL, NULL, 12);
 INSERT INTO public.trucks (id, company_id, reg_no) VALUES
-	('2efcbeb4-8150-4f13-8b07-4d3129878c87', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 12 AB 3824'),
-	('5253a97e-d216-4928-8f95-476adbe931af', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 14 GD 6591'),
-	('fdd69ffb-d2c7-4fac-8f9c-aff16da6754b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 09 EM 9358'),
-	('3eb28bee-22f2-4412-803a-40b11751f4fc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'KA 22 CK 3125'),
-	('0aade3d9-3a6a-4ac7-88f1-5d64c1f6c87b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 11 QW 5892'),
-	('50c79c28-4bf4-43d6-8904-e34c553e3d52', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 19 LT 8659'),
-	('7c7b3c93-50fa-4968-89a9-0a54292eadeb', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'GJ 15 HN 2426'),
-	('f458a11d-4d35-4e42-8ef6-b8385bd436e2', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 12 RS 5193'),
-	('5576f3e7-070a-4916-8a6a-fea6962ca11a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 14 BX 7960'),
-	('4b38740e-bfb3-4cdf-81cd-a858db56d3fa', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 09 FY 1727'),
-	('76a765a1-29ee-4cc8-8f47-3ddb665b12fb', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'KA 22 JP 4494'),
-	('c89f9f33-b4cd-400e-8be2-94022e76af15', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 11 AB 7261'),
-	('28a7ba32-7ecd-4e18-8ada-fe2b6ceadc33', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'MH 19 GD 1028'),
-	('bc1dd337-77f0-4554-8d15-656acf0f9447', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'GJ 15 EM 3795');
+	('37985157-76a0-42a9-82c4-191ddf7f1aa8', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 12 AB 4010'),
+	('5327bc2e-d796-4de0-8d35-57dadefc06cf', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 14 GD 6777'),
+	('2ecd412f-5ddf-4137-8e02-884ae36c6547', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 09 EM 9544'),
+	('9134290a-1eda-4055-84cf-65617d85713a', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'KA 22 CK 3311'),
+	('7e15390b-b28d-4055-8873-51cd8324662c', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 11 QW 6078'),
+	('d852b182-b878-44b6-82bf-6bdcc92af215', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 19 LT 8845'),
+	('439ced8a-da4a-4cc0-8093-170757ce2307', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'GJ 15 HN 2612'),
+	('2a69e2fa-8965-485e-8495-23dc987c2a58', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 12 RS 5379'),
+	('707e7a41-ba01-44e7-82a2-efb952b5505c', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 14 BX 8146'),
+	('4f63b349-30ab-40b5-85bd-262ccb07c1b8', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 09 FY 1913'),
+	('01f253d0-e6f6-49e6-8237-629c41996496', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'KA 22 JP 4680'),
+	('a38b1d40-5a44-4705-881d-23e3ee61c253', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 11 AB 7447'),
+	('89e998be-3436-4b59-860b-bf74fe5e2a87', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'MH 19 GD 1214'),
+	('d34e590d-5e36-43f5-8a24-17d2822bf442', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'GJ 15 EM 3981');
 INSERT INTO public.vouchers (id, company_id, voucher_no, date, payee, gross, tds, diesel_deduction, net, mode, entry_no) OVERRIDING SYSTEM VALUE VALUES
-	('4fbf3a0b-5f0a-422d-8554-37b7275534f2', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-001', '2025-11-27', 'Highway Tyres and Repairs', 19000.00, 380.00, 0.00, 18620.00, 'bank', 1),
-	('5510e1fe-8ad7-4a58-8e00-44507a0b344c', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-002', '2025-12-25', 'Highway Tyres and Repairs', 19500.00, 390.00, 0.00, 19110.00, 'bank', 2),
-	('3cd6a551-c27b-4bfc-88ce-dece40a5e28a', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-003', '2026-01-14', 'Sinhagad Tippers', 6500.00, 65.00, 3200.00, 3235.00, 'bank', 3),
-	('fc13a342-716e-4a6d-8326-35dc78708ba1', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-004', '2026-01-22', 'Highway Tyres and Repairs', 19500.00, 390.00, 0.00, 19110.00, 'bank', 4),
-	('c6b77621-7317-4756-8a35-9b50bdc520fc', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-005', '2026-02-19', 'Highway Tyres and Repairs', 11000.00, 220.00, 0.00, 10780.00, 'bank', 5),
-	('9b5c99c8-b8fd-4922-88fd-07c415a019a9', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-006', '2026-03-19', 'Highway Tyres and Repairs', 15000.00, 300.00, 0.00, 14700.00, 'bank', 6),
-	('4143af93-6164-4644-80ad-553757c54032', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-007', '2026-03-25', 'Girna Carriers', 8300.00, 166.00, 0.00, 8134.00, 'cash', 7),
-	('264f897c-bbdc-46b2-88dc-dec9e2769cc4', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-008', '2026-04-16', 'Highway Tyres and Repairs', 10500.00, 210.00, 0.00, 10290.00, 'cash', 8),
-	('e7eb783b-d595-4717-80e6-42db48dbcfb9', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-009', '2026-04-22', 'Manjara Roadways', 9500.00, 95.00, 0.00, 9405.00, 'bank', 9),
-	('785ec865-73ca-4a3b-8707-96b022843e2b', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-010', '2026-05-14', 'Highway Tyres and Repairs', 9000.00, 180.00, 0.00, 8820.00, 'bank', 10),
-	('66f514ab-cc87-4db3-87a0-8980dd3923bd', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-011', '2026-06-11', 'Highway Tyres and Repairs', 7000.00, 140.00, 0.00, 6860.00, 'bank', 11),
-	('ea5c9ec7-2305-499c-8fe6-9cb052db1a46', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-012', '2026-07-08', 'Manjara Roadways', 16600.00, 166.00, 0.00, 16534.00, 'cash', 12),
-	('79922c05-4809-4bc8-89b2-8ea9deeee2a3', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-013', '2026-07-09', 'Highway Tyres and Repairs', 7500.00, 150.00, 0.00, 7350.00, 'bank', 13),
-	('2312f873-fa26-45c0-80a4-60900ecdee45', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-014', '2026-08-06', 'Highway Tyres and Repairs', 18000.00, 360.00, 0.00, 17640.00, 'cash', 14),
-	('48de0df4-58f4-4422-89a5-acf77d09c03d', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-015', '2026-09-03', 'Highway Tyres and Repairs', 6500.00, 130.00, 0.00, 6370.00, 'bank', 15),
-	('c90ebc0c-79f1-4821-8934-b0c19dfb5a47', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-016', '2026-10-01', 'Highway Tyres and Repairs', 11500.00, 230.00, 0.00, 11270.00, 'bank', 16),
-	('7d462bc0-10f7-4640-8ba7-5cbb78cf7fb5', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-017', '2026-10-14', 'Konkan Transport', 13300.00, 266.00, 5474.00, 7560.00, 'bank', 17),
-	('8b6dfecf-a27b-4d3b-8fbc-0f21d8d83167', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-018', '2026-10-29', 'Highway Tyres and Repairs', 11500.00, 230.00, 0.00, 11270.00, 'bank', 18),
-	('3a0e0275-67c4-4cd2-8064-d17d6288de08', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-019', '2026-11-26', 'Highway Tyres and Repairs', 19000.00, 380.00, 0.00, 18620.00, 'bank', 19),
-	('2060bf53-2170-48a8-8ff3-3c7c9aa36dad', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-020', '2026-12-16', 'Lonar Logistics', 18900.00, 189.00, 0.00, 18711.00, 'bank', 20),
-	('8a74eaf0-0530-4b5e-84a8-60eecadeb7b6', '6ac5b5a5-a6a3-4279-b44b-02d8aa0fadc8', 'PV-021', '2026-12-24', 'Highway Tyres and Repairs', 4500.00, 90.00, 0.00, 4410.00, 'bank', 21);
+	('dd2cd78c-9b2c-4c14-899b-0e57ba82b5dc', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-001', '2025-11-27', 'Highway Tyres and Repairs', 4000.00, 80.00, 0.00, 3920.00, 'bank', 1),
+	('aa65f261-e50a-4b15-84de-19e30f41e02f', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-002', '2025-12-25', 'Highway Tyres and Repairs', 13500.00, 270.00, 0.00, 13230.00, 'bank', 2),
+	('79fdb867-f25c-4481-8581-c7044a3d8c9d', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-003', '2026-01-22', 'Highway Tyres and Repairs', 10000.00, 200.00, 0.00, 9800.00, 'bank', 3),
+	('b1370518-3f3c-48f9-883e-52bcb4d86286', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-004', '2026-02-18', 'Koyna Tippers', 12100.00, 121.00, 0.00, 11979.00, 'bank', 4),
+	('8384016f-c6d8-4a76-8a12-6da443500409', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-005', '2026-02-19', 'Highway Tyres and Repairs', 9500.00, 190.00, 0.00, 9310.00, 'bank', 5),
+	('62b2a461-1c1a-471c-8f99-3a4c4158539f', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-006', '2026-03-19', 'Highway Tyres and Repairs', 10000.00, 200.00, 0.00, 9800.00, 'bank', 6),
+	('45f805b5-f9d2-4b25-84cb-00233c7359c4', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-007', '2026-03-25', 'Deccan Transport', 13500.00, 270.00, 0.00, 13230.00, 'bank', 7),
+	('ef54a3a1-3046-4300-845c-1455fcda604d', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-008', '2026-04-16', 'Highway Tyres and Repairs', 20000.00, 400.00, 0.00, 19600.00, 'bank', 8),
+	('31f76f51-6312-4f42-825a-6bb4db522fff', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-009', '2026-04-22', 'Koyna Tippers', 11500.00, 115.00, 0.00, 11385.00, 'bank', 9),
+	('2dcfb45e-4921-44c7-8b8e-b991f8c2a239', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-010', '2026-05-14', 'Highway Tyres and Repairs', 9500.00, 190.00, 0.00, 9310.00, 'bank', 10),
+	('e9c0cc45-85a5-4959-828e-1f30538743d4', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-011', '2026-06-11', 'Highway Tyres and Repairs', 17000.00, 340.00, 0.00, 16660.00, 'bank', 11),
+	('30985f4f-8f8e-43fe-8e2a-499db1b8d454', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-012', '2026-07-08', 'Godavari Carriers', 8600.00, 86.00, 0.00, 8614.00, 'bank', 12),
+	('187f08ff-30a3-43fd-8c69-9a8bdb68bbf9', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-013', '2026-07-09', 'Highway Tyres and Repairs', 11000.00, 220.00, 0.00, 10780.00, 'bank', 13),
+	('57b92cb0-7297-4552-8456-88a8d1e82e32', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-014', '2026-08-06', 'Highway Tyres and Repairs', 7000.00, 140.00, 0.00, 6860.00, 'bank', 14),
+	('38253aac-f8d0-4c0e-8dce-aca64543712f', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-015', '2026-09-02', 'Konkan Logistics', 14500.00, 145.00, 0.00, 14355.00, 'bank', 15),
+	('4102cc18-388c-4a68-8c65-5dd79315db18', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-016', '2026-09-03', 'Highway Tyres and Repairs', 6000.00, 120.00, 0.00, 5880.00, 'bank', 16),
+	('3d7ecd9a-d3df-4c5c-8984-9e7340d167e8', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-017', '2026-10-01', 'Highway Tyres and Repairs', 4000.00, 80.00, 0.00, 3920.00, 'bank', 17),
+	('ecc6848d-820e-4c31-8739-952eafd19c44', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-018', '2026-10-14', 'Konkan Logistics', 14600.00, 146.00, 5569.00, 8885.00, 'bank', 18),
+	('8f591f26-45fa-4353-8e53-6fa69986599b', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-019', '2026-10-29', 'Highway Tyres and Repairs', 9000.00, 180.00, 0.00, 8820.00, 'cash', 19),
+	('e1a70039-3dc4-40f0-8ef1-70d16fa2272e', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-020', '2026-11-18', 'Lonar Tippers', 14300.00, 0.00, 0.00, 14300.00, 'bank', 20),
+	('66a96ef4-bd38-44bf-879d-d7b567d8bdae', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-021', '2026-11-26', 'Highway Tyres and Repairs', 9000.00, 180.00, 0.00, 8820.00, 'bank', 21),
+	('dabadf7d-79f2-470d-82bd-cc80cb2d2668', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-022', '2026-12-16', 'Sinhagad Roadways', 13500.00, 0.00, 0.00, 13500.00, 'bank', 22),
+	('a9251ac5-0392-4310-89cf-30e504bf70cf', '7ca8660b-a4f0-4a9a-9e7a-6efdd6e22102', 'PV-023', '2026-12-24', 'Highway Tyres and Repairs', 10000.00, 200.00, 0.00, 9800.00, 'cash', 23);
 SELECT pg_catalog.setval('accounts.token_pairs_id_seq', 1, true);
 SELECT pg_catalog.setval('public.bills_entry_no_seq', 11, true);
-SELECT pg_catalog.setval('public.fuel_entries_entry_no_seq', 3, true);
+SELECT pg_catalog.setval('public.fuel_entries_entry_no_seq', 4, true);
 SELECT pg_catalog.setval('public.invoice_lines_entry_no_seq', 15, true);
 SELECT pg_catalog.setval('public.invoices_entry_no_seq', 11, true);
-SELECT pg_catalog.setval('public.receipts_entry_no_seq', 12, true);
+SELECT pg_catalog.setval('public.receipts_entry_no_seq', 10, true);
 SELECT pg_catalog.setval('public.trips_entry_no_seq', 12, true);
-SELECT pg_catalog.setval('public.vouchers_entry_no_seq', 21, true);
+SELECT pg_catalog.setval('public.vouchers_entry_no_seq', 23, true);
 ALTER TABLE ONLY accounts.known_networks
     ADD CONSTRAINT known_networks_pkey PRIMARY KEY (user_id, network);
 ALTER TABLE ONLY accounts.login_failures
@@ -596,7 +598,7 @@ CREATE INDEX trips_by_truck ON public.trips USING btree (company_id, truck_id, d
 CREATE INDEX trips_by_voucher ON public.trips USING btree (company_id, voucher_id, truck_id);
 CREATE INDEX trips_counted ON public.trips USING btree (company_id, date);
 CREATE INDEX trips_summed ON public.trips USING btree (company_id, date) INCLUDE (freight, net_wt, gross_wt, tare_wt);
-CREATE INDEX trips_unbilled ON public.trips USING btree (company_id, party_id) INCLUDE (net_wt, freight) WHERE (bill_id IS NULL);
+CREATE INDEX trips_unbilled ON public.trips USING btree (company_id, party_id, date, entry_no, id) INCLUDE (net_wt, freight) WHERE (bill_id IS NULL);
 CREATE INDEX vouchers_by_date ON public.vouchers USING btree (company_id, date, entry_no, id) INCLUDE (gross, tds, diesel_deduction, net, excess, mode);
 CREATE INDEX vouchers_by_payee ON public.vouchers USING btree (company_id, payee_key, date);
 CREATE INDEX vouchers_by_text ON public.vouchers USING gin (search_text public.gin_trgm_ops);

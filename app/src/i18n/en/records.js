@@ -34,6 +34,7 @@ export const records = {
   'filter.has.diesel': 'With diesel deduction',
   'filter.has.mismatch': 'Not adding up',
 
+  'row.blank': '(blank)',
   'row.atRate': '{quantity} at {rate}',
   'row.weighment': 'Gross {gross} · Tare {tare}',
 
@@ -66,6 +67,7 @@ export const records = {
   'bill.noTrips': 'No trips are linked to this bill.',
   'invoice.lines': 'Line items · {count}',
   'invoice.noLines': 'This invoice has no line items.',
+  'invoice.balanceDue': 'Balance due',
   'invoice.savePdf': 'Save PDF',
 
   'voucher.view': 'View',
@@ -78,9 +80,10 @@ export const records = {
   'voucher.paper.month': 'Vouchers by month',
   'voucher.paper.quarter': 'Vouchers by quarter',
   'voucher.paidTo': 'Net paid to {payee}',
-  'voucher.noPayee': '(blank)',
+
   'voucher.noDeductions': 'No deductions',
   'voucher.moreTrucks': '{named} and {count} more',
+  'voucher.partial': 'Only {range}',
   'voucher.checkNet': 'Check net',
   'voucher.mismatches.one': '1 voucher does not add up:',
   'voucher.mismatches.other': '{count} vouchers do not add up:',

@@ -27,7 +27,7 @@ export const reports = {
   'report.receiptOnAccount': 'Receipt on account',
   'report.statement': 'Statement of account',
   'report.statementHint':
-    'This party’s whole account for these dates, fetched fresh. The search is left out.',
+    'This party’s whole account for these dates, whatever the search. Send the PDF: the CSV holds the entries without the opening balance.',
   'report.cashBalance': 'Recorded cash balance',
   'report.cashNote':
     'The books hold no starting cash, so the balance counts only recorded cash and can be negative.',
@@ -53,6 +53,8 @@ export const reports = {
   'report.due': 'Due {date}',
   'report.paidOf': 'Paid {paid} of {total}',
   'report.onAccount': 'Received on account, not set off: {amount}',
+  'report.overpaid': 'Credit on overpaid invoices, not set off: {amount}',
+  'report.allEntries': 'All entries of {name}',
   'report.call': 'Call {party}',
   'report.remind': 'Remind {party}',
 
@@ -67,6 +69,8 @@ export const reports = {
   'reminder.more': '…and {count} more.',
   'reminder.onAccount':
     'We have also received {amount} on account, which is not yet set off against any invoice.',
+  'reminder.overpaid':
+    'You also have {amount} to your credit on other invoices, which is not deducted above.',
   'reminder.closing':
     'Please arrange payment of what is due, or tell us if you have already paid.\n\n{company}',
 };

@@ -2,15 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatValue } from '../../../../common/format';
 import { resources } from '../../api/resources';
+import ActionButton from '../../components/ActionButton';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import { NoRecordsCard } from '../../components/EmptyCard';
 import FiguresScreen from '../../components/FiguresScreen';
 import FittedFigure from '../../components/FittedFigure';
 import Freshness from '../../components/Freshness';
 import RangeSheet from '../../components/RangeSheet';
 import Segments from '../../components/Segments';
 import TotalsCard from '../../components/TotalsCard';
-import ActionButton from '../../components/ActionButton';
 import { useCompany } from '../../hooks/useCompany';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useSharedPeriod } from '../../hooks/usePeriod';
@@ -62,6 +63,7 @@ export default function DashboardScreen() {
         />
       )}
       <Freshness figures={figures} covers={rangeText(period.range)} />
+      {body?.has_records === false && <NoRecordsCard />}
       <TotalsCard
         lead={figure('trip_income', 'money')}
         second={figure('trip_count', 'count')}

@@ -7,6 +7,7 @@ import ContactSheet from '../../components/ContactSheet';
 import ListScreen from '../../components/ListScreen';
 import { useCompany } from '../../hooks/useCompany';
 import { useContact } from '../../hooks/useContact';
+import { useOpen } from '../../hooks/useOpen';
 import { useSharedPeriod } from '../../hooks/usePeriod';
 import { useScreenFigures } from '../../hooks/useScreenFigures';
 import { useSearch } from '../../hooks/useSearch';
@@ -16,7 +17,7 @@ import { catalogue } from './catalogue';
 import ReminderSheet from './ReminderSheet';
 import { reportSections } from './sections';
 
-/** Any report, or with `line` (`{ drill, name, q, choice }`) the records behind one of its lines. */
+/** Any report, or with `line` (`{ drill, day, name, q, choice }`) the records behind one of its lines. */
 export default function ReportScreen({ route }) {
   const { name, line } = route.params;
   const report = catalogue[name];
@@ -28,6 +29,7 @@ export default function ReportScreen({ route }) {
   const search = useSearch(view.keepsSearch ? line.q : '');
   const [choice, setChoice] = useState(line?.choice ?? filter?.options[0].value);
   const [reminded, remind] = useState(null);
+  const open = useOpen();
   const contact = useContact();
   const { reach } = contact;
   const { q } = search;
@@ -41,18 +43,28 @@ export default function ReportScreen({ route }) {
     (body) => {
       const drillInto = (row, group) => [
         'report',
-        { name, line: { drill: row.drill, name: report.lineName?.(row, group) ?? row.label, q, choice } },
+        {
+          name,
+          line: {
+            drill: row.drill,
+            day: row.date,
+            name: (group && report.lineName?.(row, group)) ?? row.label,
+            q,
+            choice,
+          },
+        },
       ];
-      return reportSections(view, body, { drillInto, reach, remind });
+      return reportSections(view, body, { drillInto, open, reach, remind });
     },
-    [choice, name, q, reach, report, view],
+    [choice, name, open, q, reach, report, view],
   );
 
   const narrowedTo = filter?.narrows && choice && filter.options.find(({ value }) => value === choice).label;
   const table = {
     title: view.paper?.title ?? t(`report.${name}`),
     hint: view.paper?.hint,
-    subject: line?.name,
+    ...(view.isOneDay ? { day: line.day } : { subject: line?.name }),
+    subjectIn: view.paper?.subjectIn,
     today,
     resource: withParams(resource, view.paper?.params),
     columns: reportColumns(name, params),
@@ -69,9 +81,9 @@ export default function ReportScreen({ route }) {
       totals={view.totals}
       search={search}
       hint={t(`search.${view.search}`)}
-      period={range && !view.fixedRange ? period : undefined}
-      covers={view.fixedRange && line.name}
-      filtered={narrowedTo}
+      period={range && !view.isOneDay ? period : undefined}
+      covers={view.isOneDay && line.name}
+      clearFilter={narrowedTo && (() => setChoice(''))}
       allClear={view.allClear}
       sections={sections}
       table={table}

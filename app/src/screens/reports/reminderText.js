@@ -1,6 +1,7 @@
 import { formatField } from '../../../../common/fields';
-import { formatDate, formatMoney, isZero } from '../../../../common/format';
+import { formatDate, formatMoney } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
+import { creditLines } from './credits';
 
 // A message is read on a phone; the total covers every invoice, however many are named.
 const INVOICES_NAMED = 15;
@@ -28,8 +29,8 @@ export function reminderText(company, { as_of: asOf, groups: [{ label, totals, r
       ...rows.slice(0, INVOICES_NAMED).map(invoiceLine),
       ...(unnamed ? [t('reminder.more', { count: unnamed })] : []),
     ].join('\n'),
-    !isZero(totals.on_account) && t('reminder.onAccount', { amount: formatMoney(totals.on_account) }),
+    ...creditLines('reminder', totals),
     t('reminder.closing', { company }),
   ];
-  return paragraphs.filter(Boolean).join('\n\n');
+  return paragraphs.join('\n\n');
 }

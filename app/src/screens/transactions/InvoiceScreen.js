@@ -1,4 +1,4 @@
-import { formatField } from '../../../../common/fields';
+import { column, formatField } from '../../../../common/fields';
 import Card from '../../components/Card';
 import DetailScreen from '../../components/DetailScreen';
 import Facts from '../../components/Facts';
@@ -9,7 +9,10 @@ import { dotted, factsOf, labelled } from '../../utils/text';
 import { totalsCard } from '../../utils/totals';
 import { atRate } from './rows';
 
-const headline = totalsCard({ lead: 'total', figures: ['date', 'due_date', 'paid'] });
+const headline = totalsCard({
+  lead: 'total',
+  figures: ['paid', column('outstanding', { title: t('invoice.balanceDue') })],
+});
 
 const lineRow = (line, index) => ({
   key: index,
@@ -47,7 +50,7 @@ export default function InvoiceScreen({ route }) {
     >
       {(invoice) => (
         <Card>
-          <Facts facts={factsOf(['customer_name', 'contact', 'status'], invoice)} />
+          <Facts facts={factsOf(['customer_name', 'contact', 'date', 'due_date', 'status'], invoice)} />
         </Card>
       )}
     </DetailScreen>

@@ -37,7 +37,7 @@ export default function PlainList({ name, period, switcher }) {
       search={search}
       hint={t(`search.${name}`)}
       period={period}
-      filtered={status}
+      clearFilter={status && (() => setStatus(''))}
       sections={sections}
     >
       {statuses && <Chips label={t('filter.title')} options={statuses} value={status} onChange={setStatus} />}

@@ -1,6 +1,7 @@
 import Card from '../../components/Card';
 import DetailScreen from '../../components/DetailScreen';
 import Facts from '../../components/Facts';
+import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
 import { factsOf } from '../../utils/text';
 import { totalsCard } from '../../utils/totals';
@@ -8,11 +9,12 @@ import { recordLink } from './rows';
 
 const headline = totalsCard({ lead: 'freight', figures: ['date', 'reg_no', 'advance'] });
 
-export default function TripScreen({ route, navigation }) {
+export default function TripScreen({ route }) {
+  const open = useOpen();
   const link = (trip, type) => ({
     label: t(`trip.${type}`),
     value: trip[type] ? trip[type][`${type}_no`] || t('trip.open') : t(`trip.no.${type}`),
-    onPress: trip[type] ? () => navigation.push(...recordLink(type, trip[type].id)) : undefined,
+    onPress: open(trip[type] && recordLink(type, trip[type].id)),
   });
   return (
     <DetailScreen type="trip" id={route.params.id} number={(trip) => trip.challan_no} headline={headline}>

@@ -61,7 +61,7 @@ export default function VoucherList({ period, switcher, title, start, payee }) {
       search={search}
       hint={t('search.vouchers')}
       period={period}
-      filtered={table.filters}
+      clearFilter={table.filters && (() => setFilters(NO_FILTERS))}
       sections={sections}
       table={table}
     >

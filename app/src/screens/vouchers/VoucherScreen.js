@@ -15,7 +15,7 @@ const PART_COLOURS = { net: palette.green, tds: palette.dark, diesel_deduction: 
 
 const headline = (voucher) => ({
   lead: {
-    label: t('voucher.paidTo', { payee: voucher.payee.trim() || t('voucher.noPayee') }),
+    label: t('voucher.paidTo', { payee: voucher.payee.trim() || t('row.blank') }),
     value: formatMoney(voucher.net),
   },
   figures: factsOf(['date', 'mode'], voucher),

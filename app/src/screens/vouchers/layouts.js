@@ -1,6 +1,7 @@
 import { column, formatField } from '../../../../common/fields';
 import { formatMoney, isZero, unsigned } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
+import { rangeText } from '../../utils/dateText';
 import { directionOf } from '../../utils/mismatchText';
 import { dotted, labelled, labelledUnlessZero } from '../../utils/text';
 import { totalsCard } from '../../utils/totals';
@@ -40,7 +41,7 @@ export const voucherTotals = totalsCard({
 
 export const voucherRow = (voucher) => ({
   ...linkedRow('voucher', voucher),
-  title: voucher.payee.trim() || t('voucher.noPayee'),
+  title: voucher.payee,
   tags: [
     voucher.mode === 'cash' && { label: formatField('mode', voucher) },
     voucher.mismatch && { label: t('voucher.checkNet'), tone: 'amber' },
@@ -58,6 +59,8 @@ export const summaryRow = (line, opens) => ({
   key: line.key,
   opens,
   title: line.label,
+  // A quarter's TDS must not be read from a line that holds only some of its days.
+  tags: [line.partial && { label: t('voucher.partial', { range: rangeText(line) }), tone: 'amber' }],
   figure: labelled('tds', line),
   note: labelled('diesel_deduction', line),
   lines: [plural('count.vouchers', line.count), dotted(labelled('gross', line), labelled('net', line))],

@@ -2,7 +2,7 @@ import { column } from '../../../../common/fields';
 import { safeFileName } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
 import { voucherSum } from '../../utils/sums';
-import { factsOf } from '../../utils/text';
+import { dotted, factsOf } from '../../utils/text';
 import { markup } from './markup';
 import { dataRow, factStrip, ON_PAPER, paper, sumBlock, table, totalRow } from './page';
 
@@ -21,7 +21,9 @@ export function advicePaper(voucher, details) {
     fileName: safeFileName(voucher.voucher_no, 'pdf'),
     content: [
       factStrip(factsOf(['payee', 'voucher_no', 'date', 'mode'], voucher)),
-      trips.length ? table(COLUMNS, rows) : markup`<p class="muted">${t('voucher.noTrips')}</p>`,
+      trips.length
+        ? table(dotted(details.company.name, voucher.payee, voucher.voucher_no), COLUMNS, rows)
+        : markup`<p class="muted">${t('voucher.noTrips')}</p>`,
       sumBlock(voucherSum(voucher, ON_PAPER), voucher.net),
     ],
   });

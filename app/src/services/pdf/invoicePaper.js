@@ -2,7 +2,7 @@ import { column } from '../../../../common/fields';
 import { safeFileName } from '../../../../common/format';
 import { t } from '../../i18n/translate';
 import { invoiceSum } from '../../utils/sums';
-import { factsOf } from '../../utils/text';
+import { dotted, factsOf } from '../../utils/text';
 import { dataRow, factStrip, ON_PAPER, paper, sumBlock, table } from './page';
 
 const COLUMNS = ['description', 'hsn', 'quantity', 'rate', 'gst_rate', 'amount'].map((field) =>
@@ -18,6 +18,7 @@ export function invoicePaper(invoice, details) {
     content: [
       factStrip(factsOf(['customer_name', 'contact', 'invoice_no', 'date', 'due_date'], invoice)),
       table(
+        dotted(details.company.name, invoice.customer_name, invoice.invoice_no),
         COLUMNS,
         invoice.lines.map((line) => dataRow(COLUMNS, line)),
       ),

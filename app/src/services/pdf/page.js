@@ -10,7 +10,7 @@ import { markup } from './markup';
 export const ON_PAPER = { paise: true };
 
 const STYLE = markup`
-  @page { size: A4; margin: 12mm; }
+  @page { size: A4; margin: 12mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt Helvetica, Arial, sans-serif; } }
   body { margin: 0; font: 9.5pt/1.35 Helvetica, Arial, sans-serif; color: ${palette.text}; font-variant-numeric: tabular-nums; overflow-wrap: break-word; }
   header { display: flex; justify-content: space-between; gap: 8mm; padding-bottom: 3mm; border-bottom: 2px solid ${palette.accent}; }
   header > div { min-width: 0; }
@@ -26,9 +26,10 @@ const STYLE = markup`
   table.dense { font-size: 7.5pt; }
   tr, .sum { break-inside: avoid; }
   th, td { padding: 1.2mm 1mm; text-align: left; vertical-align: top; border-bottom: 1px solid ${palette.border}; }
+  thead td { padding-left: 1mm; border: 0; color: ${palette.muted}; font-size: 7.5pt; }
   thead th { border-bottom: 1px solid ${palette.text}; vertical-align: bottom; }
   .long { overflow-wrap: anywhere; }
-  .date, td.figure { white-space: nowrap; }
+  .date, td.truck, td.figure { white-space: nowrap; }
   .figure { text-align: right; }
   .figure + .text { padding-left: 3mm; }
   .group { break-after: avoid; }
@@ -43,9 +44,12 @@ const STYLE = markup`
 
 // Past these, a table needs smaller type, and an unbroken word must be allowed to wrap, to fit the page.
 const ROOMY_COLUMNS = 7;
-const LONG_WORD = /\S{18}/;
+const LONG_WORD = /\S{25}/;
 
-const classOf = ({ kind }) => (kind === 'text' || kind === 'date' ? kind : 'figure');
+function classOf({ key, kind }) {
+  if (key === 'reg_no') return 'truck';
+  return kind === 'text' || kind === 'date' ? kind : 'figure';
+}
 
 export const cell = (column, text) =>
   markup`<td class="${classOf(column)}${LONG_WORD.test(text) && ' long'}">${text}</td>`;
@@ -63,9 +67,13 @@ export function totalRow(columns, label, totals) {
   return markup`<tr class="total"><td colspan="${first}">${label}</td>${cells}</tr>`;
 }
 
-/** A browser repeats the headings on every printed page. */
-export const table = (columns, rows) => markup`<table class="${columns.length > ROOMY_COLUMNS && 'dense'}">
-  <thead><tr>${columns.map((column) => markup`<th class="${classOf(column)}">${column.title}</th>`)}</tr></thead>
+/** A browser repeats the `caption` and the headings on every printed page, so a loose page says whose it is. */
+export const table = (
+  caption,
+  columns,
+  rows,
+) => markup`<table class="${columns.length > ROOMY_COLUMNS && 'dense'}">
+  <thead><tr><td colspan="${columns.length}" class="long">${caption}</td></tr><tr>${columns.map((column) => markup`<th class="${classOf(column)}">${column.title}</th>`)}</tr></thead>
   <tbody>${rows}</tbody></table>`;
 
 export const factStrip = (facts) =>

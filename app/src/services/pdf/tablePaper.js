@@ -2,6 +2,7 @@ import { formatField } from '../../../../common/fields';
 import { groupsOf } from '../../api/pages';
 import { t } from '../../i18n/translate';
 import { coverageText } from '../../utils/dateText';
+import { dotted } from '../../utils/text';
 import { markup } from './markup';
 import { dataRow, factStrip, ON_PAPER, paper, table, totalRow } from './page';
 
@@ -19,8 +20,8 @@ function groupRows(columns, group, groupNote) {
   return [
     fullWidth(group.label, 'group'),
     rows,
-    totalRow(columns, t('paper.subtotal'), closed(group.totals)),
-    note && fullWidth(note, 'muted'),
+    totalRow(columns, t('paper.subtotal', { group: group.label }), closed(group.totals)),
+    note && fullWidth(note, 'muted lines'),
   ];
 }
 
@@ -34,7 +35,7 @@ function broughtForward(columns, totals) {
 
 /** The paper of a list, summary or report, holding every row of `body`. */
 export function tablePaper(
-  { title, subject, resource, columns, totals, filters, groupNote, footnote },
+  { title, subject, day, resource, columns, totals, filters, groupNote, footnote },
   body,
   details,
 ) {
@@ -43,7 +44,10 @@ export function tablePaper(
   const { from, to, q } = resource.params;
   const scope = [
     { label: t('paper.subject'), value: subject },
-    { label: t('paper.period'), value: coverageText(from && { from, to }, body) },
+    {
+      label: t('paper.period'),
+      value: coverageText(day ? { from: day, to: day } : from && { from, to }, body),
+    },
     { label: t('paper.search'), value: q },
     { label: t('paper.filters'), value: filters },
   ];
@@ -52,9 +56,9 @@ export function tablePaper(
     factStrip(scope.filter(({ value }) => value)),
     factStrip([card.lead, ...card.figures]),
     [card.note, footnote, q && printed.some(isBalance) && t('report.balancesWhole')].map(
-      (note) => note && markup`<p class="muted">${note}</p>`,
+      (note) => note && markup`<p class="muted lines">${note}</p>`,
     ),
-    table(printed, [
+    table(dotted(details.company.name, title, subject), printed, [
       broughtForward(printed, body.totals),
       groupsOf(body).map((group) => groupRows(printed, group, groupNote)),
       totalRow(printed, t('paper.total'), closed(body.totals)),

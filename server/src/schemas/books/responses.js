@@ -19,12 +19,13 @@ const page = (properties) =>
 
 export const dashboardResponse = object({
   ...each('as_of from to', date),
+  has_records: flag,
   ...each('trip_income fuel_spend voucher_total bill_total', decimal),
   ...each('trip_count fuel_entry_count trucks_used drivers', whole),
   trips_by_month: listOf(object({ month: text, count: whole })),
 });
 
-export const listResponse = (type, properties) =>
+export const listResponse = (type, properties = { follows: nullable(text) }) =>
   page({ ...properties, items: listOf(object(recordProperties(type))) });
 
 const VOUCHER_TOTALS = { totals: object(figureProperties(VOUCHER_FIGURES)), row_count: whole };
@@ -34,7 +35,12 @@ export const vouchersResponse = listResponse('voucher', VOUCHER_TOTALS);
 export const voucherSummaryResponse = page({
   ...VOUCHER_TOTALS,
   items: listOf(
-    object({ ...each('key label', text), ...each('from to', date), ...figureProperties(SUMMARY_FIGURES) }),
+    object({
+      ...each('key label', text),
+      ...each('from to', date),
+      partial: flag,
+      ...figureProperties(SUMMARY_FIGURES),
+    }),
   ),
 });
 
@@ -60,9 +66,9 @@ export const reportResponse = page({
   row_count: whole,
   groups: listOf(
     object({
-      ...each('key label', text),
+      ...each('key label drill', text),
       contact: nullable(text),
-      totals: object({ ...REPORT_FIGURES, on_account: decimal }),
+      totals: object({ ...REPORT_FIGURES, ...each('on_account overpaid', decimal) }),
       rows: listOf(reportRow),
     }),
   ),
@@ -87,6 +93,7 @@ export const billResponse = detail('bill', {
 });
 
 export const invoiceResponse = detail('invoice', {
+  outstanding: decimal,
   lines: listOf(
     object({
       ...each('invoice_id description', text),

@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { monthRange } from '../../../../common/ranges.js';
 import { byMonth } from '../reports/groupings.js';
+import { hasRecords, RECORDS } from './records.js';
 import { between, readRequest } from './request.js';
 
 const CHART_MONTHS = 12;
+const TABLES = Object.values(RECORDS).map(({ table }) => table);
 
 export async function readDashboard({ query: { from, to }, ...input }) {
   const { trx, today, owned, scope, range } = readRequest({ ...input, query: { from, to } });
@@ -32,6 +34,7 @@ export async function readDashboard({ query: { from, to }, ...input }) {
   const { counts, ...figures } = rows[0];
   return {
     as_of: today,
+    has_records: figures.trip_count > 0 || (await hasRecords({ trx, owned }, TABLES)),
     ...range,
     ...figures,
     trips_by_month: months

@@ -58,7 +58,7 @@ export async function readBill(input) {
 }
 
 export async function readInvoice(input) {
-  const invoice = await readRecord('invoice', input);
+  const invoice = await readRecord('invoice', input, sql`total - paid as outstanding`);
   const { rows } = await sql`select invoice_id, description, hsn, quantity, rate, amount, gst_rate
     from invoice_lines where invoice_id = ${invoice.id} order by entry_no`.execute(input.trx);
   return { ...invoice, lines: rows };

@@ -13,13 +13,17 @@ export async function listRecords(type, input) {
   const { trx, query, scope, search } = request;
   const { table } = RECORDS[type];
   const { offset, limit } = pageSlice(query);
-  const { rows } = await sql`select ${sql.lit(type)} as type, id from ${sql.table(table)}
+  // One row more at each end: the row before tells a client whether its earlier pages still join this one.
+  const before = Math.min(offset, 1);
+  const { rows: around } = await sql`select ${sql.lit(type)} as type, id from ${sql.table(table)}
     where ${allOf(scope, await search?.[type](), STATUS_FILTERS[type]?.[query.status])}
-    order by ${NEWEST_FIRST} offset ${offset} limit ${limit + 1}`.execute(trx);
+    order by ${NEWEST_FIRST} offset ${offset - before} limit ${before + limit + 1}`.execute(trx);
+  const rows = around.slice(before);
   return {
     as_of: request.today,
     has_records: rows.length > 0 || (await hasRecords(request, [table])),
     items: await fillRecords(trx, rows.slice(0, limit)),
+    follows: (before && around[0]?.id) || null,
     next_page: rows.length > limit ? query.page + 1 : null,
   };
 }

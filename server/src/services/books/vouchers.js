@@ -69,6 +69,6 @@ export async function summariseVouchers(input) {
     group: oneGroup,
     line,
   };
-  const toItem = (row) => ({ ...row, key: row.drill, ...line.dates?.(row.drill, request.range) });
+  const toItem = (row) => ({ ...row, key: row.drill, ...line.span?.(row.drill, request.range) });
   return respond(request, view, { by, toItem });
 }

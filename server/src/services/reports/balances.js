@@ -47,7 +47,7 @@ export function runningView(request, { book, names, group }) {
     group,
     // A page runs on from the opening balance of its first group, so earlier records are not read again.
     records(groups, { offset, limit }) {
-      const days = (index) => group.dates(groups.at(index).key, request.range);
+      const days = (index) => group.span(groups.at(index).key, request.range);
       const postings = unionOf(
         book,
         (posting, turn) => sql`select ${sql.lit(posting.type)} as type, id, date, ${sql.lit(turn)} as turn,

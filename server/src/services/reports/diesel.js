@@ -12,6 +12,7 @@ const figures = {
   credit_amount: remainder('amount', 'cash_amount'),
 };
 
+// A group's key leaves the other half blank, for all of a truck's or a pump's entries.
 const drillKey = (truck, pump) => `${truck}.${pump}`;
 
 export default {
@@ -23,14 +24,28 @@ export default {
       source: sql`fuel_entries where ${allOf(request.scope, await request.search?.fuel())}`,
       figures,
       ...(request.query.by === 'pump'
-        ? { group: byPump, line: { ...byTruck, drill: drillKey } }
-        : { group: byTruck, line: { ...byPump, drill: (pump, truck) => drillKey(truck, pump) } }),
+        ? {
+            groupDetails: sql`json_build_object('drill', '.' || shown.key)`,
+            group: byPump,
+            line: { ...byTruck, drill: drillKey },
+          }
+        : {
+            groupDetails: sql`json_build_object('drill', shown.key || '.')`,
+            group: byTruck,
+            line: { ...byPump, drill: (pump, truck) => drillKey(truck, pump) },
+          }),
     };
   },
   async drill({ scope, search }, key) {
     const ids = key.split('.');
-    if (ids.length !== 2 || !ids.every(isUuid)) return undefined;
-    const where = allOf(scope, sql`truck_id = ${ids[0]} and pump_key = ${ids[1]}`, await search?.fuel());
+    const [truck, pump] = ids;
+    if (ids.length !== 2 || !(truck || pump) || !ids.filter(Boolean).every(isUuid)) return undefined;
+    const where = allOf(
+      scope,
+      truck && sql`truck_id = ${truck}`,
+      pump && sql`pump_key = ${pump}`,
+      await search?.fuel(),
+    );
     return recordView('fuel', { where, figures });
   },
 };

@@ -24,7 +24,12 @@ function toGroup(view, { details: { totals, ...details }, ...group }) {
 }
 
 function toLine({ line }, row, group) {
-  return { label: labelOf(line, row), drill: line.drill?.(row.key, group.key) ?? row.key, ...row.figures };
+  return {
+    label: labelOf(line, row),
+    drill: line.drill?.(row.key, group.key) ?? row.key,
+    ...line.fields?.(row.key),
+    ...row.figures,
+  };
 }
 
 /** The group of each row in a slice. Rows come in their groups' order, so their sizes tell. */

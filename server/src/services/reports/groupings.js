@@ -13,6 +13,7 @@ import { between } from '../books/request.js';
 //   order    SQL that orders the keys, when `sort` or the key itself does not
 //   narrow   for groups of records: the condition and order that find the records of some keys
 //   isKey    for lines: whether text can be such a key
+//   fields   for lines: further fields of the line with a key
 
 const LABEL_SAMPLE = 9;
 
@@ -21,15 +22,18 @@ export const isUuid = (text) => UUID_PATTERN.test(text);
 export const oneGroup = { key: "'all'::text", label: () => '', narrow: () => ({}) };
 
 function byPeriod(key, label, bounds) {
+  /** The days of a period that lie in a range, and whether the range cuts it short. */
+  function span(period, range) {
+    const whole = bounds(period);
+    const from = whole.from > range.from ? whole.from : range.from;
+    const to = whole.to < range.to ? whole.to : range.to;
+    return { from, to, partial: from !== whole.from || to !== whole.to };
+  }
   return {
     column: 'date',
     key,
     label,
-    /** The days of a period that lie in a range. */
-    dates(period, range) {
-      const { from, to } = bounds(period);
-      return { from: from > range.from ? from : range.from, to: to < range.to ? to : range.to };
-    },
+    span,
     narrow: (keys) => ({ where: between(bounds(keys[0]).from, bounds(keys.at(-1)).to) }),
   };
 }
@@ -39,6 +43,7 @@ const formatted = (date, pattern) => `to_char(${date}::timestamp, '${pattern}') 
 export const byDay = {
   ...byPeriod(formatted('date', 'YYYY-MM-DD'), formatDate, (day) => ({ from: day, to: day })),
   isKey: isIsoDate,
+  fields: (date) => ({ date }),
 };
 
 export const byMonth = byPeriod(formatted('date', 'YYYY-MM'), formatMonth, (month) =>

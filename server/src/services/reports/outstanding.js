@@ -27,9 +27,11 @@ function partyDetails(owned) {
     'contact', coalesce(
       (select contact from parties where id = shown.key and fleet_tidy(contact) <> ''),
       (select contact from invoices where ${ofParty} and contact_text <> '' order by ${NEWEST_FIRST} limit 1)),
-    'totals', json_build_object('on_account', greatest(0.00,
-      (select coalesce(sum(amount), 0.00) from receipts where ${ofParty})
-      - (select coalesce(sum(paid), 0.00) from invoices where ${ofParty}))::text))`;
+    'totals', (select json_build_object(
+        'on_account', greatest(0.00,
+          (select coalesce(sum(amount), 0.00) from receipts where ${ofParty}) - coalesce(sum(paid), 0.00))::text,
+        'overpaid', coalesce(sum(paid - total) filter (where paid > total), 0.00)::text)
+      from invoices where ${ofParty}))`;
 }
 
 export default {

@@ -1,6 +1,6 @@
 import { cashBalance } from '../../../../../common/columns';
 import { column, formatField } from '../../../../../common/fields';
-import { formatDeduction, formatMoney } from '../../../../../common/format';
+import { formatDeduction, formatMoney, isNegative } from '../../../../../common/format';
 import { t } from '../../../i18n/translate';
 import { palette } from '../../../theme/palette';
 import { dotted, factsOf, labelled } from '../../../utils/text';
@@ -10,6 +10,8 @@ import { fuelFacts } from './registers';
 
 const receiptTitle = (receipt) =>
   receipt.invoice_id ? t('report.receiptFor', { invoice: receipt.invoice_no }) : t('report.receiptOnAccount');
+
+const receiptColour = ({ amount }) => (isNegative(amount) ? palette.text : palette.green);
 
 const receiptFacts = (receipt) => [
   ...factsOf(['date', 'party_name', 'amount', 'mode'], receipt),
@@ -33,7 +35,7 @@ const LEDGER_ROWS = {
   receipt: (receipt) => ({
     title: receiptTitle(receipt),
     figure: formatDeduction(receipt.credit),
-    figureColour: palette.green,
+    figureColour: receiptColour(receipt),
     lines: [dotted(formatField('date', receipt), formatField('mode', receipt))],
     facts: receiptFacts(receipt),
   }),
@@ -54,7 +56,13 @@ export const account = {
     totals: accountTotals,
     balanceKind: 'balance',
     // What a party is sent must hold its whole account, whatever is being searched for.
-    paper: { title: t('report.statement'), hint: t('report.statementHint'), params: { q: '' } },
+    paper: {
+      title: t('report.statement'),
+      hint: t('report.statementHint'),
+      params: { q: '' },
+      // The party may have been renamed since its line was tapped.
+      subjectIn: ({ groups }) => groups[0]?.rows[0].party_name,
+    },
     heading: ({ totals }) => ({ note: dotted(labelled('debit', totals), labelled('credit', totals)) }),
     row: (entry) => ({ ...LEDGER_ROWS[entry.type](entry), note: labelled('balance', entry) }),
   },
@@ -64,8 +72,8 @@ const CASH_ROWS = {
   receipt: (receipt) => ({
     title: receipt.party_name,
     figure: formatMoney(receipt.cash_in),
-    figureColour: palette.green,
-    lines: [receiptTitle(receipt)],
+    figureColour: receiptColour(receipt),
+    lines: [formatField('type', receipt)],
     facts: receiptFacts(receipt),
   }),
   voucher: (voucher) => ({

@@ -1,11 +1,12 @@
 import { formatField } from '../../../../../common/fields';
-import { formatMoney, isZero } from '../../../../../common/format';
+import { isZero } from '../../../../../common/format';
 import { plural, t } from '../../../i18n/translate';
 import { ageingColours } from '../../../theme/palette';
 import { callLink } from '../../../utils/contactLinks';
 import { factsOf, optionsOf } from '../../../utils/text';
 import { totalsCard } from '../../../utils/totals';
 import { linkedRow, nonBilledTag } from '../../transactions/rows';
+import { creditLines } from '../credits';
 
 const BUCKETS = Object.keys(ageingColours);
 const LONG_OVERDUE_DAYS = 30;
@@ -15,8 +16,7 @@ const lateness = ({ days_overdue: days }) =>
     ? { note: t('report.bucket.not_due'), noteTone: 'plain' }
     : { note: plural('report.daysOverdue', days), noteTone: days > LONG_OVERDUE_DAYS ? 'red' : 'amber' };
 
-const onAccountNote = (totals, options) =>
-  !isZero(totals.on_account) && t('report.onAccount', { amount: formatMoney(totals.on_account, options) });
+const creditsNote = (totals, options) => creditLines('report', totals, options).join('\n');
 
 export const outstanding = {
   icon: 'alert-circle',
@@ -36,10 +36,10 @@ export const outstanding = {
       })).concat(factsOf(['overdue'], totals, options)),
     }),
   }),
-  groupNote: onAccountNote,
+  groupNote: creditsNote,
   heading: ({ key, label, contact, totals }, { reach, remind }) => ({
     figure: formatField('outstanding', totals),
-    note: onAccountNote(totals),
+    note: creditsNote(totals),
     actions: [
       ...(contact?.trim()
         ? [

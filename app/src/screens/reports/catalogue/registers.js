@@ -36,6 +36,13 @@ const dieselView = {
 export const diesel = {
   ...dieselView,
   icon: 'droplet',
+  // A pump's bill lists its entries by date, across all trucks.
+  heading: (group, { open, drillInto }) => ({
+    ...dieselView.heading(group),
+    actions: [
+      { icon: 'list', label: t('report.allEntries', { name: group.label }), onPress: open(drillInto(group)) },
+    ],
+  }),
   filter: { param: 'by', options: optionsOf('report.by', ['truck', 'pump']) },
   row: (line) => ({
     title: line.label,

@@ -58,7 +58,7 @@ export const tripIncome = {
   row: freightLine,
   heading: freightHeading,
   // A day's line counts only the trips that match the search, and is its own range.
-  drill: { ...tripsBehind(incomeTotals), heading: undefined, keepsSearch: true, fixedRange: true },
+  drill: { ...tripsBehind(incomeTotals), heading: undefined, keepsSearch: true, isOneDay: true },
 };
 
 const truckTotals = totalsCard({ lead: 'freight', counts, figures: ['net_wt'] });
