@@ -7,7 +7,7 @@ const office = useOffice();
 test('an empty company has zeros and twelve empty months', async () => {
   const { trips_by_month, ...figures } = await (await office.newCompany()).get('/dashboard');
   assert.deepEqual(figures, {
-    ...{ as_of: TODAY, from: '2027-01-01', to: '2027-01-31' },
+    ...{ as_of: TODAY, has_records: false, from: '2027-01-01', to: '2027-01-31' },
     ...{ trip_income: '0.00', fuel_spend: '0.00', voucher_total: '0.00', bill_total: '0.00' },
     ...{ trip_count: 0, fuel_entry_count: 0, trucks_used: 0, drivers: 0 },
   });

@@ -102,7 +102,12 @@ for (const [seed, [filter, passes]] of FILTERS.entries()) {
           const lines = await allItems(company, '/vouchers/summary', { ...query, by }, totals);
           const parts = split(vouchers);
           assert.equal(lines.length, parts.length);
-          for (const [i, { key, label, from, to, ...figures }] of lines.entries()) {
+          for (const [i, { key, label, from, to, partial, ...figures }] of lines.entries()) {
+            if (by === 'month')
+              assert.equal(
+                partial,
+                !from.endsWith('-01') || new Date(Date.parse(to) + 864e5).getUTCDate() !== 1,
+              );
             assert.deepEqual(figures, { count: parts[i].rows.length, ...sums(parts[i].rows) });
             assert.equal(by === 'payee' ? folded(label) : key, parts[i].key || '(blank)');
             const behind = await company.get('/vouchers', {

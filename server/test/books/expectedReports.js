@@ -232,6 +232,10 @@ export const EXPECTED_REPORTS = {
       const sum = (table, field) => addUp(where(books[table], 'party_id', key), field);
       const spare = sum('receipts', 'amount') - sum('invoices', 'paid');
       totals.on_account = written(spare > 0n ? spare : 0n);
+      const overpaid = where(books.invoices, 'party_id', key).filter(
+        (row) => exact(row.paid) > exact(row.total),
+      );
+      totals.overpaid = written(addUp(overpaid, 'paid') - addUp(overpaid, 'total'));
     }
     return expected;
   },
