@@ -204,7 +204,8 @@ test('summary lines show their share, and open trips with the same totals', asyn
   await phone.seeTotals({ 'Trip income · 1 trip': '₹5,000' });
   const day = await printedBy(phone, 'Share or export', 'Share PDF');
   assert.equal(day.fileName, 'Trip-Income-Report-2027-01-06.pdf');
-  assert.match(day.text, /Period Search 6 Jan 2027 mh12/);
+  assert.match(day.text, /Period Search 6 Jan 2027 mh12.*Total ₹5,000.00/);
+  assert.doesNotMatch(day.text, /January/);
 
   await phone.tap('Back', 'Back');
   await phone.openReport('Loading Slip Report');

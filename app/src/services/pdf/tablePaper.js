@@ -60,7 +60,8 @@ export function tablePaper(
     ),
     table(dotted(details.company.name, title, subject), printed, [
       broughtForward(printed, body.totals),
-      groupsOf(body).map((group) => groupRows(printed, group, groupNote)),
+      // Under its month's name, one day's subtotal would pass for the month's.
+      groupsOf(body).map((group) => groupRows(printed, day ? { rows: group.rows } : group, groupNote)),
       totalRow(printed, t('paper.total'), closed(body.totals)),
     ]),
   ];
