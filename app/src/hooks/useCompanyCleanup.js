@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { t } from '../i18n/translate';
-import { COMPANIES_KEY, dropCached } from '../offline/figureCache';
+import { COMPANIES_KEY, dropCached } from '../offline/replyCache';
 import { deleteExports } from '../services/files';
 import { toast } from '../services/toast';
 

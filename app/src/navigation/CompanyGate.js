@@ -1,14 +1,14 @@
 import { resources } from '../api/resources';
-import { useFigures } from '../hooks/useFigures';
+import { useResource } from '../hooks/useResource';
 import NoCompanyScreen from '../screens/signIn/NoCompanyScreen';
 import { useCompanyCleanup } from '../hooks/useCompanyCleanup';
 import CompanyProvider from './CompanyProvider';
 
 export default function CompanyGate() {
-  const figures = useFigures(resources.companies());
-  const companies = figures.body?.items;
+  const query = useResource(resources.companies());
+  const companies = query.body?.items;
   useCompanyCleanup(companies);
 
-  if (!companies?.length) return <NoCompanyScreen figures={figures} />;
-  return <CompanyProvider companies={companies} timeZone={figures.body.time_zone} />;
+  if (!companies?.length) return <NoCompanyScreen query={query} />;
+  return <CompanyProvider companies={companies} timeZone={query.body.time_zone} />;
 }

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { resources } from '../api/resources';
 import { ChoicesContext } from '../hooks/useChoice';
 import { CompanyContext } from '../hooks/useCompany';
-import { useFigures } from '../hooks/useFigures';
+import { useResource } from '../hooks/useResource';
 import { useToday } from '../hooks/useToday';
 import { saveActiveCompany, sessionStore } from '../services/session';
 import RootStack from './RootStack';
@@ -16,7 +16,7 @@ export default function CompanyProvider({ companies, timeZone }) {
   const today = useToday(timeZone);
   const choices = useState({});
   // Keeps the letterhead and the support contact on the device for when it is offline.
-  useFigures(resources.profile(company.id));
+  useResource(resources.profile(company.id));
 
   useEffect(() => {
     saveActiveCompany(company.id);

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Icon from '../components/Icon';
+import Icon from '../components/layout/Icon';
 import { useChoice } from '../hooks/useChoice';
 import { t } from '../i18n/translate';
 import DashboardScreen from '../screens/dashboard/DashboardScreen';

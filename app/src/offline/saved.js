@@ -5,19 +5,19 @@ import { vault } from './vault';
 // Calls take turns, so that a slow write cannot land after the removal that followed it.
 let queue = Promise.resolve();
 
-function inTurn(work) {
+function enqueue(work) {
   queue = queue.then(work).catch(() => null);
   return queue;
 }
 
 const jsonIn = (store) => ({
-  read: (key) => inTurn(async () => JSON.parse(await store.getItem(key))),
-  write: (key, value) => inTurn(() => store.setItem(key, JSON.stringify(value))),
-  remove: (key) => inTurn(() => store.removeItem(key)),
+  read: (key) => enqueue(async () => JSON.parse(await store.getItem(key))),
+  write: (key, value) => enqueue(() => store.setItem(key, JSON.stringify(value))),
+  remove: (key) => enqueue(() => store.removeItem(key)),
 });
 
 export const saved = {
   ...jsonIn(storage),
-  keys: async () => (await inTurn(() => storage.getAllKeys())) ?? [],
+  keys: async () => (await enqueue(() => storage.getAllKeys())) ?? [],
 };
 export const savedSecrets = jsonIn(vault);

@@ -1,11 +1,11 @@
 import { formatNumber, safeFileName } from '../../../common/format';
 import { MAX_PAGE_SIZE, PAGE_SIZE } from '../../../common/limits';
-import { cachedFigures, fetchCsv, fetchFresh } from '../api/figures';
+import { cachedReply, fetchCsv, fetchFresh } from '../api/replies';
 import { isUnreachable } from '../api/http';
 import { resources } from '../api/resources';
 import { t } from '../i18n/translate';
 import { shareCsv, sharePdf } from './files';
-import { tablePaper } from './pdf/tablePaper';
+import { tablePdf } from './pdf/tablePdf';
 
 // A table says what to fetch (`resource`), how to lay it out (`columns`, `totals`, `groupNote`, `footnote`)
 // and how to head it (`title`, `subject`, `filters`, and `day` when it covers only that of its range).
@@ -25,7 +25,7 @@ export async function fetchLetterhead(companyId, signal) {
   try {
     return (await fetchFresh(profile, { signal })).body;
   } catch (error) {
-    const cached = isUnreachable(error) && cachedFigures(profile);
+    const cached = isUnreachable(error) && cachedReply(profile);
     if (!cached) throw error;
     return cached.body;
   }
@@ -40,7 +40,7 @@ export async function exportPdf(table, { signal, onProgress }) {
   onProgress(t('export.building'));
   const named = { ...table, subject: table.subjectIn?.(body) ?? table.subject };
   const fileName = fileNameOf(named, 'pdf');
-  await sharePdf(tablePaper(named, body, { company, fetchedAt, fileName }), signal);
+  await sharePdf(tablePdf(named, body, { company, fetchedAt, fileName }), signal);
 }
 
 export async function exportCsv(table, { signal, onProgress }) {

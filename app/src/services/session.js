@@ -1,5 +1,5 @@
 import { queryClient } from '../api/queryClient';
-import { openCacheFor } from '../offline/figureCache';
+import { openCacheFor } from '../offline/replyCache';
 import { saved, savedSecrets } from '../offline/saved';
 import { createStore } from '../utils/store';
 import { deleteExports } from './files';

@@ -3,7 +3,7 @@ import { isZero } from '../../../common/format';
 import { t } from '../i18n/translate';
 
 /** The parts that have a value, as "A · B". */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinWithDots = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** "Challan 4471", or nothing when the field is blank. */
 export function labelled(field, row, options) {

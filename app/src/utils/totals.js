@@ -1,6 +1,6 @@
 import { column, formatField } from '../../../common/fields';
 import { plural } from '../i18n/translate';
-import { dotted, factsOf } from './text';
+import { joinWithDots, factsOf } from './text';
 
 /**
  * Makes the function that turns a reply's totals into a totals card, for the screen and the PDF.
@@ -10,7 +10,7 @@ export const totalsCard =
   ({ lead, counts, figures = [], extra }) =>
   (totals, options) => ({
     lead: {
-      label: dotted(column(lead).title, counts && plural(`count.${counts[1]}`, totals[counts[0]])),
+      label: joinWithDots(column(lead).title, counts && plural(`count.${counts[1]}`, totals[counts[0]])),
       value: formatField(lead, totals, options),
     },
     figures: factsOf(figures, totals, options),

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { finished } from 'node:stream';
 import { ApiError } from '../errors.js';
-import { createTurns } from './turns.js';
+import { createQueues } from './queues.js';
 
 // One user takes at most one of these, so a stuck export never holds up everybody else.
 const BUILDS_AT_ONCE = 2;
@@ -29,8 +29,8 @@ async function spool({ fileName, csv }) {
  * finished file waits on disk, so a slow phone holds neither memory nor a database connection.
  */
 export function createDownloads() {
-  const inUsersTurn = createTurns(1);
-  const inServersTurn = createTurns(BUILDS_AT_ONCE);
+  const enqueueForUser = createQueues(1);
+  const enqueueForServer = createQueues(BUILDS_AT_ONCE);
   const openByUser = new Map();
 
   function track(userId, stream, response) {
@@ -43,11 +43,11 @@ export function createDownloads() {
   }
 
   return async function sendCsv({ user, abandoned, headers }, reply, build) {
-    const { fileName, size, stream } = await inUsersTurn(user.id, abandoned, async () => {
+    const { fileName, size, stream } = await enqueueForUser(user.id, abandoned, async () => {
       if (openByUser.get(user.id)?.size >= OPEN_DOWNLOADS_PER_USER) {
         throw new ApiError('too_many_attempts', 'Too many downloads are open. Let one finish first.');
       }
-      const download = await inServersTurn('all', abandoned, async () => spool(await build()));
+      const download = await enqueueForServer('all', abandoned, async () => spool(await build()));
       track(user.id, download.stream, reply.raw);
       return download;
     });

@@ -1,6 +1,6 @@
 import { bearerToken } from '../http/bearer.js';
 import { networkOf } from '../http/network.js';
-import { createTurns } from '../http/turns.js';
+import { createQueues } from '../http/queues.js';
 import { loginRequest, refreshRequest, signInReply } from '../schemas/accounts.js';
 import { replies } from '../schemas/basics.js';
 import { logIn } from '../services/accounts/login.js';
@@ -25,14 +25,14 @@ async function logoutRoute(app, { db }) {
 }
 
 export async function authRoutes(app, { db, clock }) {
-  const inTurn = createTurns(LOGINS_AT_ONCE_PER_NETWORK);
+  const enqueue = createQueues(LOGINS_AT_ONCE_PER_NETWORK);
   const describe = (summary, body) => ({
     schema: { summary, security: [], body, response: replies(signInReply) },
   });
 
   app.post('/auth/login', describe('Sign in', loginRequest), async ({ body, ip, abandoned }) => {
     const network = networkOf(ip);
-    return inTurn(network, abandoned, () => logIn(db, { ...body, network }, clock()));
+    return enqueue(network, abandoned, () => logIn(db, { ...body, network }, clock()));
   });
 
   app.post(

@@ -2,7 +2,7 @@ import { todayIn } from '../../../common/dates.js';
 import { ApiError } from '../errors.js';
 import { bearerToken } from '../http/bearer.js';
 import { createDownloads } from '../http/downloads.js';
-import { createTurns } from '../http/turns.js';
+import { createQueues } from '../http/queues.js';
 import { companyList, companyProfile } from '../schemas/accounts.js';
 import { object, replies, text, uuid } from '../schemas/basics.js';
 import { identify } from '../services/accounts/tokens.js';
@@ -40,9 +40,9 @@ function describe({ summary, params, query, response, csv }) {
  * database: they get a read-only snapshot from here, after the token and the membership are checked.
  */
 export async function scopedRoutes(app, { db, clock, timeZone }) {
-  const inTurn = createTurns(READS_AT_ONCE_PER_USER);
+  const enqueue = createQueues(READS_AT_ONCE_PER_USER);
   const sendCsv = createDownloads();
-  const read = (request, work) => inTurn(request.user.id, request.abandoned, () => db.read(work));
+  const read = (request, work) => enqueue(request.user.id, request.abandoned, () => db.read(work));
   const run = (route, { params, query }, trx, companyId) =>
     route.handle({ trx, companyId, params, query, today: todayIn(timeZone, clock()) });
 

@@ -2,20 +2,20 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatValue } from '../../../../common/format';
 import { resources } from '../../api/resources';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import { NoRecordsCard } from '../../components/EmptyCard';
-import FiguresScreen from '../../components/FiguresScreen';
-import FittedFigure from '../../components/FittedFigure';
-import Freshness from '../../components/Freshness';
-import RangeSheet from '../../components/RangeSheet';
-import Segments from '../../components/Segments';
-import TotalsCard from '../../components/TotalsCard';
+import ActionButton from '../../components/controls/ActionButton';
+import AppText from '../../components/layout/AppText';
+import Card from '../../components/layout/Card';
+import { NoRecordsCard } from '../../components/states/EmptyCard';
+import DataScreen from '../../components/layout/DataScreen';
+import FittedFigure from '../../components/layout/FittedFigure';
+import Freshness from '../../components/states/Freshness';
+import RangeSheet from '../../components/controls/RangeSheet';
+import Segments from '../../components/controls/Segments';
+import TotalsCard from '../../components/layout/TotalsCard';
 import { useCompany } from '../../hooks/useCompany';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useSharedPeriod } from '../../hooks/usePeriod';
-import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
 import { rangeText } from '../../utils/dateText';
@@ -36,9 +36,9 @@ export default function DashboardScreen() {
   const { company } = useCompany();
   const period = useSharedPeriod('dashboard');
   const [choosing, setChoosing] = useState(false);
-  const figures = useScreenFigures(resources.dashboard(company.id, period.range));
+  const query = useScreenResource(resources.dashboard(company.id, period.range));
   const width = useContentWidth();
-  const { body, outdated } = figures;
+  const { body, outdated } = query;
 
   const segment = PERIODS.some(({ value }) => value === period.preset) ? period.preset : 'custom';
   const figure = (field, kind) => ({
@@ -52,7 +52,7 @@ export default function DashboardScreen() {
   }
 
   return (
-    <FiguresScreen figures={figures}>
+    <DataScreen query={query}>
       <Segments options={PERIODS} value={segment} onChange={chooseSegment} />
       {segment === 'custom' && (
         <ActionButton
@@ -62,7 +62,7 @@ export default function DashboardScreen() {
           onPress={() => setChoosing(true)}
         />
       )}
-      <Freshness figures={figures} covers={rangeText(period.range)} />
+      <Freshness query={query} covers={rangeText(period.range)} />
       {body?.has_records === false && <NoRecordsCard />}
       <TotalsCard
         lead={figure('trip_income', 'money')}
@@ -85,7 +85,7 @@ export default function DashboardScreen() {
       </View>
       {body && <TripChart months={body.trips_by_month} width={width - 2 * space.gutter} />}
       {choosing && <RangeSheet period={period} onClose={() => setChoosing(false)} />}
-    </FiguresScreen>
+    </DataScreen>
   );
 }
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { formatMonth, formatNumber, shortMonthName } from '../../../../common/format';
-import Card from '../../components/Card';
+import Card from '../../components/layout/Card';
 import { t } from '../../i18n/translate';
 import { palette } from '../../theme/palette';
 import { fonts, SMALLEST_TEXT } from '../../theme/type';

@@ -1,19 +1,19 @@
 import { signOut } from '../../api/client';
 import { resources } from '../../api/resources';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
-import Card from '../../components/Card';
-import ContactSheet from '../../components/ContactSheet';
-import Facts from '../../components/Facts';
-import FiguresScreen from '../../components/FiguresScreen';
-import Freshness from '../../components/Freshness';
+import ActionButton from '../../components/controls/ActionButton';
+import AppText from '../../components/layout/AppText';
+import Card from '../../components/layout/Card';
+import ContactSheet from '../../components/controls/ContactSheet';
+import Facts from '../../components/layout/Facts';
+import DataScreen from '../../components/layout/DataScreen';
+import Freshness from '../../components/states/Freshness';
 import { useCompany } from '../../hooks/useCompany';
 import { useContact } from '../../hooks/useContact';
-import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
 import { sessionStore } from '../../services/session';
 import { callLink, mailLink } from '../../utils/contactLinks';
-import { dotted } from '../../utils/text';
+import { joinWithDots } from '../../utils/text';
 
 const PROFILE = ['gstin', 'pan', 'address', 'phone', 'email'];
 
@@ -22,7 +22,7 @@ function Help({ support }) {
   return (
     <Card title={t('organisation.help')}>
       <AppText variant="small" selectable>
-        {support ? dotted(support.email, support.phone) : t('organisation.noSupport')}
+        {support ? joinWithDots(support.email, support.phone) : t('organisation.noSupport')}
       </AppText>
       {support && (
         <>
@@ -47,11 +47,11 @@ function Help({ support }) {
 
 export default function OrganisationScreen() {
   const { company } = useCompany();
-  const figures = useScreenFigures(resources.profile(company.id));
+  const query = useScreenResource(resources.profile(company.id));
   const user = sessionStore.useValue().session?.user;
-  const profile = figures.body;
+  const profile = query.body;
   return (
-    <FiguresScreen figures={figures}>
+    <DataScreen query={query}>
       {profile && (
         <>
           <Card title={profile.name}>
@@ -66,10 +66,10 @@ export default function OrganisationScreen() {
         </>
       )}
       <Card title={user?.display_name}>
-        <AppText variant="small">{dotted(user?.identifier, t(`role.${company.role}`))}</AppText>
+        <AppText variant="small">{joinWithDots(user?.identifier, t(`role.${company.role}`))}</AppText>
         <ActionButton outlined icon="log-out" label={t('action.signOut')} onPress={signOut} />
       </Card>
-      <Freshness figures={figures} />
-    </FiguresScreen>
+      <Freshness query={query} />
+    </DataScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import AppText from '../../components/AppText';
-import Icon from '../../components/Icon';
-import ScreenHeader from '../../components/ScreenHeader';
-import Tappable from '../../components/Tappable';
+import AppText from '../../components/layout/AppText';
+import Icon from '../../components/layout/Icon';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import Tappable from '../../components/controls/Tappable';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';

@@ -1,18 +1,18 @@
 import { useCallback, useState } from 'react';
 import { reportColumns } from '../../../../common/columns';
 import { resources, withParams } from '../../api/resources';
-import AppText from '../../components/AppText';
-import Chips from '../../components/Chips';
-import ContactSheet from '../../components/ContactSheet';
-import ListScreen from '../../components/ListScreen';
+import AppText from '../../components/layout/AppText';
+import Chips from '../../components/controls/Chips';
+import ContactSheet from '../../components/controls/ContactSheet';
+import ListScreen from '../../components/lists/ListScreen';
 import { useCompany } from '../../hooks/useCompany';
 import { useContact } from '../../hooks/useContact';
 import { useOpen } from '../../hooks/useOpen';
 import { useSharedPeriod } from '../../hooks/usePeriod';
-import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useScreenResource } from '../../hooks/useScreenResource';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n/translate';
-import { dotted } from '../../utils/text';
+import { joinWithDots } from '../../utils/text';
 import { catalogue } from './catalogue';
 import ReminderSheet from './ReminderSheet';
 import { reportSections } from './sections';
@@ -37,7 +37,7 @@ export default function ReportScreen({ route }) {
   const range = report.undated ? undefined : period.range;
   const params = { ...range, q, drill: line?.drill, ...(filter && { [filter.param]: choice }) };
   const resource = resources.report(company.id, name, params);
-  const figures = useScreenFigures(resource);
+  const query = useScreenResource(resource);
 
   const sections = useCallback(
     (body) => {
@@ -76,8 +76,8 @@ export default function ReportScreen({ route }) {
 
   return (
     <ListScreen
-      figures={figures}
-      title={line ? dotted(t(`report.${name}`), line.name) : t(`report.${name}`)}
+      query={query}
+      title={line ? joinWithDots(t(`report.${name}`), line.name) : t(`report.${name}`)}
       totals={view.totals}
       search={search}
       hint={t(`search.${view.search}`)}

@@ -5,11 +5,11 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { normaliseIdentifier } from '../../../../common/identifier';
 import { signIn } from '../../api/client';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
-import BrandMark from '../../components/BrandMark';
-import Callout from '../../components/Callout';
-import IconButton from '../../components/IconButton';
+import ActionButton from '../../components/controls/ActionButton';
+import AppText from '../../components/layout/AppText';
+import BrandMark from '../../components/layout/BrandMark';
+import Callout from '../../components/states/Callout';
+import IconButton from '../../components/controls/IconButton';
 import { apiAddress } from '../../constants/apiAddress';
 import { useTask } from '../../hooks/useTask';
 import { t } from '../../i18n/translate';

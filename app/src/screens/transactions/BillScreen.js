@@ -1,10 +1,10 @@
 import { column, formatField } from '../../../../common/fields';
-import Card from '../../components/Card';
-import DetailScreen from '../../components/DetailScreen';
-import Facts from '../../components/Facts';
+import Card from '../../components/layout/Card';
+import DetailScreen from '../../components/layout/DetailScreen';
+import Facts from '../../components/layout/Facts';
 import { t } from '../../i18n/translate';
 import { billSum } from '../../utils/sums';
-import { dotted, factsOf, labelled } from '../../utils/text';
+import { joinWithDots, factsOf, labelled } from '../../utils/text';
 import { totalsCard } from '../../utils/totals';
 import { atRate, linkedRow } from './rows';
 
@@ -15,9 +15,9 @@ const headline = totalsCard({
 
 const billedTripRow = (trip) => ({
   ...linkedRow('trip', trip),
-  title: dotted(trip.reg_no, trip.destination),
+  title: joinWithDots(trip.reg_no, trip.destination),
   figure: formatField('amount', trip),
-  lines: [dotted(formatField('date', trip), labelled('challan_no', trip)), atRate('quantity', trip)],
+  lines: [joinWithDots(formatField('date', trip), labelled('challan_no', trip)), atRate('quantity', trip)],
 });
 
 const sections = ({ trips, trip_totals: totals }) => [

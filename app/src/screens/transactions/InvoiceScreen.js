@@ -1,11 +1,11 @@
 import { column, formatField } from '../../../../common/fields';
-import Card from '../../components/Card';
-import DetailScreen from '../../components/DetailScreen';
-import Facts from '../../components/Facts';
+import Card from '../../components/layout/Card';
+import DetailScreen from '../../components/layout/DetailScreen';
+import Facts from '../../components/layout/Facts';
 import { t } from '../../i18n/translate';
-import { invoicePaper } from '../../services/pdf/invoicePaper';
+import { invoicePdf } from './invoicePdf';
 import { invoiceSum } from '../../utils/sums';
-import { dotted, factsOf, labelled } from '../../utils/text';
+import { joinWithDots, factsOf, labelled } from '../../utils/text';
 import { totalsCard } from '../../utils/totals';
 import { atRate } from './rows';
 
@@ -18,7 +18,7 @@ const lineRow = (line, index) => ({
   key: index,
   title: line.description,
   figure: formatField('amount', line),
-  lines: [dotted(labelled('hsn', line), atRate('quantity', line))],
+  lines: [joinWithDots(labelled('hsn', line), atRate('quantity', line))],
   note: labelled('gst_rate', line),
 });
 
@@ -45,7 +45,7 @@ export default function InvoiceScreen({ route }) {
       headline={headline}
       sections={sections}
       footer={sum}
-      paper={invoicePaper}
+      paper={invoicePdf}
       shareLabel={t('invoice.savePdf')}
     >
       {(invoice) => (

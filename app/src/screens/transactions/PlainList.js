@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { resources } from '../../api/resources';
-import Chips from '../../components/Chips';
-import ListScreen from '../../components/ListScreen';
+import Chips from '../../components/controls/Chips';
+import ListScreen from '../../components/lists/ListScreen';
 import { useCompany } from '../../hooks/useCompany';
-import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useScreenResource } from '../../hooks/useScreenResource';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n/translate';
 import { optionsOf } from '../../utils/text';
@@ -26,13 +26,11 @@ export default function PlainList({ name, period, switcher }) {
   const { company } = useCompany();
   const search = useSearch();
   const [status, setStatus] = useState('');
-  const figures = useScreenFigures(
-    resources.list(company.id, name, { ...period.range, q: search.q, status }),
-  );
+  const query = useScreenResource(resources.list(company.id, name, { ...period.range, q: search.q, status }));
   const { sections, statuses } = LISTS[name];
   return (
     <ListScreen
-      figures={figures}
+      query={query}
       switcher={switcher}
       search={search}
       hint={t(`search.${name}`)}

@@ -1,4 +1,4 @@
-import Segments from '../../components/Segments';
+import Segments from '../../components/controls/Segments';
 import { useChoice } from '../../hooks/useChoice';
 import { useSharedPeriod } from '../../hooks/usePeriod';
 import { optionsOf } from '../../utils/text';

@@ -1,6 +1,6 @@
-import Card from '../../components/Card';
-import DetailScreen from '../../components/DetailScreen';
-import Facts from '../../components/Facts';
+import Card from '../../components/layout/Card';
+import DetailScreen from '../../components/layout/DetailScreen';
+import Facts from '../../components/layout/Facts';
 import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
 import { factsOf } from '../../utils/text';

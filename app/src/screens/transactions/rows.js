@@ -1,6 +1,6 @@
 import { formatField } from '../../../../common/fields';
 import { t } from '../../i18n/translate';
-import { dotted, labelled, labelledUnlessZero } from '../../utils/text';
+import { joinWithDots, labelled, labelledUnlessZero } from '../../utils/text';
 
 // How each kind of record reads as a row, wherever it is listed.
 
@@ -16,13 +16,13 @@ export const weighment = (trip) =>
 
 export const tripRow = (trip) => ({
   ...linkedRow('trip', trip),
-  title: dotted(trip.reg_no, trip.destination),
+  title: joinWithDots(trip.reg_no, trip.destination),
   figure: formatField('freight', trip),
   note: labelledUnlessZero('advance', trip),
   lines: [
-    dotted(formatField('date', trip), trip.party_name),
-    dotted(trip.material, atRate('net_wt', trip)),
-    dotted(labelled('challan_no', trip), labelled('slip_no', trip)),
+    joinWithDots(formatField('date', trip), trip.party_name),
+    joinWithDots(trip.material, atRate('net_wt', trip)),
+    joinWithDots(labelled('challan_no', trip), labelled('slip_no', trip)),
   ],
 });
 
@@ -32,8 +32,8 @@ export const billRow = (bill) => ({
   figure: formatField('net', bill),
   note: labelled('gross', bill),
   lines: [
-    dotted(bill.bill_no, formatField('date', bill)),
-    dotted(atRate('quantity', bill), labelledUnlessZero('deductions', bill)),
+    joinWithDots(bill.bill_no, formatField('date', bill)),
+    joinWithDots(atRate('quantity', bill), labelledUnlessZero('deductions', bill)),
   ],
 });
 
@@ -46,5 +46,5 @@ export const invoiceRow = (invoice) => ({
   tags: [nonBilledTag(invoice)],
   figure: formatField('total', invoice),
   note: labelledUnlessZero('paid', invoice),
-  lines: [dotted(invoice.invoice_no, formatField('date', invoice)), invoice.contact],
+  lines: [joinWithDots(invoice.invoice_no, formatField('date', invoice)), invoice.contact],
 });

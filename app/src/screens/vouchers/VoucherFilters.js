@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
-import Chips from '../../components/Chips';
-import Icon from '../../components/Icon';
-import Sheet from '../../components/Sheet';
-import Tappable from '../../components/Tappable';
+import ActionButton from '../../components/controls/ActionButton';
+import AppText from '../../components/layout/AppText';
+import Chips from '../../components/controls/Chips';
+import Icon from '../../components/layout/Icon';
+import Sheet from '../../components/layout/Sheet';
+import Tappable from '../../components/controls/Tappable';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
-import { dotted, optionsOf } from '../../utils/text';
+import { joinWithDots, optionsOf } from '../../utils/text';
 
 export const NO_FILTERS = { mode: '', has: '' };
 
@@ -19,7 +19,7 @@ const OPTIONS = {
 };
 
 export const filtersText = ({ mode, has }) =>
-  dotted(mode && t(`filter.mode.${mode}`), has && t(`filter.has.${has}`));
+  joinWithDots(mode && t(`filter.mode.${mode}`), has && t(`filter.has.${has}`));
 
 /** A chip that names the filters in force, so that narrowed totals are never taken for the whole. */
 export default function VoucherFilters({ filters, onChange }) {
@@ -28,7 +28,7 @@ export default function VoucherFilters({ filters, onChange }) {
   return (
     <>
       <Tappable
-        aria-label={dotted(t('filter.title'), inForce)}
+        aria-label={joinWithDots(t('filter.title'), inForce)}
         onPress={() => setOpen(true)}
         style={[styles.chip, inForce && styles.inForce]}
       >

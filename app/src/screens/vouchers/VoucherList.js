@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { voucherColumns } from '../../../../common/columns';
 import { resources } from '../../api/resources';
-import Chips from '../../components/Chips';
-import ListScreen from '../../components/ListScreen';
+import Chips from '../../components/controls/Chips';
+import ListScreen from '../../components/lists/ListScreen';
 import { useCompany } from '../../hooks/useCompany';
-import { useScreenFigures } from '../../hooks/useScreenFigures';
+import { useScreenResource } from '../../hooks/useScreenResource';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n/translate';
 import { optionsOf } from '../../utils/text';
@@ -27,7 +27,7 @@ export default function VoucherList({ period, switcher, title, start, payee }) {
 
   const params = { from, to, q, ...filters, payee: payee?.key, by };
   const resource = resources.list(company.id, by ? 'vouchers/summary' : 'vouchers', params);
-  const figures = useScreenFigures(resource);
+  const query = useScreenResource(resource);
 
   const sections = useCallback(
     ({ items }) => {
@@ -54,7 +54,7 @@ export default function VoucherList({ period, switcher, title, start, payee }) {
 
   return (
     <ListScreen
-      figures={figures}
+      query={query}
       title={title}
       switcher={switcher}
       totals={voucherTotals}

@@ -1,14 +1,14 @@
 import { column, formatField } from '../../../../common/fields';
 import { formatMoney } from '../../../../common/format';
-import Card from '../../components/Card';
-import DetailScreen from '../../components/DetailScreen';
-import Facts from '../../components/Facts';
-import SplitBar from '../../components/SplitBar';
+import Card from '../../components/layout/Card';
+import DetailScreen from '../../components/layout/DetailScreen';
+import Facts from '../../components/layout/Facts';
+import SplitBar from '../../components/layout/SplitBar';
 import { t } from '../../i18n/translate';
-import { advicePaper } from '../../services/pdf/advicePaper';
+import { advicePdf } from './advicePdf';
 import { palette } from '../../theme/palette';
 import { voucherSum } from '../../utils/sums';
-import { dotted, factsOf, labelled } from '../../utils/text';
+import { joinWithDots, factsOf, labelled } from '../../utils/text';
 import { linkedRow } from '../transactions/rows';
 
 const PART_COLOURS = { net: palette.green, tds: palette.dark, diesel_deduction: palette.accent };
@@ -23,9 +23,9 @@ const headline = (voucher) => ({
 
 const paidTripRow = (trip) => ({
   ...linkedRow('trip', trip),
-  title: dotted(trip.reg_no, trip.destination),
+  title: joinWithDots(trip.reg_no, trip.destination),
   figure: formatField('freight', trip),
-  lines: [formatField('date', trip), dotted(labelled('challan_no', trip), formatField('net_wt', trip))],
+  lines: [formatField('date', trip), joinWithDots(labelled('challan_no', trip), formatField('net_wt', trip))],
   note: labelled('advance', trip),
 });
 
@@ -58,7 +58,7 @@ export default function VoucherScreen({ route }) {
       number={(voucher) => voucher.voucher_no}
       headline={headline}
       sections={sections}
-      paper={advicePaper}
+      paper={advicePdf}
       shareLabel={t('voucher.shareAdvice')}
     >
       {(voucher) => (

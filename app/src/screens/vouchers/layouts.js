@@ -3,7 +3,7 @@ import { formatMoney, isZero, unsigned } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
 import { rangeText } from '../../utils/dateText';
 import { directionOf } from '../../utils/mismatchText';
-import { dotted, labelled, labelledUnlessZero } from '../../utils/text';
+import { joinWithDots, labelled, labelledUnlessZero } from '../../utils/text';
 import { totalsCard } from '../../utils/totals';
 import { linkedRow } from '../transactions/rows';
 
@@ -34,7 +34,7 @@ export const voucherTotals = totalsCard({
   figures: ['gross', 'tds', 'diesel_deduction'],
   extra: (totals, options) => ({
     note:
-      dotted(labelled('bank_net', totals, options), labelled('cash_net', totals, options)) +
+      joinWithDots(labelled('bank_net', totals, options), labelled('cash_net', totals, options)) +
       mismatchNote(totals, options),
   }),
 });
@@ -48,8 +48,8 @@ export const voucherRow = (voucher) => ({
   ],
   figure: formatField('net', voucher),
   lines: [
-    dotted(voucher.voucher_no, formatField('date', voucher), trucksText(voucher.trucks)),
-    dotted(labelledUnlessZero('tds', voucher), labelledUnlessZero('diesel_deduction', voucher)) ||
+    joinWithDots(voucher.voucher_no, formatField('date', voucher), trucksText(voucher.trucks)),
+    joinWithDots(labelledUnlessZero('tds', voucher), labelledUnlessZero('diesel_deduction', voucher)) ||
       t('voucher.noDeductions'),
   ],
 });
@@ -63,5 +63,5 @@ export const summaryRow = (line, opens) => ({
   tags: [line.partial && { label: t('voucher.partial', { range: rangeText(line) }), tone: 'amber' }],
   figure: labelled('tds', line),
   note: labelled('diesel_deduction', line),
-  lines: [plural('count.vouchers', line.count), dotted(labelled('gross', line), labelled('net', line))],
+  lines: [plural('count.vouchers', line.count), joinWithDots(labelled('gross', line), labelled('net', line))],
 });

@@ -3,7 +3,7 @@ import { t } from '../../i18n/translate';
 import { palette } from '../../theme/palette';
 import { amountInWords } from '../../utils/amountInWords';
 import { fullMoment } from '../../utils/dateText';
-import { dotted } from '../../utils/text';
+import { joinWithDots } from '../../utils/text';
 import { markup } from './markup';
 
 /** Papers always show paise. */
@@ -87,7 +87,7 @@ export const sumBlock = (lines, amount) =>
 
 /** One A4 paper under the company's letterhead, as `{ fileName, html }`. */
 export function paper({ company, title, fileName, fetchedAt, content }) {
-  const registrations = dotted(
+  const registrations = joinWithDots(
     company.gstin && `GSTIN ${company.gstin}`,
     company.pan && `PAN ${company.pan}`,
   );
@@ -95,7 +95,7 @@ export function paper({ company, title, fileName, fetchedAt, content }) {
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>${fileName.replace(/\.pdf$/, '')}</title><style>${STYLE}</style></head><body>
     <header><div><h1>${company.name}</h1><p class="muted lines">${company.address}</p>
-      <p class="muted">${dotted(company.phone, company.email)}</p><p>${registrations}</p></div>
+      <p class="muted">${joinWithDots(company.phone, company.email)}</p><p>${registrations}</p></div>
       <h2>${title}</h2></header>
     ${content}
     <footer>${t('paper.fetched', { time: fullMoment(fetchedAt) })}</footer></body></html>`;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { voucherColumns } from '../../../../common/columns.js';
-import { exportCsv } from '../reports/csv.js';
-import { readPage } from '../reports/engine.js';
-import { count, money, remainder } from '../reports/figures.js';
+import { exportCsv } from '../engine/exports/csv.js';
+import { readPage } from '../engine/page.js';
+import { count, money, remainder } from '../engine/figures.js';
 import { byFreeText, byMonth, byQuarter, isUuid, oneGroup } from '../reports/groupings.js';
 import { recordView } from '../reports/recordView.js';
 import { NEWEST_FIRST } from './records.js';

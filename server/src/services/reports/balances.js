@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { RECORDS } from '../books/records.js';
 import { between } from '../books/request.js';
-import { money } from './figures.js';
+import { money } from '../engine/figures.js';
 
 // A book is a list of postings, in the order that they take within a day.
 //   type, amount   the kind of record, and the column that it posts

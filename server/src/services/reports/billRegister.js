@@ -1,5 +1,5 @@
 import { allOf } from '../books/request.js';
-import { count, measure, money } from './figures.js';
+import { count, measure, money } from '../engine/figures.js';
 import { byDay } from './groupings.js';
 import { recordView } from './recordView.js';
 

@@ -1,4 +1,4 @@
-import { derived, HAULAGE, highest, lowest } from './figures.js';
+import { derived, HAULAGE, highest, lowest } from '../engine/figures.js';
 import { byFreeText } from './groupings.js';
 import { byHighestFreight, tripSummary } from './tripSummary.js';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { allOf } from '../books/request.js';
-import { count, measure, money, remainder } from './figures.js';
+import { count, measure, money, remainder } from '../engine/figures.js';
 import { byFreeText, byTruck, isUuid } from './groupings.js';
 import { recordView } from './recordView.js';
 

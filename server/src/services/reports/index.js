@@ -4,10 +4,10 @@ import { readRequest } from '../books/request.js';
 import account from './account.js';
 import billRegister from './billRegister.js';
 import cash from './cash.js';
-import { exportCsv } from './csv.js';
+import { exportCsv } from '../engine/exports/csv.js';
 import destination from './destination.js';
 import diesel from './diesel.js';
-import { readPage } from './engine.js';
+import { readPage } from '../engine/page.js';
 import loadingSlip from './loadingSlip.js';
 import outstanding from './outstanding.js';
 import pendingChallan from './pendingChallan.js';
@@ -18,7 +18,7 @@ import tripIncome from './tripIncome.js';
 //   sources    the tables that it is about, for `has_records`
 //   figures    its totals, for the response schema
 //   allDates   whether it ignores the range
-//   view       (request) => its view (engine.js)
+//   view       (request) => its view (engine/page.js)
 //   drill      (request, key) => the view behind a summary line, or nothing for a malformed key
 export const REPORTS = {
   account,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { OLDEST_FIRST } from '../books/records.js';
 import { allOf } from '../books/request.js';
-import { count, measure } from './figures.js';
+import { count, measure } from '../engine/figures.js';
 import { oneGroup } from './groupings.js';
 import { recordView } from './recordView.js';
 

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { NEWEST_FIRST, OLDEST_FIRST } from '../books/records.js';
 import { allOf } from '../books/request.js';
-import { count, money, remainder } from './figures.js';
+import { count, money, remainder } from '../engine/figures.js';
 import { byParty } from './groupings.js';
 import { recordView } from './recordView.js';
 

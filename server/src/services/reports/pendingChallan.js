@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { allOf } from '../books/request.js';
-import { HAULAGE } from './figures.js';
+import { HAULAGE } from '../engine/figures.js';
 import { byParty } from './groupings.js';
 import { recordView } from './recordView.js';
 

@@ -1,4 +1,4 @@
-import { HAULAGE } from './figures.js';
+import { HAULAGE } from '../engine/figures.js';
 import { byTruck } from './groupings.js';
 import { byHighestFreight, tripSummary } from './tripSummary.js';
 

@@ -1,4 +1,4 @@
-import { count, money } from './figures.js';
+import { count, money } from '../engine/figures.js';
 import { byDay, byMonth } from './groupings.js';
 import { tripSummary } from './tripSummary.js';
 

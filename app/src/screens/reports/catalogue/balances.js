@@ -3,7 +3,7 @@ import { column, formatField } from '../../../../../common/fields';
 import { formatDeduction, formatMoney, isNegative } from '../../../../../common/format';
 import { t } from '../../../i18n/translate';
 import { palette } from '../../../theme/palette';
-import { dotted, factsOf, labelled } from '../../../utils/text';
+import { joinWithDots, factsOf, labelled } from '../../../utils/text';
 import { totalsCard } from '../../../utils/totals';
 import { linkedRow, recordLink } from '../../transactions/rows';
 import { fuelFacts } from './registers';
@@ -36,7 +36,7 @@ const LEDGER_ROWS = {
     title: receiptTitle(receipt),
     figure: formatDeduction(receipt.credit),
     figureColour: receiptColour(receipt),
-    lines: [dotted(formatField('date', receipt), formatField('mode', receipt))],
+    lines: [joinWithDots(formatField('date', receipt), formatField('mode', receipt))],
     facts: receiptFacts(receipt),
   }),
 };
@@ -49,7 +49,7 @@ export const account = {
   row: (line) => ({
     title: line.label,
     figure: formatField('closing', line),
-    lines: [labelled('opening', line), dotted(labelled('debit', line), labelled('credit', line))],
+    lines: [labelled('opening', line), joinWithDots(labelled('debit', line), labelled('credit', line))],
   }),
   drill: {
     search: 'invoiceNumber',
@@ -63,7 +63,7 @@ export const account = {
       // The party may have been renamed since its line was tapped.
       subjectIn: ({ groups }) => groups[0]?.rows[0].party_name,
     },
-    heading: ({ totals }) => ({ note: dotted(labelled('debit', totals), labelled('credit', totals)) }),
+    heading: ({ totals }) => ({ note: joinWithDots(labelled('debit', totals), labelled('credit', totals)) }),
     row: (entry) => ({ ...LEDGER_ROWS[entry.type](entry), note: labelled('balance', entry) }),
   },
 };
@@ -85,7 +85,7 @@ const CASH_ROWS = {
   fuel: (entry) => ({
     title: entry.pump,
     figure: formatDeduction(entry.cash_out),
-    lines: [dotted(formatField('type', entry), entry.reg_no)],
+    lines: [joinWithDots(formatField('type', entry), entry.reg_no)],
     facts: fuelFacts(entry),
   }),
 };
@@ -101,7 +101,7 @@ export const cash = {
   }),
   heading: ({ totals }) => ({
     figure: labelled(cashBalance('closing'), totals),
-    note: dotted(labelled('cash_in', totals), labelled('cash_out', totals)),
+    note: joinWithDots(labelled('cash_in', totals), labelled('cash_out', totals)),
   }),
   row: (entry) => ({ ...CASH_ROWS[entry.type](entry), note: labelled(cashBalance('balance'), entry) }),
 };

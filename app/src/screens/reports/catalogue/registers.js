@@ -1,6 +1,6 @@
 import { column, formatField } from '../../../../../common/fields';
 import { plural, t } from '../../../i18n/translate';
-import { dotted, factsOf, labelled, labelledUnlessZero, optionsOf } from '../../../utils/text';
+import { joinWithDots, factsOf, labelled, labelledUnlessZero, optionsOf } from '../../../utils/text';
 import { totalsCard } from '../../../utils/totals';
 import { billRow } from '../../transactions/rows';
 
@@ -14,7 +14,7 @@ export const billRegister = {
   }),
   row: billRow,
   heading: ({ totals }) => ({
-    figure: dotted(plural('count.bills', totals.count), formatField('net', totals)),
+    figure: joinWithDots(plural('count.bills', totals.count), formatField('net', totals)),
   }),
 };
 
@@ -28,8 +28,8 @@ const dieselView = {
     figures: ['litres', 'credit_amount', 'cash_amount'],
   }),
   heading: ({ totals }) => ({
-    figure: dotted(formatField('litres', totals), formatField('amount', totals)),
-    note: dotted(labelled('credit_amount', totals), labelled('cash_amount', totals)),
+    figure: joinWithDots(formatField('litres', totals), formatField('amount', totals)),
+    note: joinWithDots(labelled('credit_amount', totals), labelled('cash_amount', totals)),
   }),
 };
 
@@ -50,11 +50,11 @@ export const diesel = {
     note: formatField('litres', line),
     lines: [
       plural('count.entries', line.entries),
-      dotted(labelledUnlessZero('credit_amount', line), labelledUnlessZero('cash_amount', line)),
+      joinWithDots(labelledUnlessZero('credit_amount', line), labelledUnlessZero('cash_amount', line)),
     ],
   }),
   // A line is one truck at one pump, and its own label names only one of them.
-  lineName: (line, group) => dotted(group.label, line.label),
+  lineName: (line, group) => joinWithDots(group.label, line.label),
   drill: {
     ...dieselView,
     row: (entry) => ({
@@ -62,7 +62,7 @@ export const diesel = {
       tags: [{ label: formatField('mode', entry) }],
       figure: formatField('amount', entry),
       note: formatField('litres', entry),
-      lines: [dotted(entry.reg_no, entry.pump)],
+      lines: [joinWithDots(entry.reg_no, entry.pump)],
       facts: fuelFacts(entry),
     }),
   },

@@ -1,13 +1,13 @@
 import { column, formatField } from '../../../../../common/fields';
 import { plural, t } from '../../../i18n/translate';
-import { dotted, labelled } from '../../../utils/text';
+import { joinWithDots, labelled } from '../../../utils/text';
 import { totalsCard } from '../../../utils/totals';
 import { linkedRow, tripRow, weighment } from '../../transactions/rows';
 
 const counts = ['trips', 'trips'];
 const tripCount = (totals) => plural('count.trips', totals.trips);
 const freightHeading = ({ totals }) => ({
-  figure: dotted(tripCount(totals), formatField('freight', totals)),
+  figure: joinWithDots(tripCount(totals), formatField('freight', totals)),
 });
 
 // This float only sizes a bar; no figure is read from it.
@@ -77,11 +77,11 @@ export const loadingSlip = {
   totals: totalsCard({ lead: 'net_wt', counts, figures: ['gross_wt', 'tare_wt'] }),
   row: (trip) => ({
     ...linkedRow('trip', trip),
-    title: dotted(trip.slip_no.trim() || t('report.noSlip'), trip.reg_no),
+    title: joinWithDots(trip.slip_no.trim() || t('report.noSlip'), trip.reg_no),
     figure: formatField('net_wt', trip),
     lines: [
-      dotted(formatField('date', trip), trip.party_name),
-      dotted(trip.destination, trip.material, labelled('challan_no', trip)),
+      joinWithDots(formatField('date', trip), trip.party_name),
+      joinWithDots(trip.destination, trip.material, labelled('challan_no', trip)),
       weighment(trip),
     ],
   }),

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { resources } from '../../api/resources';
+import { useCompany } from '../../hooks/useCompany';
+import { useScreenResource } from '../../hooks/useScreenResource';
+import { t } from '../../i18n/translate';
+import { toEntries } from '../lists/entries';
+import { mismatchText } from '../../utils/mismatchText';
+import Callout from '../states/Callout';
+import DataScreen from './DataScreen';
+import Freshness from '../states/Freshness';
+import PdfButtons from '../controls/PdfButtons';
+import TotalsCard from './TotalsCard';
+
+/** Any record's screen. Each function takes the record; `children` gives its cards. */
+export default function DetailScreen({
+  type,
+  id,
+  number,
+  headline,
+  sections,
+  paper,
+  shareLabel,
+  footer,
+  children,
+}) {
+  const { company } = useCompany();
+  const query = useScreenResource(resources.record(company.id, type, id));
+  const record = query.body;
+  const entries = useMemo(() => (record && sections ? toEntries(sections(record)) : []), [record, sections]);
+  const card = record && headline(record);
+  return (
+    <DataScreen
+      query={query}
+      title={t(`record.${type}`, { number: record ? number(record) : '' }).trim()}
+      runningTotal={card && `${card.lead.value} · ${card.lead.label}`}
+      entries={entries}
+      footer={record && footer?.(record)}
+      dock={record && paper && <PdfButtons query={query} paper={paper} shareLabel={shareLabel} />}
+    >
+      {record && (
+        <>
+          <TotalsCard {...card} />
+          <Freshness query={query} />
+          {record.mismatches.map((mismatch) => (
+            <Callout key={mismatch.field} message={mismatchText(type, mismatch)} />
+          ))}
+          {children(record)}
+        </>
+      )}
+    </DataScreen>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../theme/layout';
+import AppText from '../layout/AppText';
+import IconButton from '../controls/IconButton';
+
+/** A group's name and subtotal, with an optional `note` under them and icon `actions` between. */
+export default function GroupHeading({ label, figure, note, actions = [] }) {
+  return (
+    <View testID="group" style={styles.heading}>
+      <View style={layout.spread}>
+        <View style={styles.name}>
+          <AppText variant="strong" role="heading" aria-level={2} style={layout.shrink}>
+            {label}
+          </AppText>
+          {actions.map((action) => (
+            <IconButton key={action.icon} size={17} {...action} />
+          ))}
+        </View>
+        <AppText variant="strong" style={layout.amount}>
+          {figure}
+        </AppText>
+      </View>
+      {Boolean(note) && <AppText variant="small">{note}</AppText>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: space.wide, paddingBottom: space.gap, paddingHorizontal: 2, gap: 2 },
+  name: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
+});

@@ -1,0 +1,45 @@
+import { longestRangeEnding } from '../../../../common/ranges';
+import { useCompany } from '../../hooks/useCompany';
+import { t } from '../../i18n/translate';
+import { rangeText } from '../../utils/dateText';
+import StateCard from './StateCard';
+
+/** This financial year if that widens the range, else the longest range allowed, until nothing is wider. */
+function widerRange({ range, presets: { thisYear }, choose }) {
+  const widens = ({ from, to }) =>
+    from <= range.from && to >= range.to && (from < range.from || to > range.to);
+  const longest = longestRangeEnding(thisYear);
+  if (widens(thisYear))
+    return { label: t('empty.show.thisYear'), onPress: () => choose({ preset: 'thisYear' }) };
+  return widens(longest) && { label: t('empty.show.threeYears'), onPress: () => choose(longest) };
+}
+
+export function NoRecordsCard() {
+  const { company } = useCompany();
+  return (
+    <StateCard
+      icon="inbox"
+      title={t('empty.company', { company: company.name })}
+      hint={t('empty.companyHint')}
+    />
+  );
+}
+
+/** Tells apart no records at all, no match for a search or filter, and none in this range. */
+export default function EmptyCard({ hasRecords, search, clearFilter, period, allClear }) {
+  if (!hasRecords) return <NoRecordsCard />;
+  const searched = search.q && t('empty.search', { search: search.q });
+  const actions = [
+    period && widerRange(period),
+    search.q && { label: t('search.clear'), onPress: () => search.setText('') },
+    clearFilter && { label: t('empty.clearFilter'), onPress: clearFilter },
+  ];
+  return (
+    <StateCard
+      icon={searched ? 'search' : 'calendar'}
+      title={searched || (clearFilter && t('empty.filter')) || allClear || t('empty.range')}
+      hint={period && rangeText(period.range)}
+      actions={actions.filter(Boolean)}
+    />
+  );
+}

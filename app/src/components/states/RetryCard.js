@@ -1,0 +1,17 @@
+import { t } from '../../i18n/translate';
+import { failureText } from '../../utils/failureText';
+import StateCard from './StateCard';
+
+export default function RetryCard({ error, onRetry }) {
+  if (error.code === 'not_found') {
+    return <StateCard icon="trash-2" title={t('state.deleted')} hint={t('state.deletedHint')} />;
+  }
+  return (
+    <StateCard
+      icon={error.code === 'offline' ? 'cloud-off' : 'alert-circle'}
+      title={t('state.failed')}
+      hint={failureText(error)}
+      actions={[{ label: t('action.retry'), onPress: onRetry }]}
+    />
+  );
+}
