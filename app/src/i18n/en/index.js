@@ -1,5 +1,19 @@
+import { account } from './account';
+import { dashboard } from './dashboard';
 import { general } from './general';
 import { records } from './records';
 import { reports } from './reports';
+import { sharing } from './sharing';
+import { states } from './states';
+import { vouchers } from './vouchers';
 
-export const en = { ...general, ...records, ...reports };
+export const en = {
+  ...account,
+  ...dashboard,
+  ...general,
+  ...records,
+  ...reports,
+  ...sharing,
+  ...states,
+  ...vouchers,
+};

@@ -7,7 +7,6 @@ export const records = {
   'record.bill': 'Bill {number}',
   'record.invoice': 'Invoice {number}',
   'record.voucher': 'Voucher {number}',
-
   'count.trips.one': '1 trip',
   'count.trips.other': '{count} trips',
   'count.bills.one': '1 bill',
@@ -18,7 +17,6 @@ export const records = {
   'count.vouchers.other': '{count} vouchers',
   'count.entries.one': '1 entry',
   'count.entries.other': '{count} entries',
-
   'status.all': 'All',
   'status.no_voucher': 'No voucher',
   'status.billed': 'Billed',
@@ -33,11 +31,9 @@ export const records = {
   'filter.has.tds': 'With TDS',
   'filter.has.diesel': 'With diesel deduction',
   'filter.has.mismatch': 'Not adding up',
-
   'row.blank': '(blank)',
   'row.atRate': '{quantity} at {rate}',
   'row.weighment': 'Gross {gross} · Tare {tare}',
-
   'sum.title': 'How it adds up',
   'sum.gross': 'Gross amount',
   'sum.tdsPercent': 'TDS ({percent}% of gross)',
@@ -45,7 +41,6 @@ export const records = {
   'sum.difference': 'Difference, as recorded',
   'sum.netPaid': 'Net paid',
   'sum.netAmount': 'Net amount',
-
   'mismatch.text':
     'The recorded {field} of {recorded} is {difference} {direction} {formula}, which comes to {expected}. It is shown as the desktop recorded it.',
   'mismatch.igst':
@@ -57,7 +52,6 @@ export const records = {
   'formula.bill.net': 'gross less deductions',
   'formula.invoice.total': 'taxable value plus GST',
   'formula.voucher.net': 'gross less TDS and diesel',
-
   'trip.bill': 'Bill',
   'trip.voucher': 'Paying voucher',
   'trip.open': 'Open',
@@ -69,30 +63,4 @@ export const records = {
   'invoice.noLines': 'This invoice has no line items.',
   'invoice.balanceDue': 'Balance due',
   'invoice.savePdf': 'Save PDF',
-
-  'voucher.view': 'View',
-  'voucher.by.all': 'List',
-  'voucher.by.payee': 'By payee',
-  'voucher.by.month': 'By month',
-  'voucher.by.quarter': 'By quarter',
-  'voucher.paper.all': 'Vouchers',
-  'voucher.paper.payee': 'Vouchers by payee',
-  'voucher.paper.month': 'Vouchers by month',
-  'voucher.paper.quarter': 'Vouchers by quarter',
-  'voucher.paidTo': 'Net paid to {payee}',
-
-  'voucher.noDeductions': 'No deductions',
-  'voucher.moreTrucks': '{named} and {count} more',
-  'voucher.partial': 'Only {range}',
-  'voucher.checkNet': 'Check net',
-  'voucher.mismatches.one': '1 voucher does not add up:',
-  'voucher.mismatches.other': '{count} vouchers do not add up:',
-  'voucher.netDiffers': 'net paid is {difference} {direction} gross less deductions.',
-  'voucher.cancelOut': 'their differences cancel out.',
-  'voucher.trips': 'Trips paid · {count}',
-  'voucher.noTrips': 'No trips are linked to this voucher.',
-  'voucher.freight': 'Freight on these trips',
-  'voucher.advances': 'Advances',
-  'voucher.information': 'For information only',
-  'voucher.shareAdvice': 'Share payment advice',
 };

@@ -19,7 +19,6 @@ export const reports = {
   'report.outstanding.answers': 'Who owes what, and for how long?',
   'report.transport-summary': 'Transport Summary',
   'report.transport-summary.answers': 'What did each truck carry and earn?',
-
   'report.opening': 'Opening balance',
   'report.closing': 'Closing balance',
   'report.balancesWhole': 'Balances count every record, not only those that match the search.',
@@ -40,7 +39,6 @@ export const reports = {
   'report.unbilled': 'Freight not billed',
   'report.allBilled': 'Every trip has been billed',
   'report.allPaid': 'Nothing is outstanding',
-
   'report.bucket.all': 'All',
   'report.bucket.not_due': 'Not due',
   'report.bucket.days_1_30': '1–30',
@@ -57,20 +55,4 @@ export const reports = {
   'report.allEntries': 'All entries of {name}',
   'report.call': 'Call {party}',
   'report.remind': 'Remind {party}',
-
-  'reminder.title': 'Payment reminder',
-  'reminder.send': 'Send reminder',
-  'reminder.failed': 'Could not open the share sheet. Copy the text instead.',
-  'reminder.settled': '{party} has nothing outstanding now.',
-  'reminder.greeting': 'Dear {party},',
-  'reminder.total.one': 'As of {date}, our books show {amount} outstanding on this invoice:',
-  'reminder.total.other': 'As of {date}, our books show {amount} outstanding on {count} invoices:',
-  'reminder.invoice': '{invoice}: {amount}, due {date}',
-  'reminder.more': '…and {count} more.',
-  'reminder.onAccount':
-    'We have also received {amount} on account, which is not yet set off against any invoice.',
-  'reminder.overpaid':
-    'You also have {amount} to your credit on other invoices, which is not deducted above.',
-  'reminder.closing':
-    'Please arrange payment of what is due, or tell us if you have already paid.\n\n{company}',
 };

@@ -1,0 +1,15 @@
+export const dashboard = {
+  'dashboard.period.thisMonth': 'This month',
+  'dashboard.period.thisYear': 'Financial year',
+  'dashboard.period.custom': 'Custom',
+  'dashboard.changeDates': 'Change dates',
+  'dashboard.trip_income': 'Trip income',
+  'dashboard.trip_count': 'Trips',
+  'dashboard.fuel_spend': 'Fuel spend',
+  'dashboard.fuel_entry_count': 'Fuel entries',
+  'dashboard.voucher_total': 'Voucher total',
+  'dashboard.bill_total': 'Bill total',
+  'dashboard.trucks_used': 'Trucks used',
+  'dashboard.drivers': 'Drivers',
+  'dashboard.chart': 'Trips per month',
+};
