@@ -1,16 +1,29 @@
-import { Migrator } from 'kysely';
-import * as books from './migrations/001_books.js';
-import * as accounts from './migrations/002_accounts.js';
+import { readdir, readFile } from 'node:fs/promises';
+import path from 'node:path';
+import { Migrator, sql } from 'kysely';
 
-const MIGRATIONS = { '001_books': books, '002_accounts': accounts };
+const FOLDER = new URL('./migrations/', import.meta.url);
+
+/** A migration is a file of SQL statements, or a module that exports `up(db)`. */
+function loadMigration(fileName) {
+  const file = new URL(fileName, FOLDER);
+  if (fileName.endsWith('.js')) return import(file);
+  return { up: async (db) => sql.raw(await readFile(file, 'utf8')).execute(db) };
+}
+
+async function getMigrations() {
+  const migrations = {};
+  for (const fileName of await readdir(FOLDER)) {
+    if (/^\d{3}_\w+\.(js|sql)$/.test(fileName)) {
+      migrations[path.parse(fileName).name] = await loadMigration(fileName);
+    }
+  }
+  return migrations;
+}
 
 /** Applies what is missing in one transaction, under a lock that other servers wait for. */
 export async function migrate(db) {
-  const migrator = new Migrator({
-    db,
-    provider: { getMigrations: async () => MIGRATIONS },
-    migrationTableSchema: 'migrations',
-  });
+  const migrator = new Migrator({ db, provider: { getMigrations }, migrationTableSchema: 'migrations' });
   const { error } = await migrator.migrateToLatest();
   if (/previously executed migration .* is missing/.test(error?.message)) {
     throw new Error('The database was last used by a newer release. Upgrade fleet-dashboard.');
