@@ -1,4 +1,4 @@
-import { column } from '../../../common/fields';
+import { column } from '../../../common/books/columns';
 import { formatValue, isNegative, unsigned } from '../../../common/format';
 import { t } from '../i18n/translate';
 

@@ -1,4 +1,4 @@
-import { column } from '../../../common/fields';
+import { column } from '../../../common/books/columns';
 import { formatDeduction, formatMoney, formatNumber, isZero } from '../../../common/format';
 import { t } from '../i18n/translate';
 import { factsOf } from './text';

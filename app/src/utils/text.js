@@ -1,4 +1,4 @@
-import { column, formatField } from '../../../common/fields';
+import { column, formatField } from '../../../common/books/columns';
 import { isZero } from '../../../common/format';
 import { t } from '../i18n/translate';
 

@@ -1,4 +1,4 @@
-import { column, formatField } from '../../../common/fields';
+import { column, formatField } from '../../../common/books/columns';
 import { plural } from '../i18n/translate';
 import { joinWithDots, factsOf } from './text';
 

@@ -1,4 +1,4 @@
-import { STATUS_BY_CODE } from '../errors.js';
+import { STATUS_BY_CODE } from '../../../common/books/errors.js';
 
 export const UUID_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$/;
 

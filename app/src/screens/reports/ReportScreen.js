@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { reportColumns } from '../../../../common/columns';
+import { layoutOf } from '../../../../common/reports/layout';
 import { resources, withParams } from '../../api/resources';
 import AppText from '../../components/layout/AppText';
 import Chips from '../../components/controls/Chips';
@@ -67,7 +67,7 @@ export default function ReportScreen({ route }) {
     subjectIn: view.paper?.subjectIn,
     today,
     resource: withParams(resource, view.paper?.params),
-    columns: reportColumns(name, params),
+    columns: layoutOf(name, params).columns,
     totals: view.totals,
     filters: narrowedTo && t('report.ageing', { bucket: narrowedTo }),
     groupNote: view.groupNote,

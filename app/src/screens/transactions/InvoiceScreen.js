@@ -1,4 +1,4 @@
-import { column, formatField } from '../../../../common/fields';
+import { column, formatField } from '../../../../common/books/columns';
 import Card from '../../components/layout/Card';
 import DetailScreen from '../../components/layout/DetailScreen';
 import Facts from '../../components/layout/Facts';

@@ -1,4 +1,4 @@
-import { formatField } from '../../../../common/fields';
+import { formatField } from '../../../../common/books/columns';
 import { t } from '../../i18n/translate';
 import { joinWithDots, labelled, labelledUnlessZero } from '../../utils/text';
 

@@ -1,5 +1,5 @@
 import { useCallback, useState } from 'react';
-import { voucherColumns } from '../../../../common/columns';
+import { layoutOf } from '../../../../common/reports/layout';
 import { resources } from '../../api/resources';
 import Chips from '../../components/controls/Chips';
 import ListScreen from '../../components/lists/ListScreen';
@@ -47,7 +47,7 @@ export default function VoucherList({ period, switcher, title, start, payee }) {
     title: t(`voucher.paper.${by || 'all'}`),
     subject: payee?.label,
     resource,
-    columns: voucherColumns(by),
+    columns: layoutOf(by ? 'vouchers/summary' : 'vouchers', params).columns,
     totals: voucherTotals,
     filters: filtersText(filters),
   };

@@ -1,4 +1,4 @@
-import { column } from '../../../../common/fields';
+import { column } from '../../../../common/books/columns';
 import { safeFileName } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
 import { voucherSum } from '../../utils/sums';

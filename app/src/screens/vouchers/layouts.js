@@ -1,4 +1,4 @@
-import { column, formatField } from '../../../../common/fields';
+import { column, formatField } from '../../../../common/books/columns';
 import { formatMoney, isZero, unsigned } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
 import { rangeText } from '../../utils/dateText';

@@ -1,4 +1,4 @@
-import { formatField } from '../../../../common/fields';
+import { formatField } from '../../../../common/books/columns';
 import { t } from '../../i18n/translate';
 import { palette } from '../../theme/palette';
 import { amountInWords } from '../../utils/amountInWords';

@@ -1,4 +1,4 @@
-import { formatField } from '../../../../common/fields';
+import { formatField } from '../../../../common/books/columns';
 import { groupsOf } from '../../api/pages';
 import { t } from '../../i18n/translate';
 import { coverageText } from '../../utils/dateText';

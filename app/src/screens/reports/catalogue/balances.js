@@ -1,5 +1,4 @@
-import { cashBalance } from '../../../../../common/columns';
-import { column, formatField } from '../../../../../common/fields';
+import { column, formatField } from '../../../../../common/books/columns';
 import { formatDeduction, formatMoney, isNegative } from '../../../../../common/format';
 import { t } from '../../../i18n/translate';
 import { palette } from '../../../theme/palette';
@@ -96,12 +95,12 @@ export const cash = {
   balanceKind: 'money',
   footnote: t('report.cashNote'),
   totals: totalsCard({
-    lead: cashBalance('closing', t('report.cashBalance')),
-    figures: [cashBalance('opening'), 'cash_in', 'cash_out'],
+    lead: column('signed_closing', { title: t('report.cashBalance') }),
+    figures: ['signed_opening', 'cash_in', 'cash_out'],
   }),
   heading: ({ totals }) => ({
-    figure: labelled(cashBalance('closing'), totals),
+    figure: labelled('signed_closing', totals),
     note: joinWithDots(labelled('cash_in', totals), labelled('cash_out', totals)),
   }),
-  row: (entry) => ({ ...CASH_ROWS[entry.type](entry), note: labelled(cashBalance('balance'), entry) }),
+  row: (entry) => ({ ...CASH_ROWS[entry.type](entry), note: labelled('signed_balance', entry) }),
 };

@@ -1,4 +1,4 @@
-import { formatField } from '../../../../../common/fields';
+import { formatField } from '../../../../../common/books/columns';
 import { isZero } from '../../../../../common/format';
 import { plural, t } from '../../../i18n/translate';
 import { ageingColours } from '../../../theme/palette';

@@ -1,4 +1,4 @@
-import { column, formatField } from '../../../../../common/fields';
+import { column, formatField } from '../../../../../common/books/columns';
 import { plural, t } from '../../../i18n/translate';
 import { joinWithDots, labelled } from '../../../utils/text';
 import { totalsCard } from '../../../utils/totals';
