@@ -1,0 +1,72 @@
+import path from 'node:path';
+
+// The state of followed folders. `folder` is always a folder's absolute path.
+
+/** The id of the company that a folder is bound to, or undefined before its first start. */
+export async function findFolderCompany(trx, folder) {
+  const binding = await trx
+    .selectFrom('sources.folders')
+    .select('company_id')
+    .where('folder', '=', folder)
+    .executeTakeFirst();
+  return binding?.company_id;
+}
+
+/** Binds a folder to a company. What was seen there for another company is forgotten. */
+export async function bindFolder(trx, folder, companyId) {
+  await trx
+    .deleteFrom('sources.folders')
+    .where('folder', '=', folder)
+    .where('company_id', '<>', companyId)
+    .execute();
+  await trx
+    .insertInto('sources.folders')
+    .values({ folder, name: path.basename(folder), company_id: companyId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** The files seen in a folder. `fingerprint` is of the last version imported, or null if none was. */
+export function listFolderFiles(trx, folder) {
+  return trx
+    .selectFrom('sources.folder_files as seen')
+    .innerJoin('sources.folders as bound', 'bound.folder', 'seen.folder')
+    .leftJoin('sources.files as source', (join) =>
+      join.onRef('source.company_id', '=', 'bound.company_id').onRef('source.name', '=', 'seen.name'),
+    )
+    .select(['seen.name', 'seen.fingerprint', 'seen.problem'])
+    .select((expression) => expression('source.name', 'is not', null).as('imported'))
+    .where('seen.folder', '=', folder)
+    .orderBy('seen.name')
+    .execute();
+}
+
+async function saveFileState(trx, folder, name, state) {
+  await trx
+    .insertInto('sources.folder_files')
+    .values({ folder, name, ...state })
+    .onConflict((conflict) => conflict.columns(['folder', 'name']).doUpdateSet(state))
+    .execute();
+}
+
+export function markImported(trx, folder, name, fingerprint) {
+  return saveFileState(trx, folder, name, { fingerprint, problem: null });
+}
+
+/** Says why a file's latest state is not in the figures. Null clears it. */
+export function setFileProblem(trx, folder, name, problem) {
+  return saveFileState(trx, folder, name, { problem });
+}
+
+/** Says why a folder's latest state is not in the figures. Null clears it. */
+export async function setFolderProblem(trx, folder, problem) {
+  await trx.updateTable('sources.folders').set({ problem }).where('folder', '=', folder).execute();
+}
+
+export async function forgetFile(trx, folder, name) {
+  await trx
+    .deleteFrom('sources.folder_files')
+    .where('folder', '=', folder)
+    .where('name', '=', name)
+    .execute();
+}
