@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { invoice104, voucher212 } from './support/desktop.js';
-import { printedBy } from './support/papers.js';
+import { printedBy } from './support/printing.js';
 import { useStage } from './support/stage.js';
 
 const stage = useStage();

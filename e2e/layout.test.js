@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import axe from 'axe-core';
 import { DEMO_ACCOUNT, DEMO_SUPPORT, loadDemo } from '../server/src/seed/demo.js';
 import { invoice104, TODAY } from './support/desktop.js';
-import { SCREENSHOTS } from './support/papers.js';
+import { SCREENSHOTS } from './support/printing.js';
 import { useStage } from './support/stage.js';
 import { tour } from './support/tour.js';
 

@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const PATIENCE_MS = 15000;
@@ -102,14 +101,6 @@ export function phoneOn(page) {
       await page.getByLabel('From', { exact: true }).fill(from);
       await page.getByLabel('To', { exact: true }).fill(to);
       await phone.tap('Show these dates');
-    },
-
-    async downloadCsv() {
-      const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        phone.tap('Share or export', 'Share CSV for Excel'),
-      ]);
-      return { fileName: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
     },
 
     /** Holds back requests that match until `release` is called. */

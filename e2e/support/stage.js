@@ -3,7 +3,7 @@ import { after, afterEach, before } from 'node:test';
 import { startServer } from '../../server/test/support/server.js';
 import { launchBrowser, WEB_DIR } from './browser.js';
 import { newBooks } from './desktop.js';
-import { catchPrinting } from './papers.js';
+import { catchPrinting } from './printing.js';
 import { phoneOn } from './phone.js';
 
 // Noon in India.

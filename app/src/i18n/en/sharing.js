@@ -1,6 +1,8 @@
 export const sharing = {
   'contact.title': 'Copy the contact',
   'contact.hint': 'If no app opened, copy this and use it elsewhere.',
+  'contact.choose': 'Which number?',
+  'contact.call': 'Call {number}',
   'export.open': 'Share or export',
   'export.title': 'Share {title}',
   'export.hint': 'Every row that matches the dates, search and filters, fetched fresh.',
