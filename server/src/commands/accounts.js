@@ -12,8 +12,8 @@ import {
   removeUser,
 } from '../services/accounts/users.js';
 import { listAllCompanies } from '../services/companies.js';
+import { decodeText } from '../text.js';
 import { inTransaction } from './database.js';
-import { decodeText } from './input.js';
 import { print, printTable } from './output.js';
 
 const isDemo = (identifier) => parseIdentifier(identifier) === DEMO_ACCOUNT.identifier;

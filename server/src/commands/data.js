@@ -3,8 +3,8 @@ import { todayIn } from '../../../common/dates.js';
 import { runScript } from '../db/script.js';
 import { loadDemo } from '../seed/demo.js';
 import { grantDesktop } from '../services/accounts/desktop.js';
+import { decodeText } from '../text.js';
 import { inTransaction, openConfigured } from './database.js';
-import { decodeText } from './input.js';
 import { describeFailure, print } from './output.js';
 import { printDemoSignIn } from './serve.js';
 

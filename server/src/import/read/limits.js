@@ -1,0 +1,25 @@
+import { ImportError } from '../errors.js';
+
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_FILE_BYTES = 50 * MEGABYTE;
+export const MAX_UNPACKED_BYTES = 500 * MEGABYTE;
+export const MAX_ROWS = 500_000;
+export const MAX_HEAP_MEGABYTES = 2048;
+
+/** How many cells or rows a message or summary lists. */
+export const MAX_LISTED = 20;
+
+const tooLarge = (cause) => new ImportError(`${cause}. Split it into smaller files, such as one a year.`);
+
+export const fileTooLarge = (name) =>
+  tooLarge(`${name} is over the limit of ${MAX_FILE_BYTES / MEGABYTE} MB`);
+
+export const unpacksTooLarge = (name) =>
+  tooLarge(`${name} unpacks to over the limit of ${MAX_UNPACKED_BYTES / MEGABYTE} MB`);
+
+export const tooManyRows = (name) =>
+  tooLarge(`${name} is over the limit of ${MAX_ROWS.toLocaleString('en-US')} rows a sheet`);
+
+export const needsTooMuchMemory = (name) =>
+  tooLarge(`${name} needs over the limit of ${MAX_HEAP_MEGABYTES} MB of memory to read`);
