@@ -1,29 +1,13 @@
 import { sql } from 'kysely';
+import { INVOICE_ROUND_OFF, mismatchedRecords } from './mismatches.js';
 import { OLDEST_FIRST, recordFields, RECORDS } from './records.js';
 
-// What each derived amount should be. A recorded amount is never replaced, only flagged.
-const FORMULAS = {
-  trip: { net_wt: 'gross_wt - tare_wt', freight: 'round(net_wt * rate, 2)' },
-  bill: { net: 'gross - deductions' },
-  invoice: {
-    total: 'taxable + cgst + sgst + igst',
-    igst: 'case when cgst <> 0 or sgst <> 0 then 0.00 else igst end',
-  },
-  voucher: { net: 'net - excess' },
-};
-
-function mismatches(type) {
-  const checks = Object.entries(FORMULAS[type]).map(([name, formula]) => `('${name}', ${name}, ${formula})`);
-  return sql.raw(`(select coalesce(json_agg(json_build_object('field', field, 'recorded', recorded::text,
-      'expected', expected::text, 'difference', (recorded - expected)::text)), '[]')
-    from (values ${checks}) checks (field, recorded, expected) where recorded <> expected)`);
-}
-
 async function readRecord(type, { trx, companyId, params }, ...extras) {
-  const { rows } = await sql`select ${sql.join([recordFields(type), ...extras])},
-      ${mismatches(type)} as mismatches
-    from ${sql.table(RECORDS[type].table)} record
-    where id = ${params.id} and company_id = ${companyId}`.execute(trx);
+  const isRecord = sql`id = ${params.id} and company_id = ${companyId}`;
+  const { rows } = await sql`
+    select ${sql.join([recordFields(type), ...extras])},
+      coalesce((select mismatches from (${mismatchedRecords(type, isRecord)}) found), '[]') as mismatches
+    from ${sql.table(RECORDS[type].table)} record where ${isRecord}`.execute(trx);
   return rows[0];
 }
 
@@ -58,7 +42,12 @@ export async function readBill(input) {
 }
 
 export async function readInvoice(input) {
-  const invoice = await readRecord('invoice', input, sql`total - paid as outstanding`);
+  const invoice = await readRecord(
+    'invoice',
+    input,
+    sql`total - paid as outstanding`,
+    sql`${INVOICE_ROUND_OFF} as round_off`,
+  );
   const { rows } = await sql`select invoice_id, description, hsn, quantity, rate, amount, gst_rate
     from invoice_lines where invoice_id = ${invoice.id} order by entry_no`.execute(input.trx);
   return { ...invoice, lines: rows };
