@@ -5,12 +5,14 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { queryClient } from './src/api/queryClient';
+import { sessionStore } from './src/api/session';
+import DoubleTapGuard from './src/components/controls/DoubleTapGuard';
 import CrashGuard from './src/components/states/CrashGuard';
 import Snackbar from './src/components/states/Snackbar';
 import CompanyGate from './src/navigation/CompanyGate';
 import { watchDevice } from './src/offline/connection';
 import SignInScreen from './src/screens/signIn/SignInScreen';
-import { restoreSession, sessionStore } from './src/services/session';
+import { watchSession } from './src/services/session';
 import { layout } from './src/theme/layout';
 import { palette } from './src/theme/palette';
 import { fontFiles } from './src/theme/type';
@@ -19,10 +21,8 @@ export default function App() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const { restored, session } = sessionStore.useValue();
 
-  useEffect(() => {
-    restoreSession();
-    return watchDevice();
-  }, []);
+  useEffect(() => watchSession(), []);
+  useEffect(() => watchDevice(), []);
 
   const ready = restored && (fontsLoaded || Boolean(fontError));
   return (
@@ -30,7 +30,9 @@ export default function App() {
       <StatusBar style="dark" />
       <QueryClientProvider client={queryClient}>
         <View style={styles.column}>
-          <CrashGuard>{ready && (session ? <CompanyGate /> : <SignInScreen />)}</CrashGuard>
+          <DoubleTapGuard>
+            <CrashGuard>{ready && (session ? <CompanyGate /> : <SignInScreen />)}</CrashGuard>
+          </DoubleTapGuard>
           <Snackbar />
         </View>
       </QueryClientProvider>

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Platform } from 'react-native';
 import App from '../App';
 import { http } from '../src/api/http';
-import { sessionStore } from '../src/services/session';
+import { sessionStore } from '../src/api/session';
 import { toastStore } from '../src/services/toast';
 
 export const { secrets } = jest.requireMock('expo-secure-store');

@@ -3,8 +3,13 @@ import { apiAddress } from '../constants/apiAddress';
 
 const TIMEOUT_MS = 15000;
 
-/** `code` is the API's own, or `offline`, `server` or `cancelled`. */
+/**
+ * `code` is the API's own (common/books/errors.js), or one of the app's: `offline`, `server`,
+ * `cancelled`, `deleted` or `books_changing`.
+ */
 export class RequestError extends Error {
+  name = 'RequestError';
+
   constructor(code, message = code) {
     super(message);
     this.code = code;
@@ -13,29 +18,22 @@ export class RequestError extends Error {
 
 export const isUnreachable = (error) => error.code === 'offline' || error.code === 'server';
 
-const REFUSALS = new Set([
-  'invalid_request',
-  'invalid_range',
-  'range_too_long',
-  'export_too_large',
-  'invalid_credentials',
-  'session_expired',
-  'not_a_member',
-  'not_found',
-  'too_many_attempts',
-]);
-
-function toRequestError(error) {
-  if (isCancel(error)) return new RequestError('cancelled');
-  const { status, data } = error.response ?? {};
-  if (status >= 500 || (status === 429 && !data?.code)) return new RequestError('server');
-  // A 401 or 403 without one of our codes comes from something in between, such as a Wi-Fi sign-in page.
-  return REFUSALS.has(data?.code) ? new RequestError(data.code, data.message) : new RequestError('offline');
+/** The error for a reply that is no success. Without a status, nothing answered at all. */
+export function replyError(status, body) {
+  if (status >= 500) return new RequestError('server');
+  // Any code counts, since a newer server may refuse for a reason that this app has not heard of.
+  const isFromOurServer = typeof body?.code === 'string' && typeof body.message === 'string';
+  if (isFromOurServer) return new RequestError(body.code, body.message);
+  // Otherwise something in between answered: a proxy that is busy, or a Wi-Fi sign-in page.
+  return new RequestError(status === 429 ? 'server' : 'offline');
 }
 
 export const http = create({ baseURL: apiAddress, timeout: TIMEOUT_MS });
 
-http.interceptors.response.use(undefined, (error) => Promise.reject(toRequestError(error)));
+http.interceptors.response.use(undefined, (error) => {
+  if (isCancel(error)) throw new RequestError('cancelled');
+  throw replyError(error.response?.status, error.response?.data);
+});
 
 export const bearer = (token) => ({ Authorization: `Bearer ${token}` });
 

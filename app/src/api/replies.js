@@ -1,61 +1,121 @@
 import { MAX_PAGE_SIZE, PAGE_SIZE } from '../../../common/limits';
-import { COMPANIES_KEY, dropCached, readCached, writeCached } from '../offline/replyCache';
-import { getCsv, getJson } from './client';
-import { appendPage, continues, rowsOf } from './pages';
+import { readCached, writeCached } from '../offline/replyCache';
+import { sendSignedIn } from './client';
+import { bodyOf, http, RequestError } from './http';
+import { appendPage, continues, firstPage, pageCount } from './pages';
 import { queryClient } from './queryClient';
-import { cacheKeyOf, withParams } from './resources';
+import { cacheKeyOf, resources, withParams } from './resources';
 
-// A reply is `{ body, fetchedAt }`: what the server sent, with any later pages joined to it, and when it came.
+/**
+ * @typedef {object} Reply
+ * @property {object} body What the server sent, with any later pages joined to it
+ * @property {string} fetchedAt When it came
+ */
 
-function leaveCompany(companyId) {
-  const { payload, fetched_at } = readCached(COMPANIES_KEY);
-  const body = { ...payload, items: payload.items.filter(({ id }) => id !== companyId) };
-  writeCached(COMPANIES_KEY, body, fetched_at);
-  queryClient.setQueryData([COMPANIES_KEY], { body, fetchedAt: fetched_at });
-  queryClient.invalidateQueries({ queryKey: [COMPANIES_KEY] });
+// A record that is gone is remembered as this body, so that no later failure can bring it back.
+const DELETED = { deleted: true };
+const ATTEMPTS_AT_LONG_READ = 3;
+
+const queryKeyOf = (resource) => [cacheKeyOf(resource)];
+
+const replyOf = (body) => ({ body, fetchedAt: new Date().toISOString() });
+
+function replaceReply(resource, reply) {
+  writeCached(cacheKeyOf(resource), reply.body, reply.fetchedAt);
+  queryClient.setQueryData(queryKeyOf(resource), reply);
 }
 
-async function whileMember(resource, request) {
+function leaveCompany(companyId) {
+  const reply = queryClient.getQueryData(queryKeyOf(resources.companies()));
+  const items = reply.body.items.filter(({ id }) => id !== companyId);
+  replaceReply(resources.companies(), { ...reply, body: { ...reply.body, items } });
+}
+
+/** Calls `send(headers)` for a resource as the signed-in user, and notices a membership that has ended. */
+export async function sendAuthorised(resource, send) {
   try {
-    return await request;
+    return await sendSignedIn(send);
   } catch (error) {
-    if (error.code === 'not_a_member') leaveCompany(resource.companyId);
-    if (error.code === 'not_found') dropCached((key) => key === cacheKeyOf(resource));
+    if (error.code === 'not_a_member') {
+      // A record's address may be another company's, so only the company list can tell what that means.
+      if (!resource.isRecord) leaveCompany(resource.companyId);
+      queryClient.invalidateQueries({ queryKey: queryKeyOf(resources.companies()) });
+    }
     throw error;
   }
 }
 
-export const fetchCsv = (resource, options) => whileMember(resource, getCsv(resource, options));
-
-/** The first `pages` pages in one request, and so from one state of the books. Nothing is cached. */
-export async function fetchFresh(resource, { pages = 1, signal } = {}) {
-  const pageSize = Math.min(pages * PAGE_SIZE, MAX_PAGE_SIZE);
-  const sized = pages > 1 ? withParams(resource, { page_size: pageSize }) : resource;
-  const body = await whileMember(resource, getJson(sized, { signal }));
-  return { body, fetchedAt: new Date().toISOString() };
+async function fetchBody(resource, signal) {
+  const { path, params, expects } = resource;
+  const response = await sendAuthorised(resource, (headers) => http.get(path, { params, headers, signal }));
+  return bodyOf(response, expects);
 }
 
+async function fetchRecord(resource, signal) {
+  try {
+    const record = await fetchBody(resource, signal);
+    return record.company_id === resource.companyId ? record : DELETED;
+  } catch (error) {
+    if (['not_found', 'not_a_member', 'invalid_request'].includes(error.code)) return DELETED;
+    throw error;
+  }
+}
+
+/** At least the first `pages` pages, in as few requests as can hold them. Null if the books changed between two. */
+async function fetchJoined(resource, pages, signal) {
+  const requests = Math.ceil((pages * PAGE_SIZE) / MAX_PAGE_SIZE);
+  const sized = withParams(resource, { page_size: Math.ceil(pages / requests) * PAGE_SIZE });
+  let body = await fetchBody(sized, signal);
+  for (let page = 2; page <= requests && body.next_page; page++) {
+    const next = await fetchBody(withParams(sized, { page }), signal);
+    if (!continues(body, next)) return null;
+    body = appendPage(body, next);
+  }
+  return body;
+}
+
+/** The first `pages` pages, from one state of the books. Nothing is cached. */
+export async function fetchFresh(resource, { pages = 1, signal } = {}) {
+  if (resource.isRecord) return replyOf(await fetchRecord(resource, signal));
+  if (pages === 1) return replyOf(await fetchBody(resource, signal));
+  for (let attempt = 1; attempt <= ATTEMPTS_AT_LONG_READ; attempt++) {
+    const body = await fetchJoined(resource, pages, signal);
+    if (body) return replyOf(body);
+  }
+  throw new RequestError('books_changing');
+}
+
+/** A screen opens at its top, so the cache needs only the first page. */
 export async function fetchAndCache(resource, options) {
   const reply = await fetchFresh(resource, options);
-  if (!options.signal.aborted) writeCached(cacheKeyOf(resource), reply.body, reply.fetchedAt);
+  if (!options.signal.aborted) writeCached(cacheKeyOf(resource), firstPage(reply.body), reply.fetchedAt);
   return reply;
 }
 
 export function cachedReply(resource) {
   const entry = readCached(cacheKeyOf(resource));
-  if (entry?.payload?.[resource.expects] === undefined) return undefined;
-  return { body: entry.payload, fetchedAt: entry.fetched_at };
-}
-
-export function pagesIn(reply) {
-  const isPaged = reply?.body.next_page !== undefined;
-  return isPaged ? Math.max(1, Math.ceil(rowsOf(reply.body).length / PAGE_SIZE)) : 1;
+  const isUsable = entry?.payload?.[resource.expects] !== undefined || entry?.payload?.deleted;
+  return isUsable ? { body: entry.payload, fetchedAt: entry.fetched_at } : undefined;
 }
 
 /** `shown` with one more page, read again as a whole if the desktop has written in between. */
 export async function fetchNextPage(resource, shown) {
-  const pages = pagesIn(shown) + 1;
-  const { body } = await fetchFresh(withParams(resource, { page: pages }));
-  if (!continues(shown.body, body)) return fetchFresh(resource, { pages });
-  return { body: appendPage(shown.body, body), fetchedAt: shown.fetchedAt };
+  const pages = pageCount(shown.body) + 1;
+  const next = await fetchBody(withParams(resource, { page: pages }));
+  if (!continues(shown.body, next)) return fetchFresh(resource, { pages });
+  return { body: appendPage(shown.body, next), fetchedAt: shown.fetchedAt };
+}
+
+// The largest export over a slow mobile link takes far longer than a screen's figures may.
+const CSV_TIMEOUT_MS = 300000;
+const BYTE_ORDER_MARK = '\ufeff';
+
+export async function fetchCsv(resource, options) {
+  const config = { ...options, params: { ...resource.params, format: 'csv' }, timeout: CSV_TIMEOUT_MS };
+  const response = await sendAuthorised(resource, (headers) =>
+    http.get(resource.path, { ...config, headers }),
+  );
+  if (!response.headers['content-type']?.startsWith('text/csv')) throw new RequestError('offline');
+  // Decoding a reply as text drops the mark on most platforms, and Excel needs it to read UTF-8.
+  return response.data.startsWith(BYTE_ORDER_MARK) ? response.data : BYTE_ORDER_MARK + response.data;
 }

@@ -1,73 +1,96 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
-import { cachedReply, fetchAndCache, fetchNextPage, pagesIn } from '../api/replies';
-import { isUnreachable } from '../api/http';
-import { queryClient } from '../api/queryClient';
+import { isUnreachable, RequestError } from '../api/http';
+import { pageCount } from '../api/pages';
+import { queryClient, refetchInView } from '../api/queryClient';
+import { cachedReply, fetchAndCache, fetchNextPage } from '../api/replies';
 import { cacheKeyOf } from '../api/resources';
 import { t } from '../i18n/translate';
 import { connectedStore } from '../offline/connection';
 import { toast } from '../services/toast';
 
+// These parameters change what a reply's rows are, so a screen cannot draw one such reply as another.
+const SHAPING_PARAMS = ['by', 'rows', 'drill'];
+
+const shapeOf = ({ path, params }) => [path, ...SHAPING_PARAMS.map((name) => params[name])].join(' ');
+
+function failureOf({ data, error }) {
+  if (data?.body.deleted) return new RequestError('deleted', t('state.deleted'));
+  return error?.code === 'cancelled' ? null : error;
+}
+
+function useNextPage(resource, key, query) {
+  const mutation = useMutation({
+    mutationKey: [key],
+    mutationFn: (shown) => fetchNextPage(resource, shown),
+    onSuccess(longer, shown) {
+      // A refresh replaces the rows that this page follows. The list asks for the page again after it.
+      const isSuperseded =
+        queryClient.getQueryData([key]) !== shown || queryClient.isFetching({ queryKey: [key] });
+      if (isSuperseded) return;
+      queryClient.setQueryData([key], longer);
+      const booksChanged = longer.fetchedAt !== shown.fetchedAt;
+      if (booksChanged) refetchInView({ except: key });
+    },
+  });
+  const hasMore = Boolean(query.data?.body.next_page) && !query.isPlaceholderData;
+  return {
+    hasMore,
+    loadingMore: mutation.isPending,
+    moreError: mutation.variables === query.data ? mutation.error : null,
+    loadMore() {
+      if (hasMore && !query.isFetching && !mutation.isPending) mutation.mutate(query.data);
+    },
+  };
+}
+
 /**
- * A resource's cached figures at once, then fresh ones. They refresh whenever `active` turns true.
- * While a new search or range loads, the last figures of the same kind stand in, marked `outdated`.
+ * A resource's cached reply at once, then a fresh one. It is fetched again whenever `active` turns true.
+ * While a new search or range loads, the last reply of the same shape stands in, marked `outdated`.
+ * A null resource asks for nothing and has no body.
+ *
+ * @param {import('../api/resources').Resource | null} resource
  */
 export function useResource(resource, { active = true } = {}) {
-  const key = cacheKeyOf(resource);
-  const kind = `${resource.path} ${resource.params.by}`;
+  const key = resource ? cacheKeyOf(resource) : null;
+  const shape = resource ? shapeOf(resource) : null;
   const connected = connectedStore.useValue();
-  const [pulling, setPulling] = useState(false);
 
   const query = useQuery({
     queryKey: [key],
-    queryFn: ({ signal }) =>
-      fetchAndCache(resource, { pages: pagesIn(queryClient.getQueryData([key])), signal }),
-    enabled: active,
-    meta: { kind },
-    initialData: () => cachedReply(resource),
+    queryFn: ({ signal }) => {
+      const pages = pageCount(queryClient.getQueryData([key])?.body);
+      return fetchAndCache(resource, { pages, signal });
+    },
+    enabled: active && key !== null,
+    meta: { shape },
+    initialData: () => (resource ? cachedReply(resource) : undefined),
     initialDataUpdatedAt: 0,
-    placeholderData: (previous, previousQuery) => (previousQuery?.meta.kind === kind ? previous : undefined),
+    placeholderData: (previous, previousQuery) =>
+      previousQuery?.meta.shape === shape ? previous : undefined,
   });
+  const reply = query.data?.body.deleted ? undefined : query.data;
 
-  const more = useMutation({
-    mutationKey: [key],
-    mutationFn: (shown) => fetchNextPage(resource, shown),
-    // A refresh that finished first has replaced the rows that this page follows.
-    onSuccess: (longer, shown) =>
-      queryClient.setQueryData([key], (now) => (now === shown ? longer : undefined)),
-  });
-
-  async function refresh() {
-    const { error } = await query.refetch();
-    if (error?.code === 'offline') toast(t('offline.refresh'));
-  }
-
-  const reply = query.error?.code === 'not_found' ? undefined : query.data;
-  const hasMore = Boolean(reply?.body.next_page) && !query.isPlaceholderData;
   return {
     body: reply?.body,
     fetchedAt: reply?.fetchedAt,
     outdated: query.isPlaceholderData,
     loading: query.isFetching,
-    error: query.error?.code === 'cancelled' ? null : query.error,
+    error: failureOf(query),
     offline: !connected || query.error?.code === 'offline',
-    refresh,
-    /** Fresh figures for a paper; those on screen only if the server cannot be reached. */
+    ...useNextPage(resource, key, query),
+
+    /** What the user means by Refresh: this resource, and all else in view with it. */
+    async refresh() {
+      await refetchInView();
+      if (queryClient.getQueryState([key])?.error?.code === 'offline') toast(t('offline.refresh'));
+    },
+
+    /** A fresh reply for a document; the one on screen only if the server cannot be reached. */
     async latest() {
-      const { data, error } = await query.refetch();
-      if (error && !isUnreachable(error)) throw error;
-      return data;
-    },
-    pulling,
-    pull() {
-      setPulling(true);
-      refresh().finally(() => setPulling(false));
-    },
-    hasMore,
-    loadingMore: more.isPending,
-    moreError: more.variables === reply ? more.error : null,
-    loadMore() {
-      if (hasMore && !query.isFetching && !more.isPending) more.mutate(reply);
+      const result = await query.refetch();
+      const failure = failureOf(result);
+      if (failure && !isUnreachable(failure)) throw failure;
+      return result.data;
     },
   };
 }

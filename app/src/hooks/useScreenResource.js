@@ -1,5 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useResource } from './useResource';
 
-/** Figures that refresh each time their screen comes into view, and rest while it is covered. */
-export const useScreenResource = (resource) => useResource(resource, { active: useIsFocused() });
+/** A resource that is fetched each time its screen comes into view, and rests while that is covered. */
+export function useScreenResource(resource, { active = true } = {}) {
+  const focused = useIsFocused();
+  return useResource(resource, { active: active && focused });
+}

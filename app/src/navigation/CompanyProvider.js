@@ -4,7 +4,7 @@ import { ChoicesContext } from '../hooks/useChoice';
 import { CompanyContext } from '../hooks/useCompany';
 import { useResource } from '../hooks/useResource';
 import { useToday } from '../hooks/useToday';
-import { saveActiveCompany, sessionStore } from '../services/session';
+import { saveActiveCompany, sessionStore } from '../api/session';
 import RootStack from './RootStack';
 
 export default function CompanyProvider({ companies, timeZone }) {

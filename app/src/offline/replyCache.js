@@ -1,32 +1,46 @@
 import { saved } from './saved';
 
-// Android's store holds 6 MB in all and 2 MB a row, and a character takes up to three bytes.
-const MAX_CHARACTERS = 1500000;
-const MAX_ENTRY_CHARACTERS = 500000;
-const MAX_ENTRIES = 150;
 const PREFIX = 'cache:';
 
-// The app cannot open without the company list, so that entry is never evicted.
 export const COMPANIES_KEY = '/companies';
 
-// A copy in memory, oldest first, lets a screen draw its cached figures on its first frame.
+// Each kind of reply has room of its own, so that searching or browsing never pushes out a dashboard.
+// A key belongs to the first kind that it matches. Android's store holds 6 MB in all and 2 MB a row,
+// and a character takes up to three bytes.
+const KINDS = [
+  { name: 'company list', keys: /^\/companies$/, maxEntries: 1, maxCharacters: 100000 },
+  { name: 'profiles', keys: /\/companies\/[^/]+(\/sources)?$/, maxEntries: 100, maxCharacters: 100000 },
+  {
+    name: 'dashboards',
+    keys: /\/(dashboard|checks)\?|[?&]page_size=1(&|$)/,
+    maxEntries: 150,
+    maxCharacters: 150000,
+  },
+  { name: 'searches', keys: /[?&]q=/, maxEntries: 40, maxCharacters: 300000 },
+  { name: 'lists and reports', keys: /\/companies\//, maxEntries: 100, maxCharacters: 600000 },
+  { name: 'records', keys: /./, maxEntries: 60, maxCharacters: 400000 },
+];
+
+const kindOf = (key) => KINDS.find(({ keys }) => keys.test(key));
+
+// A copy in memory, oldest first, lets a screen draw its cached reply on its first frame.
 let entries = new Map();
 let ownPrefix = null;
 
-const sized = (entry) => ({ entry, size: JSON.stringify(entry).length });
+const measured = (entry) => ({ entry, kind: kindOf(entry.key), size: JSON.stringify(entry).length });
 
 function drop(key) {
   entries.delete(key);
   saved.remove(ownPrefix + key);
 }
 
-function evictOldest() {
-  let characters = [...entries.values()].reduce((sum, { size }) => sum + size, 0);
-  for (const [key, { size }] of entries) {
-    if (characters <= MAX_CHARACTERS && entries.size <= MAX_ENTRIES) return;
-    if (key === COMPANIES_KEY) continue;
-    drop(key);
-    characters -= size;
+function evictOldest(kind) {
+  const kept = [...entries.values()].filter((item) => item.kind === kind);
+  let characters = kept.reduce((sum, { size }) => sum + size, 0);
+  while (characters > kind.maxCharacters || kept.length > kind.maxEntries) {
+    const oldest = kept.shift();
+    drop(oldest.entry.key);
+    characters -= oldest.size;
   }
 }
 
@@ -44,18 +58,18 @@ export async function openCacheFor(userId) {
     else await saved.remove(name);
   }
   found.sort((a, b) => Date.parse(a.fetched_at) - Date.parse(b.fetched_at));
-  found.forEach((entry) => loaded.set(entry.key, sized(entry)));
+  found.forEach((entry) => loaded.set(entry.key, measured(entry)));
 }
 
 export const readCached = (key) => entries.get(key)?.entry;
 
 export function writeCached(key, payload, fetchedAt) {
-  const item = sized({ key, payload, fetched_at: fetchedAt });
-  // The old entry goes first, so a write that fails leaves nothing outdated behind.
-  drop(key);
-  if (item.size > MAX_ENTRY_CHARACTERS) return;
+  const item = measured({ key, payload, fetched_at: fetchedAt });
+  if (item.size > item.kind.maxCharacters) return drop(key);
+  // Deleting it first moves the key to the newest end.
+  entries.delete(key);
   entries.set(key, item);
-  evictOldest();
+  evictOldest(item.kind);
   saved.write(ownPrefix + key, item.entry);
 }
 

@@ -12,7 +12,9 @@ function enqueue(work) {
 
 const jsonIn = (store) => ({
   read: (key) => enqueue(async () => JSON.parse(await store.getItem(key))),
-  write: (key, value) => enqueue(() => store.setItem(key, JSON.stringify(value))),
+  // A write that fails must not leave the outdated value behind: a stale figure, or a retired token.
+  write: (key, value) =>
+    enqueue(() => store.setItem(key, JSON.stringify(value)).catch(() => store.removeItem(key))),
   remove: (key) => enqueue(() => store.removeItem(key)),
 });
 

@@ -1,6 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
 
-const options = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+// A renewal can end after the phone has locked, and its tokens must still be saved.
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const vault = {
   getItem: (key) => SecureStore.getItemAsync(key, options),

@@ -11,9 +11,10 @@ export function createStore(initial) {
   };
   return {
     get,
+    subscribe,
     set(next) {
       value = next;
-      listeners.forEach((listener) => listener());
+      listeners.forEach((listener) => listener(next));
     },
     useValue: function useValue() {
       return useSyncExternalStore(subscribe, get);

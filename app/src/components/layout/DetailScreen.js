@@ -7,7 +7,6 @@ import { toEntries } from '../lists/entries';
 import { mismatchText } from '../../utils/mismatchText';
 import Callout from '../states/Callout';
 import DataScreen from './DataScreen';
-import Freshness from '../states/Freshness';
 import PdfButtons from '../controls/PdfButtons';
 import TotalsCard from './TotalsCard';
 
@@ -40,7 +39,6 @@ export default function DetailScreen({
       {record && (
         <>
           <TotalsCard {...card} />
-          <Freshness query={query} />
           {record.mismatches.map((mismatch) => (
             <Callout key={mismatch.field} message={mismatchText(type, mismatch)} />
           ))}

@@ -3,39 +3,82 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany } from '../../hooks/useCompany';
 import { t } from '../../i18n/translate';
-import { layout, space } from '../../theme/layout';
+import { layout, space, TOUCH_SIZE } from '../../theme/layout';
 import { palette } from '../../theme/palette';
-import CompanySwitch from '../controls/CompanySwitch';
-import HeaderText from './HeaderText';
+import { recentMoment } from '../../utils/dateText';
+import { joinWithDots } from '../../utils/text';
+import { CompanyMark, CompanyName } from '../controls/CompanySwitch';
 import IconButton from '../controls/IconButton';
+import Tappable from '../controls/Tappable';
 import LoadingBar from '../states/LoadingBar';
+import { HeaderSubtitle, HeaderTitle } from './HeaderText';
+import Icon from './Icon';
 
-/** With a `title` it leads back; without one it is a tab's header, which switches the company. */
-export default function ScreenHeader({ title, runningTotal, loading, children }) {
+const SUBTITLE_HEIGHT = 24;
+
+function BackButton() {
   const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-left"
+      size={24}
+      color={palette.text}
+      label={t('action.back')}
+      onPress={() => navigation.isFocused() && navigation.goBack()}
+    />
+  );
+}
+
+/** The line under the title, which gives the time of the figures and refreshes them. */
+function RefreshLine({ subtitle, runningTotal, fetchedAt, afterTime, onRefresh }) {
+  const updated = fetchedAt && t('state.updated', { time: recentMoment(fetchedAt) });
+  const text = joinWithDots(!runningTotal && subtitle, updated, updated && afterTime);
+  return (
+    <Tappable
+      aria-label={t('action.refresh')}
+      accessibilityHint={text}
+      onPress={onRefresh}
+      style={styles.refresh}
+    >
+      <View style={styles.subtitle}>
+        {Boolean(runningTotal) && (
+          <HeaderSubtitle variant="tag" color={palette.accentText}>
+            {runningTotal}
+          </HeaderSubtitle>
+        )}
+        <View style={styles.time}>
+          <HeaderSubtitle>{text || t('action.refresh')}</HeaderSubtitle>
+          <Icon name="refresh-cw" size={10} color={palette.accentText} />
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+/**
+ * With a `title` it leads back, and names the company unless there is another `subtitle`. Without one
+ * it is a tab's header, which switches the company. `children` are its buttons.
+ */
+export default function ScreenHeader({ title, subtitle, loading, children, ...refreshLine }) {
   const { company } = useCompany();
   const { top } = useSafeAreaInsets();
-  const total = runningTotal && <HeaderText highlighted>{runningTotal}</HeaderText>;
+  const shownSubtitle = subtitle ?? (title && company.name);
+  const hasSecondLine = Boolean(refreshLine.onRefresh || shownSubtitle);
   return (
     <View style={[styles.header, { paddingTop: top }]}>
       <View style={styles.bar}>
-        {title ? (
-          <>
-            <IconButton
-              icon="chevron-left"
-              size={26}
-              color={palette.text}
-              label={t('action.back')}
-              onPress={navigation.goBack}
-            />
-            <View style={layout.fill}>
-              <HeaderText isTitle>{title}</HeaderText>
-              {total || <HeaderText>{company.name}</HeaderText>}
+        {title ? <BackButton /> : <CompanyMark />}
+        <View style={layout.fill}>
+          <View style={[styles.title, hasSecondLine && styles.aboveSubtitle, title && styles.untouchable]}>
+            {title ? <HeaderTitle>{title}</HeaderTitle> : <CompanyName />}
+          </View>
+          {refreshLine.onRefresh && <RefreshLine subtitle={shownSubtitle} {...refreshLine} />}
+          {hasSecondLine && !refreshLine.onRefresh && (
+            <View style={styles.subtitle}>
+              <HeaderSubtitle>{shownSubtitle}</HeaderSubtitle>
             </View>
-          </>
-        ) : (
-          <CompanySwitch>{total}</CompanySwitch>
-        )}
+          )}
+        </View>
         {children}
       </View>
       {loading && <LoadingBar />}
@@ -45,5 +88,20 @@ export default function ScreenHeader({ title, runningTotal, loading, children })
 
 const styles = StyleSheet.create({
   header: { backgroundColor: palette.card, borderBottomWidth: 1, borderColor: palette.border },
-  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 56, padding: space.tight },
+  bar: { flexDirection: 'row', alignItems: 'center', minHeight: 52, paddingHorizontal: space.tight },
+  title: { flexDirection: 'row', alignSelf: 'flex-start', maxWidth: '100%', minHeight: 22, zIndex: 1 },
+  aboveSubtitle: { marginTop: 6 },
+  untouchable: { pointerEvents: 'none' },
+  // Its target reaches up behind the title, since one line of small text is too thin for a thumb.
+  refresh: { marginTop: SUBTITLE_HEIGHT - TOUCH_SIZE, paddingTop: TOUCH_SIZE - SUBTITLE_HEIGHT },
+  subtitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+    minHeight: SUBTITLE_HEIGHT,
+    paddingTop: 2,
+    paddingBottom: 6,
+  },
+  time: { ...layout.row, ...layout.shrink, gap: 5 },
 });

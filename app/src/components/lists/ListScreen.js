@@ -1,12 +1,10 @@
 import { useMemo } from 'react';
 import { rowsOf } from '../../api/pages';
 import { t } from '../../i18n/translate';
-import { coverageText } from '../../utils/dateText';
 import { toEntries } from './entries';
 import EmptyCard from '../states/EmptyCard';
 import ExportButton from '../controls/ExportButton';
 import DataScreen from '../layout/DataScreen';
-import Freshness from '../states/Freshness';
 import SearchBar from '../controls/SearchBar';
 import TotalsCard from '../layout/TotalsCard';
 
@@ -22,7 +20,6 @@ export default function ListScreen({
   search,
   hint,
   period,
-  covers,
   clearFilter,
   allClear,
   sections,
@@ -46,7 +43,6 @@ export default function ListScreen({
       {card && <TotalsCard {...card} outdated={outdated} />}
       <SearchBar search={search} hint={hint} period={period} />
       {children}
-      <Freshness query={query} covers={covers || coverageText(period?.range, body)} />
       {body && !outdated && rowsOf(body).length === 0 && (
         <EmptyCard
           hasRecords={body.has_records}

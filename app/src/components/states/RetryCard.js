@@ -3,7 +3,7 @@ import { failureText } from '../../utils/failureText';
 import StateCard from './StateCard';
 
 export default function RetryCard({ error, onRetry }) {
-  if (error.code === 'not_found') {
+  if (error.code === 'deleted') {
     return <StateCard icon="trash-2" title={t('state.deleted')} hint={t('state.deletedHint')} />;
   }
   return (

@@ -14,6 +14,7 @@ export const account = {
   'signIn.bad.password': 'Enter your password',
   'company.switch': '{company}, switch company',
   'company.choose': 'Choose a company',
+  'company.listOutdated': 'Could not refresh this list. It is from {time}.',
   'company.none': 'No company linked to this account',
   'company.noneHint': 'Ask your office to add you to a company.',
   'company.checkAgain': 'Check again',

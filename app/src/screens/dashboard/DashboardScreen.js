@@ -8,7 +8,6 @@ import Card from '../../components/layout/Card';
 import { NoRecordsCard } from '../../components/states/EmptyCard';
 import DataScreen from '../../components/layout/DataScreen';
 import FittedFigure from '../../components/layout/FittedFigure';
-import Freshness from '../../components/states/Freshness';
 import RangeSheet from '../../components/controls/RangeSheet';
 import Segments from '../../components/controls/Segments';
 import TotalsCard from '../../components/layout/TotalsCard';
@@ -62,7 +61,7 @@ export default function DashboardScreen() {
           onPress={() => setChoosing(true)}
         />
       )}
-      <Freshness query={query} covers={rangeText(period.range)} />
+      <AppText variant="strong">{rangeText(period.range)}</AppText>
       {body?.has_records === false && <NoRecordsCard />}
       <TotalsCard
         lead={figure('trip_income', 'money')}

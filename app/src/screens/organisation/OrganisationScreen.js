@@ -1,49 +1,18 @@
-import { signOut } from '../../api/client';
 import { resources } from '../../api/resources';
+import { sessionStore } from '../../api/session';
+import { signOut } from '../../api/signOut';
 import ActionButton from '../../components/controls/ActionButton';
 import AppText from '../../components/layout/AppText';
 import Card from '../../components/layout/Card';
-import ContactSheet from '../../components/controls/ContactSheet';
 import Facts from '../../components/layout/Facts';
 import DataScreen from '../../components/layout/DataScreen';
-import Freshness from '../../components/states/Freshness';
 import { useCompany } from '../../hooks/useCompany';
-import { useContact } from '../../hooks/useContact';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
-import { sessionStore } from '../../services/session';
-import { callLink, mailLink } from '../../utils/contactLinks';
 import { joinWithDots } from '../../utils/text';
+import HelpCard from './HelpCard';
 
 const PROFILE = ['gstin', 'pan', 'address', 'phone', 'email'];
-
-function Help({ support }) {
-  const contact = useContact();
-  return (
-    <Card title={t('organisation.help')}>
-      <AppText variant="small" selectable>
-        {support ? joinWithDots(support.email, support.phone) : t('organisation.noSupport')}
-      </AppText>
-      {support && (
-        <>
-          <ActionButton
-            outlined
-            icon="mail"
-            label={t('organisation.emailSupport')}
-            onPress={() => contact.reach(mailLink(support.email), support.email)}
-          />
-          <ActionButton
-            outlined
-            icon="phone"
-            label={t('organisation.callSupport')}
-            onPress={() => contact.reach(callLink(support.phone), support.phone)}
-          />
-        </>
-      )}
-      <ContactSheet contact={contact} />
-    </Card>
-  );
-}
 
 export default function OrganisationScreen() {
   const { company } = useCompany();
@@ -62,14 +31,13 @@ export default function OrganisationScreen() {
               }))}
             />
           </Card>
-          <Help support={profile.support} />
+          <HelpCard support={profile.support} />
         </>
       )}
       <Card title={user?.display_name}>
         <AppText variant="small">{joinWithDots(user?.identifier, t(`role.${company.role}`))}</AppText>
         <ActionButton outlined icon="log-out" label={t('action.signOut')} onPress={signOut} />
       </Card>
-      <Freshness query={query} />
     </DataScreen>
   );
 }

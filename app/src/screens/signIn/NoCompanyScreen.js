@@ -1,5 +1,5 @@
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
-import { signOut } from '../../api/client';
+import { signOut } from '../../api/signOut';
 import ActionButton from '../../components/controls/ActionButton';
 import RetryCard from '../../components/states/RetryCard';
 import StateCard from '../../components/states/StateCard';

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { normaliseIdentifier } from '../../../../common/identifier';
 import { signIn } from '../../api/client';
+import { sessionStore } from '../../api/session';
 import ActionButton from '../../components/controls/ActionButton';
 import AppText from '../../components/layout/AppText';
 import BrandMark from '../../components/layout/BrandMark';
@@ -13,7 +14,6 @@ import IconButton from '../../components/controls/IconButton';
 import { apiAddress } from '../../constants/apiAddress';
 import { useTask } from '../../hooks/useTask';
 import { t } from '../../i18n/translate';
-import { sessionStore } from '../../services/session';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { failureText } from '../../utils/failureText';

@@ -1,0 +1,2 @@
+// A phone runs one copy of the app, which has nobody to tell.
+export const otherTabs = { tell() {}, listen() {} };
