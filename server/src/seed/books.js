@@ -2,10 +2,11 @@ import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { subMonths } from 'date-fns/subMonths';
 import { sql } from 'kysely';
 import { toCalendarDate, toIsoDate } from '../../../common/dates.js';
+import { billCustomers } from './books/billing.js';
 import { createChance } from './books/chance.js';
 import { createFleet } from './books/fleet.js';
 import { COMPANY_PROFILES } from './books/names.js';
-import { billCustomers, payOwners } from './books/settlements.js';
+import { payOwners } from './books/payments.js';
 import { driveTrips, spreadTrips } from './books/trips.js';
 import { createWriter, TABLES } from './books/writer.js';
 

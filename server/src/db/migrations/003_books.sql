@@ -100,20 +100,16 @@ where concat(invoice_no, customer_name, contact) ~ '[^ -~]';
 update trips set destination = destination, material = material, challan_no = challan_no, slip_no = slip_no
 where concat(destination, material, challan_no, slip_no) ~ '[^ -~]';
 
--- compact_text holds a record's searched columns, its own numbers first, each between line breaks.
+-- compact_text holds the searched columns. A document's are each between line breaks, its own numbers first.
 -- Whatever is in search_text is in it too, so one trigram index serves exact and loose searches.
 
 drop index trips_by_text, bills_by_text, invoices_by_text, vouchers_by_text;
 
 alter table trucks
-  add column compact_text text collate "C" generated always as (
-    E'\n' || fleet_compact(reg_no) || E'\n'
-  ) stored;
+  add column compact_text text collate "C" generated always as (fleet_compact(reg_no)) stored;
 
 alter table parties
-  add column compact_text text collate "C" generated always as (
-    E'\n' || fleet_compact(name) || E'\n'
-  ) stored;
+  add column compact_text text collate "C" generated always as (fleet_compact(name)) stored;
 
 alter table bills
   add column compact_text text collate "C" generated always as (

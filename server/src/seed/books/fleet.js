@@ -14,9 +14,21 @@ function firmName(i, kinds, shift) {
   return round === 0 ? name : `${name}, ${cycle(TOWNS, round)}`;
 }
 
+// No real PAN has 0000 for its digits.
+function inventPan(i) {
+  const letter = (place) => String.fromCharCode(65 + (Math.floor(i / 26 ** place) % 26));
+  return `${letter(2)}${letter(1)}${letter(0)}PZ0000A`;
+}
+
+const createOwner = (i, shift) => ({
+  name: firmName(i, CARRIERS, shift),
+  tds: cycle([1, 2, 1, 0], i),
+  pan: i % 8 === 4 ? null : inventPan(i),
+});
+
 function createTrucks({ add, newId, between, pick }, count) {
   const shift = between(0, BRANDS.length);
-  const owners = times(count, (i) => ({ name: firmName(i, CARRIERS, shift), tds: cycle([1, 2, 1, 0], i) }));
+  const owners = times(count, (i) => createOwner(i, shift));
   const firstPlate = between(0, 8999);
   const addDriver = (i) =>
     add('drivers', { id: newId(), name: `Driver ${String(i + 1).padStart(2, '0')}` }).id;
@@ -47,6 +59,7 @@ function createParties({ add, newId, between }, count) {
     material: cycle(TRADES, i)[1],
     isInterstate: i % 3 === 1,
     gstRate: cycle([18, 5], i),
+    keepsBackTds: i % 8 === 2,
   }));
 }
 

@@ -1,4 +1,4 @@
-import { priceOf, rupees } from './amounts.js';
+import { percentOf, priceOf, roundDown, rupees } from './amounts.js';
 
 // How busy each month is, from January. The monsoon is slack.
 const SEASON = [11, 11, 12, 11, 10, 8, 7, 7, 9, 11, 12, 12];
@@ -40,6 +40,10 @@ export function driveTrips(books, { trucks, contracts }, date, count) {
     const contract = favour(contracts);
     const tare = BigInt(truck.tare + between(0, 200));
     const load = BigInt(between(3600, 5600) * 5);
+    const freight = priceOf(load, contract.rate);
+    const hire = roundDown(percentOf(freight, 85), 100);
+    // Now and then the hire is settled only when the owner is paid.
+    const hasHire = truck.owner && nextNumber('hired trip') % 7 !== 0;
     const row = add('trips', {
       id: newId(),
       date,
@@ -54,12 +58,14 @@ export function driveTrips(books, { trucks, contracts }, date, count) {
       challan_no: String(4000 + nextNumber('challan')),
       slip_no: `S-${nextNumber('slip')}`,
       rate: contract.rate,
-      freight: priceOf(load, contract.rate),
+      freight,
       advance: rupees(500 * between(0, 4)),
+      owner: truck.owner?.name ?? null,
+      hire: hasHire ? hire : null,
       bill_id: null,
       voucher_id: null,
     });
     const refuels = percent(40) || (date === books.today && i === 0);
-    return { row, truck, contract, fuel: refuels ? fillTank(books, truck, date) : undefined };
+    return { row, truck, contract, hire, fuel: refuels ? fillTank(books, truck, date) : undefined };
   });
 }

@@ -1,31 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { toCalendarDate, toIsoDate } from '../../../../common/dates.js';
 import { percentOf, roundDown, rupees, sumOf } from './amounts.js';
+import { lotsOf, serial } from './lots.js';
 
-// The law caps a cash payment to a transporter, and any cash receipt.
-const MAX_CASH_PAYMENT = rupees(35000);
+// The law caps a cash receipt.
 const MAX_CASH_RECEIPT = rupees(199999);
 // Long enough to leave a debt in every ageing bucket.
 const WEEKS_WITH_A_LATE_PAYER = 22;
-const WEEKS_BETWEEN_WRONG_NETS = 13;
 
 const later = (date, days) => toIsoDate(addDays(toCalendarDate(date), days));
-const serial = (prefix, number) => `${prefix}-${String(number).padStart(3, '0')}`;
-
-/** Sorts trips into lots by `keyOf`, and dates the lots in order over `days`, ending on the last. */
-function lotsOf(driven, keyOf, days) {
-  const lots = new Map();
-  for (const trip of driven) {
-    const key = keyOf(trip);
-    if (key) (lots.get(key) ?? lots.set(key, []).get(key)).push(trip);
-  }
-  return [...lots].map(([key, trips], i) => ({
-    key,
-    trips,
-    rows: trips.map((trip) => trip.row),
-    date: days[Math.ceil(((i + 1) * days.length) / lots.size) - 1],
-  }));
-}
 
 function receive({ add, newId, percent }, { party, date, amount, invoiceId = null }) {
   const mode = amount <= MAX_CASH_RECEIPT && percent(20) ? 'cash' : 'bank';
@@ -97,7 +80,9 @@ function collect(books, party, invoice, isLate) {
   const date = later(invoice.due_date, books.between(-14, 12));
   if (date > books.today || (isLate && books.percent(60))) return;
   invoice.paid = isLate ? roundDown(percentOf(invoice.total, 40), 1000) : invoice.total;
-  receive(books, { party, date, amount: invoice.paid, invoiceId: invoice.id });
+  // The office marks such an invoice as paid in full, which the books check points out.
+  const keptBack = party.keepsBackTds && !isLate ? roundDown(percentOf(invoice.taxable, 2), 1) : 0n;
+  receive(books, { party, date, amount: invoice.paid - keptBack, invoiceId: invoice.id });
 }
 
 /** Bills and invoices a week's trips, and records what has been received for them since. */
@@ -114,45 +99,4 @@ export function billCustomers(books, fleet, driven, { days, weeksAgo }) {
     const party = [fleet.newcomer, ...fleet.parties][weeksAgo];
     receive(books, { party, date: days.at(-1), amount: rupees(5000 * books.between(1, 5)) });
   }
-}
-
-function pay({ add, newId, nextNumber, percent }, { date, payee, gross, tds, diesel = 0n, error = 0n }) {
-  const net = gross - tds - diesel + error;
-  return add('vouchers', {
-    id: newId(),
-    voucher_no: serial('PV', nextNumber('voucher')),
-    date,
-    payee,
-    gross,
-    tds,
-    diesel_deduction: diesel,
-    net,
-    mode: net <= MAX_CASH_PAYMENT && percent(22) ? 'cash' : 'bank',
-  });
-}
-
-/** Pays each owner for a week's hired trips, less TDS and the diesel drawn on the company's credit. */
-export function payOwners(books, driven, { days, weeksAgo }) {
-  if (weeksAgo % 4 === 1) {
-    const gross = rupees(500 * books.between(8, 40));
-    pay(books, { date: days[0], payee: 'Highway Tyres and Repairs', gross, tds: percentOf(gross, 2) });
-  }
-  lotsOf(driven, (trip) => trip.truck.owner, days).forEach(({ key: owner, trips, rows, date }, i, lots) => {
-    const gross = roundDown(percentOf(sumOf(rows, 'freight'), 85), 100);
-    const tds = percentOf(gross, owner.tds);
-    const fills = trips.map((trip) => trip.fuel).filter((fuel) => fuel?.mode === 'credit');
-    const drawn = roundDown(sumOf(fills, 'amount'), 1);
-    const diesel = drawn < gross - tds ? drawn : roundDown(gross / 2n, 100);
-    // On purpose, so that the demo shows how a voucher that does not add up is flagged.
-    const isWrong = weeksAgo % WEEKS_BETWEEN_WRONG_NETS === 0 && i === Math.max(0, lots.length - 3);
-    const voucher = pay(books, {
-      date,
-      payee: owner.name,
-      gross,
-      tds,
-      diesel,
-      error: rupees(isWrong ? 100 : 0),
-    });
-    for (const row of rows) row.voucher_id = voucher.id;
-  });
 }
