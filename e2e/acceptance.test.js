@@ -62,6 +62,8 @@ test('4. Company switch', async () => {
   await phone.seeRows(/KA 02 B 2 ₹22,000/);
 
   await phone.page.reload();
+  await phone.seeRows(/KA 02 B 2 ₹22,000/);
+  await phone.page.goto(stage.server.url);
   await phone.see('B Roadways');
   await phone.seeTotals({ 'Trip income': '₹22,000' });
 });

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const PATIENCE_MS = 15000;
+// The app takes two quick taps on one spot as one.
+const DOUBLE_TAP = { ms: 450, pixels: 40 };
 
 /** Repeats `check` until it stops throwing. */
 export async function eventually(check) {
@@ -51,12 +53,24 @@ export function phoneOn(page) {
     });
   }
 
+  let lastTap = { x: 0, y: 0, at: 0 };
+  async function press(locator) {
+    await locator.click({ trial: true });
+    const box = await locator.boundingBox();
+    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const isSameSpot = Math.hypot(x - lastTap.x, y - lastTap.y) <= DOUBLE_TAP.pixels;
+    if (isSameSpot) await pause(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
+    await locator.click();
+    lastTap = { x, y, at: Date.now() };
+  }
+
   const phone = {
     page,
     text,
     control,
     shown,
     list,
+    press,
     rows: () => inScreenOrder('row'),
     seeRows: (...patterns) => matchAll('row', patterns),
     seeGroups: (...patterns) => matchAll('group', patterns),
@@ -64,13 +78,13 @@ export function phoneOn(page) {
     seeNo: (words) => text(words).first().waitFor({ state: 'hidden' }),
     settle: () => shown(page.getByRole('progressbar')).first().waitFor({ state: 'hidden' }),
     tapRow: (words) =>
-      shown(page.getByTestId('row')).filter({ hasText: words }).first().getByRole('button').first().click(),
+      press(shown(page.getByTestId('row')).filter({ hasText: words }).first().getByRole('button').first()),
     search: (words) => page.getByRole('searchbox').fill(words),
     scrollTo: (top) => list().evaluate((node, value) => (node.scrollTop = value), top),
     storage: () => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage })),
 
     async tap(...names) {
-      for (const name of names) await control(name).click();
+      for (const name of names) await press(control(name));
     },
 
     /** Scrolls down until the last row matches. */

@@ -1,15 +1,27 @@
-import { presetRanges } from '../../../common/ranges';
-import { useChoice } from './useChoice';
+import { useMemo } from 'react';
+import { isIsoDate } from '../../../common/dates';
+import { presetRanges, rangeProblem } from '../../../common/ranges';
 import { useCompany } from './useCompany';
+import { oneOf, useRouteParams } from './useRouteParams';
+
+/** The route parameters that hold a period: the name of a preset, or two dates. */
+export const periodParamsIn = ({ period, from, to }) => ({ period, from, to });
 
 /**
- * A choice is `{ preset }` or `{ from, to }`. A preset is resolved on each render, so it follows
- * the calendar and the active company's financial year.
+ * The screen's period, kept in its route. `choose` takes `{ preset }` or `{ from, to }`. A preset
+ * follows the calendar and the active company's financial year.
  */
-export function usePeriod([choice, choose]) {
+export function usePeriod(defaultPreset = 'thisMonth') {
   const { company, today } = useCompany();
-  const presets = presetRanges(today, company.fy_start_month);
-  return { preset: choice.preset, range: presets[choice.preset] ?? choice, presets, choose };
-}
+  const [{ period, from, to }, setParams] = useRouteParams();
+  const yearStart = company.fy_start_month;
 
-export const useSharedPeriod = (name) => usePeriod(useChoice(`${name}Period`, { preset: 'thisMonth' }));
+  return useMemo(() => {
+    const presets = presetRanges(today, yearStart);
+    const choose = (choice) => setParams({ period: choice.preset, from: choice.from, to: choice.to });
+    const isCustom = isIsoDate(from) && isIsoDate(to) && !rangeProblem(from, to);
+    if (isCustom) return { range: { from, to }, presets, choose };
+    const preset = oneOf(Object.keys(presets), period, defaultPreset);
+    return { preset, range: presets[preset], presets, choose };
+  }, [defaultPreset, from, period, setParams, to, today, yearStart]);
+}

@@ -1,16 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
+import { MAX_SEARCH_LENGTH } from '../../../common/limits';
+import { useRouteParams } from './useRouteParams';
 
-const PAUSE_MS = 250;
-
-/** `text` is what is typed; `q` follows it once typing pauses. */
-export function useSearch(initial = '') {
-  const [text, setText] = useState(initial);
-  const [q, setQ] = useState(initial);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setQ(text.trim()), text ? PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [text]);
-
-  return { text, setText, q };
+/** The screen's search, `q`, kept in its route. */
+export function useSearch() {
+  const [{ q = '' }, setParams] = useRouteParams();
+  const set = useCallback((text) => setParams({ q: text }), [setParams]);
+  return { q: q.slice(0, MAX_SEARCH_LENGTH).trim(), set, clear: () => set('') };
 }

@@ -1,6 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
 import { resources } from '../api/resources';
-import { ChoicesContext } from '../hooks/useChoice';
 import { CompanyContext } from '../hooks/useCompany';
 import { useResource } from '../hooks/useResource';
 import { useToday } from '../hooks/useToday';
@@ -14,7 +13,6 @@ export default function CompanyProvider({ companies, timeZone }) {
   if (company.id !== chosenId) chooseCompany(company.id);
 
   const today = useToday(timeZone);
-  const choices = useState({});
   // Keeps the letterhead and the support contact on the device for when it is offline.
   useResource(resources.profile(company.id));
 
@@ -25,10 +23,7 @@ export default function CompanyProvider({ companies, timeZone }) {
   const value = useMemo(() => ({ company, companies, chooseCompany, today }), [company, companies, today]);
   return (
     <CompanyContext value={value}>
-      <ChoicesContext value={choices}>
-        {/* The key closes every screen of the previous company, along with its figures. */}
-        <RootStack key={company.id} />
-      </ChoicesContext>
+      <RootStack />
     </CompanyContext>
   );
 }

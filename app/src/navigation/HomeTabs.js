@@ -2,34 +2,21 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Icon from '../components/layout/Icon';
-import { useChoice } from '../hooks/useChoice';
 import { t } from '../i18n/translate';
-import DashboardScreen from '../screens/dashboard/DashboardScreen';
-import OrganisationScreen from '../screens/organisation/OrganisationScreen';
-import ReportMenuScreen from '../screens/reports/ReportMenuScreen';
-import TransactionsScreen from '../screens/transactions/TransactionsScreen';
 import { palette } from '../theme/palette';
 import { fonts, SMALLEST_TEXT } from '../theme/type';
-import { coveringLayout } from './covering';
+import { screenLayout, tabBackBehavior } from './presentation';
+import { TABS } from './screens';
 
 const Tabs = createBottomTabNavigator();
 const BAR_HEIGHT = 56;
 
-const TABS = [
-  ['dashboard', 'grid', DashboardScreen],
-  ['transactions', 'repeat', TransactionsScreen],
-  ['reports', 'file-text', ReportMenuScreen],
-  ['organisation', 'briefcase', OrganisationScreen],
-];
-
 export default function HomeTabs() {
-  const [lastTab, setLastTab] = useChoice('tab', 'dashboard');
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      initialRouteName={lastTab}
-      screenLayout={coveringLayout}
-      screenListeners={({ route }) => ({ focus: () => setLastTab(route.name) })}
+      backBehavior={tabBackBehavior}
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: palette.accentText,
@@ -40,7 +27,7 @@ export default function HomeTabs() {
         tabBarStyle: { height: BAR_HEIGHT + bottom },
       }}
     >
-      {TABS.map(([name, icon, component]) => (
+      {TABS.map(({ name, icon, component }) => (
         <Tabs.Screen
           key={name}
           name={name}

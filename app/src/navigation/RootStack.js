@@ -1,16 +1,17 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo, useEffect, useMemo, useState } from 'react';
+import { useCompany } from '../hooks/useCompany';
 import { t } from '../i18n/translate';
-import ReportScreen from '../screens/reports/ReportScreen';
-import BillScreen from '../screens/transactions/BillScreen';
-import InvoiceScreen from '../screens/transactions/InvoiceScreen';
-import TripScreen from '../screens/transactions/TripScreen';
-import VoucherLineScreen from '../screens/vouchers/VoucherLineScreen';
-import VoucherScreen from '../screens/vouchers/VoucherScreen';
+import { sessionStore } from '../services/session';
 import { palette } from '../theme/palette';
-import { coveringLayout, coveringOptions } from './covering';
+import { clearAddress } from './clearAddress';
+import { stateAfterCompanySwitch } from './companySwitch';
 import HomeTabs from './HomeTabs';
-import { useBackButton } from './useBackButton';
+import { linkingFor, UNKNOWN_ADDRESS } from './linking';
+import { screenLayout, stackOptions } from './presentation';
+import { STACKED_SCREENS } from './screens';
+import UnknownAddressScreen from './UnknownAddressScreen';
 
 const Stack = createNativeStackNavigator();
 const theme = {
@@ -18,24 +19,45 @@ const theme = {
   colors: { ...DefaultTheme.colors, background: palette.page, border: palette.border },
 };
 
-// A record's screen is named after its type, so that any row can open its record.
-export default function RootStack() {
-  const navigation = useNavigationContainerRef();
-  useBackButton(navigation);
+/** Whoever signs in next starts afresh, but a user whose sign-in expired comes back to the same screen. */
+function clearAddressIfSignedOut() {
+  const { session, expired } = sessionStore.get();
+  if (!session && !expired) clearAddress();
+}
+
+const Screens = memo(function Screens() {
   return (
-    <NavigationContainer ref={navigation} theme={theme} documentTitle={{ formatter: () => t('app.name') }}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, ...coveringOptions }}
-        screenLayout={coveringLayout}
-      >
-        <Stack.Screen name="home" component={HomeTabs} />
-        <Stack.Screen name="trip" component={TripScreen} />
-        <Stack.Screen name="bill" component={BillScreen} />
-        <Stack.Screen name="invoice" component={InvoiceScreen} />
-        <Stack.Screen name="voucher" component={VoucherScreen} />
-        <Stack.Screen name="voucherLine" component={VoucherLineScreen} />
-        <Stack.Screen name="report" component={ReportScreen} />
-      </Stack.Navigator>
+    <Stack.Navigator screenOptions={{ headerShown: false, ...stackOptions }} screenLayout={screenLayout}>
+      <Stack.Screen name="home" component={HomeTabs} />
+      {STACKED_SCREENS.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} />
+      ))}
+      <Stack.Screen name={UNKNOWN_ADDRESS} component={UnknownAddressScreen} />
+    </Stack.Navigator>
+  );
+});
+
+export default function RootStack() {
+  const companyId = useCompany().company.id;
+  const linking = useMemo(() => linkingFor(companyId), [companyId]);
+  const navigation = useNavigationContainerRef();
+  const [lastState, setLastState] = useState();
+
+  useEffect(() => clearAddressIfSignedOut, []);
+
+  return (
+    // The key closes every screen of the previous company, along with its figures.
+    <NavigationContainer
+      key={companyId}
+      ref={navigation}
+      linking={linking}
+      initialState={lastState && stateAfterCompanySwitch(lastState)}
+      onReady={() => setLastState(navigation.getRootState())}
+      onStateChange={setLastState}
+      theme={theme}
+      documentTitle={{ formatter: () => t('app.name') }}
+    >
+      <Screens />
     </NavigationContainer>
   );
 }

@@ -5,8 +5,7 @@ import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import ActionButton from '../controls/ActionButton';
-import GroupHeading from '../lists/GroupHeading';
-import RecordRow from '../lists/RecordRow';
+import ListEntry from '../lists/ListEntry';
 import RetryCard from '../states/RetryCard';
 
 // A browser would take the focus from the search box whenever new results move the list.
@@ -43,19 +42,12 @@ export default function EntryList({ query, entries, header, footer, onScroll }) 
   }
 
   const renderEntry = ({ item }) => (
-    <View style={[styles.entry, item.apart && styles.apart, outdated && styles.outdated]}>
-      {item.heading ? (
-        <GroupHeading {...item.heading} />
-      ) : (
-        <RecordRow
-          {...item.row}
-          first={item.first}
-          last={item.last}
-          expanded={item.key === expandedKey}
-          onExpand={(open) => setExpandedKey(open ? item.key : null)}
-        />
-      )}
-    </View>
+    <ListEntry
+      entry={item}
+      outdated={outdated}
+      expanded={item.key === expandedKey}
+      onExpand={setExpandedKey}
+    />
   );
 
   return (
@@ -96,7 +88,4 @@ const styles = StyleSheet.create({
     gap: space.tight,
   },
   footer: { paddingHorizontal: space.gutter, paddingVertical: space.wide, gap: space.wide },
-  entry: { paddingHorizontal: space.gutter, backgroundColor: palette.page },
-  apart: { paddingTop: space.wide },
-  outdated: { ...layout.dimmed, pointerEvents: 'none' },
 });

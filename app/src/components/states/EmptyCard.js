@@ -57,7 +57,7 @@ export default function EmptyCard({ hasRecords, latestDate, search, onFind, clea
     searched && onFind && { label: t('empty.find'), onPress: onFind },
     endsEarlier && latestMonth(period, latestDate),
     period && widerRange(period),
-    searched && { label: t('search.clear'), onPress: () => search.setText('') },
+    searched && { label: t('search.clear'), onPress: search.clear },
     clearFilter && { label: t('empty.clearFilter'), onPress: clearFilter },
   ];
   return (

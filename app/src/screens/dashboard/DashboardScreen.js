@@ -13,7 +13,7 @@ import Segments from '../../components/controls/Segments';
 import TotalsCard from '../../components/layout/TotalsCard';
 import { useCompany } from '../../hooks/useCompany';
 import { useContentWidth } from '../../hooks/useContentWidth';
-import { useSharedPeriod } from '../../hooks/usePeriod';
+import { usePeriod } from '../../hooks/usePeriod';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
@@ -33,7 +33,7 @@ const TILES = {
 
 export default function DashboardScreen() {
   const { company } = useCompany();
-  const period = useSharedPeriod('dashboard');
+  const period = usePeriod();
   const [choosing, setChoosing] = useState(false);
   const query = useScreenResource(resources.dashboard(company.id, period.range));
   const width = useContentWidth();

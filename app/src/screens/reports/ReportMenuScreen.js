@@ -1,20 +1,45 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../components/layout/AppText';
 import Icon from '../../components/layout/Icon';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import Tappable from '../../components/controls/Tappable';
+import { useOpen } from '../../hooks/useOpen';
+import { periodParamsIn } from '../../hooks/usePeriod';
+import { textParams, useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { catalogue } from './catalogue';
 
+/** The period of the report that was last opened from this menu, for the next report to start with. */
+function useLastPeriod(navigation) {
+  const [params, setParams] = useRouteParams();
+
+  useEffect(
+    () =>
+      navigation.getParent().addListener('state', ({ data }) => {
+        const [home, opened] = data.state.routes;
+        const tab = home.state?.routes[home.state.index];
+        if (tab?.name !== 'reports' || opened?.name !== 'report') return;
+        const period = periodParamsIn(textParams(opened.params));
+        if (Object.entries(period).some(([name, value]) => value !== params[name])) setParams(period);
+      }),
+    [navigation, params, setParams],
+  );
+
+  return periodParamsIn(params);
+}
+
 export default function ReportMenuScreen({ navigation }) {
+  const open = useOpen();
+  const period = useLastPeriod(navigation);
   return (
     <View style={layout.fill}>
       <ScreenHeader />
       <ScrollView contentContainerStyle={styles.menu}>
         {Object.entries(catalogue).map(([name, { icon }]) => (
-          <Tappable key={name} onPress={() => navigation.navigate('report', { name })} style={styles.item}>
+          <Tappable key={name} onPress={open(['report', { name, ...period }])} style={styles.item}>
             <Icon name={icon} size={20} color={palette.accentText} />
             <View style={layout.fill}>
               <AppText variant="strong">{t(`report.${name}`)}</AppText>

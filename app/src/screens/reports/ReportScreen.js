@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { layoutOf } from '../../../../common/reports/layout';
 import { resources, withParams } from '../../api/resources';
 import AppText from '../../components/layout/AppText';
@@ -8,7 +8,8 @@ import ListScreen from '../../components/lists/ListScreen';
 import { useCompany } from '../../hooks/useCompany';
 import { useContact } from '../../hooks/useContact';
 import { useOpen } from '../../hooks/useOpen';
-import { useSharedPeriod } from '../../hooks/usePeriod';
+import { usePeriod } from '../../hooks/usePeriod';
+import { oneOf, useRouteParams } from '../../hooks/useRouteParams';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n/translate';
@@ -17,17 +18,20 @@ import { catalogue } from './catalogue';
 import ReminderSheet from './ReminderSheet';
 import { reportSections } from './sections';
 
-/** Any report, or with `line` (`{ drill, day, name, q, choice }`) the records behind one of its lines. */
-export default function ReportScreen({ route }) {
-  const { name, line } = route.params;
+/** Any report, or with `drill` the records behind one of its lines. */
+export default function ReportScreen() {
+  const [routeParams, setParams] = useRouteParams();
+  const { name, drill, day, label } = routeParams;
   const report = catalogue[name];
-  const view = line ? report.drill : report;
+  const view = drill ? report.drill : report;
   const { filter } = report;
 
   const { company, today } = useCompany();
-  const period = useSharedPeriod('reports');
-  const search = useSearch(view.keepsSearch ? line.q : '');
-  const [choice, setChoice] = useState(line?.choice ?? filter?.options[0].value);
+  const period = usePeriod();
+  const search = useSearch();
+  const values = filter?.options.map(({ value }) => value);
+  const choice = filter && oneOf(values, routeParams[filter.param], values[0]);
+  const setChoice = (value) => setParams({ [filter.param]: value });
   const [reminded, remind] = useState(null);
   const open = useOpen();
   const contact = useContact();
@@ -35,35 +39,31 @@ export default function ReportScreen({ route }) {
   const { q } = search;
 
   const range = report.undated ? undefined : period.range;
-  const params = { ...range, q, drill: line?.drill, ...(filter && { [filter.param]: choice }) };
+  const params = { ...range, q, drill, ...(filter && { [filter.param]: choice }) };
   const resource = resources.report(company.id, name, params);
   const query = useScreenResource(resource);
 
-  const sections = useCallback(
-    (body) => {
-      const drillInto = (row, group) => [
-        'report',
-        {
-          name,
-          line: {
-            drill: row.drill,
-            day: row.date,
-            name: (group && report.lineName?.(row, group)) ?? row.label,
-            q,
-            choice,
-          },
-        },
-      ];
-      return reportSections(view, body, { drillInto, open, reach, remind });
-    },
-    [choice, name, open, q, reach, report, view],
-  );
+  const sections = (body) => {
+    const drillInto = (row, group) => [
+      'report',
+      {
+        name,
+        ...range,
+        drill: row.drill,
+        day: row.date,
+        label: (group && report.lineName?.(row, group)) ?? row.label,
+        q: report.drill.keepsSearch && q,
+        ...(filter && { [filter.param]: choice }),
+      },
+    ];
+    return reportSections(view, body, { drillInto, open, reach, remind });
+  };
 
   const narrowedTo = filter?.narrows && choice && filter.options.find(({ value }) => value === choice).label;
   const table = {
     title: view.paper?.title ?? t(`report.${name}`),
     hint: view.paper?.hint,
-    ...(view.isOneDay ? { day: line.day } : { subject: line?.name }),
+    ...(view.isOneDay ? { day } : { subject: label }),
     subjectIn: view.paper?.subjectIn,
     today,
     resource: withParams(resource, view.paper?.params),
@@ -77,12 +77,12 @@ export default function ReportScreen({ route }) {
   return (
     <ListScreen
       query={query}
-      title={line ? joinWithDots(t(`report.${name}`), line.name) : t(`report.${name}`)}
+      title={drill ? joinWithDots(t(`report.${name}`), label) : t(`report.${name}`)}
       totals={view.totals}
       search={search}
       hint={t(`search.${view.search}`)}
       period={range && !view.isOneDay ? period : undefined}
-      covers={view.isOneDay && line.name}
+      covers={view.isOneDay && label}
       clearFilter={narrowedTo && (() => setChoice(''))}
       allClear={view.allClear}
       sections={sections}

@@ -1,19 +1,25 @@
+import { useRef } from 'react';
 import Segments from '../../components/controls/Segments';
-import { useChoice } from '../../hooks/useChoice';
-import { useSharedPeriod } from '../../hooks/usePeriod';
+import { periodParamsIn } from '../../hooks/usePeriod';
+import { oneOf, useRouteParams } from '../../hooks/useRouteParams';
 import { optionsOf } from '../../utils/text';
 import VoucherList from '../vouchers/VoucherList';
-import PlainList from './PlainList';
+import RecordList from './RecordList';
 
-const LISTS = optionsOf('list', ['trips', 'bills', 'invoices', 'vouchers']);
+const LISTS = ['trips', 'bills', 'invoices', 'vouchers'];
 
-export default function TransactionsScreen() {
-  const [name, setName] = useChoice('list', 'trips');
-  const period = useSharedPeriod('transactions');
-  const switcher = <Segments options={LISTS} value={name} onChange={setName} />;
-  return name === 'vouchers' ? (
-    <VoucherList period={period} switcher={switcher} />
-  ) : (
-    <PlainList key={name} name={name} period={period} switcher={switcher} />
-  );
+export default function TransactionsScreen({ navigation }) {
+  const [params] = useRouteParams();
+  const list = oneOf(LISTS, params.list, 'trips');
+  const paramsByList = useRef({});
+
+  // The lists share the period, and each keeps its own search and filters while another is visited.
+  function show(next) {
+    paramsByList.current[list] = params;
+    navigation.replaceParams({ ...paramsByList.current[next], ...periodParamsIn(params), list: next });
+  }
+
+  const switcher = <Segments options={optionsOf('list', LISTS)} value={list} onChange={show} />;
+  if (list === 'vouchers') return <VoucherList switcher={switcher} />;
+  return <RecordList key={list} name={list} switcher={switcher} />;
 }

@@ -1,9 +1,10 @@
-import { useCallback, useState } from 'react';
 import { layoutOf } from '../../../../common/reports/layout';
 import { resources } from '../../api/resources';
 import Chips from '../../components/controls/Chips';
 import ListScreen from '../../components/lists/ListScreen';
 import { useCompany } from '../../hooks/useCompany';
+import { usePeriod } from '../../hooks/usePeriod';
+import { oneOf, useRouteParams } from '../../hooks/useRouteParams';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n/translate';
@@ -13,39 +14,39 @@ import VoucherFilters, { filtersText, NO_FILTERS } from './VoucherFilters';
 
 const VIEWS = optionsOf('voucher.by', ['', 'payee', 'month', 'quarter']);
 
-/**
- * Vouchers as a list or a summary. `start` holds the search and filters of the summary line that led
- * here, and `payee` its `{ key, label }`, so that this list is exactly the vouchers behind that line.
- */
-export default function VoucherList({ period, switcher, title, start, payee }) {
+/** Vouchers as a list or a summary. */
+export default function VoucherList({ switcher, title }) {
   const { company } = useCompany();
-  const search = useSearch(start?.q);
-  const [filters, setFilters] = useState(start?.filters ?? NO_FILTERS);
-  const [by, setBy] = useState('');
+  const search = useSearch();
+  const period = usePeriod();
+  const [{ payee, payeeName, ...chosen }, setFilters] = useRouteParams();
+  const mode = oneOf(['cash', 'bank'], chosen.mode);
+  const has = oneOf(['tds', 'diesel', 'mismatch'], chosen.has);
+  const by = oneOf(['payee', 'month', 'quarter'], chosen.by);
+  const filters = { mode, has };
   const { q } = search;
   const { from, to } = period.range;
 
-  const params = { from, to, q, ...filters, payee: payee?.key, by };
+  const params = { from, to, q, ...filters, payee, by };
   const resource = resources.list(company.id, by ? 'vouchers/summary' : 'vouchers', params);
   const query = useScreenResource(resource);
 
-  const sections = useCallback(
-    ({ items }) => {
-      const behind = (line) => ({
-        start: { q, filters },
-        ...(by === 'payee'
-          ? { title: line.label, range: { from, to }, payee: { key: line.key, label: line.label } }
-          : { title: payee?.label ?? t('list.vouchers'), range: { from: line.from, to: line.to }, payee }),
-      });
-      const describe = by ? (line) => summaryRow(line, ['voucherLine', behind(line)]) : voucherRow;
-      return [{ key: 'all', rows: items.map(describe) }];
-    },
-    [by, filters, from, payee, q, to],
-  );
+  const sections = ({ items }) => {
+    const behind = (line) => ({
+      q,
+      mode,
+      has,
+      ...(by === 'payee'
+        ? { from, to, payee: line.key, payeeName: line.label }
+        : { from: line.from, to: line.to, payee, payeeName }),
+    });
+    const describe = by ? (line) => summaryRow(line, ['vouchers', behind(line)]) : voucherRow;
+    return [{ key: 'all', rows: items.map(describe) }];
+  };
 
   const table = {
     title: t(`voucher.paper.${by || 'all'}`),
-    subject: payee?.label,
+    subject: payeeName,
     resource,
     columns: layoutOf(by ? 'vouchers/summary' : 'vouchers', params).columns,
     totals: voucherTotals,
@@ -69,7 +70,7 @@ export default function VoucherList({ period, switcher, title, start, payee }) {
         label={t('voucher.view')}
         options={payee ? VIEWS.filter(({ value }) => value !== 'payee') : VIEWS}
         value={by}
-        onChange={setBy}
+        onChange={(value) => setFilters({ by: value })}
       >
         <VoucherFilters filters={filters} onChange={setFilters} />
       </Chips>

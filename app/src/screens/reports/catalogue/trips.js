@@ -18,7 +18,7 @@ const freightLine = (line, totals) => ({
   title: line.label,
   figure: formatField('freight', line),
   lines: [tripCount(line)],
-  note: formatField('net_wt', line),
+  note: line.net_wt && formatField('net_wt', line),
   share: shareOf(line, totals),
 });
 

@@ -1,8 +1,9 @@
-import { useState } from 'react';
 import { resources } from '../../api/resources';
 import Chips from '../../components/controls/Chips';
 import ListScreen from '../../components/lists/ListScreen';
 import { useCompany } from '../../hooks/useCompany';
+import { usePeriod } from '../../hooks/usePeriod';
+import { oneOf, useRouteParams } from '../../hooks/useRouteParams';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n/translate';
@@ -17,20 +18,24 @@ function weighedTripRow(trip) {
 }
 
 const LISTS = {
-  trips: { sections: oneSection(weighedTripRow), statuses: optionsOf('status', ['', 'no_voucher']) },
+  trips: { sections: oneSection(weighedTripRow), statuses: ['', 'no_voucher'] },
   bills: { sections: oneSection(billRow) },
-  invoices: { sections: oneSection(invoiceRow), statuses: optionsOf('status', ['billed', 'non_billed', '']) },
+  invoices: { sections: oneSection(invoiceRow), statuses: ['billed', 'non_billed', ''] },
 };
 
-export default function PlainList({ name, period, switcher }) {
+export default function RecordList({ name, title, switcher }) {
   const { company } = useCompany();
   const search = useSearch();
-  const [status, setStatus] = useState('');
-  const query = useScreenResource(resources.list(company.id, name, { ...period.range, q: search.q, status }));
+  const period = usePeriod();
+  const [params, setParams] = useRouteParams();
   const { sections, statuses } = LISTS[name];
+  const status = oneOf(statuses ?? [], params.status);
+  const setStatus = (value) => setParams({ status: value });
+  const query = useScreenResource(resources.list(company.id, name, { ...period.range, q: search.q, status }));
   return (
     <ListScreen
       query={query}
+      title={title}
       switcher={switcher}
       search={search}
       hint={t(`search.${name}`)}
@@ -38,7 +43,14 @@ export default function PlainList({ name, period, switcher }) {
       clearFilter={status && (() => setStatus(''))}
       sections={sections}
     >
-      {statuses && <Chips label={t('filter.title')} options={statuses} value={status} onChange={setStatus} />}
+      {statuses && (
+        <Chips
+          label={t('filter.title')}
+          options={optionsOf('status', statuses)}
+          value={status}
+          onChange={setStatus}
+        />
+      )}
     </ListScreen>
   );
 }

@@ -1,0 +1,3 @@
+export function clearAddress() {
+  window.history.replaceState(null, '', '/');
+}

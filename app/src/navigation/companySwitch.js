@@ -1,0 +1,16 @@
+import { periodParamsIn } from '../hooks/usePeriod';
+import { UNKNOWN_ADDRESS } from './linking';
+
+/**
+ * Where the next company opens: on the same tab and list, with the same periods. Records, searches
+ * and filters belong to the company that was left. Undefined leaves the choice to the address.
+ */
+export function stateAfterCompanySwitch(state) {
+  if (state.routes.at(-1).name === UNKNOWN_ADDRESS) return undefined;
+  const tabs = state.routes[0].state;
+  const routes = tabs.routes.map(({ name, params = {} }) => ({
+    name,
+    params: { ...periodParamsIn(params), list: params.list },
+  }));
+  return { routes: [{ name: 'home', state: { index: tabs.index, routes } }] };
+}
