@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,9 @@ import { layout } from './src/theme/layout';
 import { palette } from './src/theme/palette';
 import { fontFiles } from './src/theme/type';
 
+// The splash stays until the first screen can be drawn, so that no blank page shows in between.
+SplashScreen.preventAutoHideAsync();
+
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const { restored, session } = sessionStore.useValue();
@@ -25,6 +29,10 @@ export default function App() {
   useEffect(() => watchDevice(), []);
 
   const ready = restored && (fontsLoaded || Boolean(fontError));
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
   return (
     <SafeAreaProvider style={styles.window}>
       <StatusBar style="dark" />

@@ -13,8 +13,14 @@ const project = (platform) => ({
   ],
 });
 
+const nativeProjects = {
+  displayName: 'native projects',
+  testMatch: ['<rootDir>/plugins/__tests__/*.test.js'],
+  transform: {},
+};
+
 module.exports = {
-  projects: ['ios', 'android'].map(project),
+  projects: [project('ios'), project('android'), nativeProjects],
   globalSetup: '<rootDir>/test/startServer.js',
   globalTeardown: '<rootDir>/test/stopServer.js',
   testTimeout: 120000,
