@@ -46,11 +46,12 @@ function useNextPage(resource, key, query) {
 /**
  * A resource's cached reply at once, then a fresh one. It is fetched again whenever `active` turns true.
  * While a new search or range loads, the last reply of the same shape stands in, marked `outdated`.
- * A null resource asks for nothing and has no body.
+ * A null resource asks for nothing and has no body. `askAgainAfter(body)` may give a pause in ms,
+ * after which it is fetched again.
  *
  * @param {import('../api/resources').Resource | null} resource
  */
-export function useResource(resource, { active = true } = {}) {
+export function useResource(resource, { active = true, askAgainAfter } = {}) {
   const key = resource ? cacheKeyOf(resource) : null;
   const shape = resource ? shapeOf(resource) : null;
   const connected = connectedStore.useValue();
@@ -62,6 +63,7 @@ export function useResource(resource, { active = true } = {}) {
       return fetchAndCache(resource, { pages, signal });
     },
     enabled: active && key !== null,
+    refetchInterval: ({ state }) => state.data && askAgainAfter?.(state.data.body),
     meta: { shape },
     initialData: () => (resource ? cachedReply(resource) : undefined),
     initialDataUpdatedAt: 0,

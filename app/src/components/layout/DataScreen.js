@@ -5,6 +5,7 @@ import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import FailureBanner from '../states/FailureBanner';
 import RetryCard from '../states/RetryCard';
+import SourceNotice from '../states/SourceNotice';
 import EntryList from './EntryList';
 import ScreenHeader from './ScreenHeader';
 
@@ -57,6 +58,7 @@ export default function DataScreen({
         {actions}
       </ScreenHeader>
       {fetchedAt && <FailureBanner queries={queries} fetchedAt={fetchedAt} onRetry={query.refresh} />}
+      <SourceNotice />
       <EntryList
         query={query}
         entries={entries}

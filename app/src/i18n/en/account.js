@@ -24,6 +24,7 @@ export const account = {
   'organisation.address': 'Address',
   'organisation.phone': 'Phone',
   'organisation.email': 'Email',
+  'organisation.sources': 'Spreadsheets behind these books',
   'organisation.help': 'Help',
   'organisation.emailSupport': 'Email support',
   'organisation.callSupport': 'Call support',

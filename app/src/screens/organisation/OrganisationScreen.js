@@ -11,6 +11,7 @@ import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
 import { joinWithDots } from '../../utils/text';
 import HelpCard from './HelpCard';
+import SourcesCard from './SourcesCard';
 
 const PROFILE = ['gstin', 'pan', 'address', 'phone', 'email'];
 
@@ -31,6 +32,7 @@ export default function OrganisationScreen() {
               }))}
             />
           </Card>
+          <SourcesCard />
           <HelpCard support={profile.support} />
         </>
       )}
