@@ -64,6 +64,8 @@ export async function buildApp({
   // Any origin: callers prove themselves with a bearer token, which a browser never adds by itself.
   await app.register(cors, {
     methods: ['GET', 'POST'],
+    // Not X-Forwarded-For: a page open on the server's machine could choose the address that throttling sees.
+    allowedHeaders: ['authorization', 'content-type'],
     exposedHeaders: ['content-disposition', 'retry-after'],
     maxAge: 7200,
   });

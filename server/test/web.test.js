@@ -38,6 +38,13 @@ it('serves the page fresh, under a policy that allows no other host and works on
   assert.doesNotMatch(headers['content-security-policy'], /http|\*|upgrade-insecure/);
 });
 
+it("serves the page at every screen's address", async () => {
+  for (const address of ['/app', '/app/', '/app/some-company/reports/diesel?by=pump']) {
+    const { status, headers, body } = await server.get(address);
+    assert.deepEqual([status, body, headers['cache-control']], [200, FILES['/index.html'], 'no-cache']);
+  }
+});
+
 it('lets hashed files be cached for good, and compresses scripts', async () => {
   for (const name of [SCRIPT, FONT]) {
     const { headers, body } = await server.get(name);
@@ -65,8 +72,20 @@ it('lets a page on another port call the API with a bearer token, and without co
       'access-control-request-headers': 'authorization',
     },
   });
-  assert.deepEqual([status, headers['access-control-allow-headers']], [204, 'authorization']);
+  assert.deepEqual([status, headers['access-control-allow-headers']], [204, 'authorization, content-type']);
   assert.equal(headers['access-control-allow-credentials'], undefined);
   const refusal = await server.request('/companies', { headers: { origin } });
   assert.deepEqual([refusal.status, refusal.headers['access-control-allow-origin']], [401, '*']);
+});
+
+it('does not let a page of another origin say where a login comes from', async () => {
+  const { headers } = await server.request('/auth/login', {
+    method: 'OPTIONS',
+    headers: {
+      origin: 'https://elsewhere.example',
+      'access-control-request-method': 'POST',
+      'access-control-request-headers': 'content-type,x-forwarded-for',
+    },
+  });
+  assert.equal(headers['access-control-allow-headers'], 'authorization, content-type');
 });

@@ -37,4 +37,8 @@ export async function serveWebBuild(app, { webDir }) {
         HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
       ),
   });
+  // Every screen has an address under /app, and the one page draws them all.
+  for (const url of ['/app', '/app/*']) {
+    app.get(url, { schema: { hide: true } }, (request, reply) => reply.sendFile('index.html'));
+  }
 }

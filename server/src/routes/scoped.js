@@ -8,6 +8,7 @@ import { object, replies, text, uuid } from '../schemas/basics.js';
 import { identify } from '../services/accounts/tokens.js';
 import { findOwningCompany, getCompanyProfile, listMemberCompanies } from '../services/companies.js';
 import { companyRoutes, recordRoutes } from './books/index.js';
+import { sourcesRoute } from './sources.js';
 
 // A quarter of the connections, so that one user's slow reports leave room for everyone else.
 const READS_AT_ONCE_PER_USER = 4;
@@ -58,7 +59,7 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
     time_zone: timeZone,
   }));
 
-  for (const route of [profileRoute, ...companyRoutes]) {
+  for (const route of [profileRoute, sourcesRoute, ...companyRoutes]) {
     const options = { schema: describe(route) };
     app.get(`/companies/:id${route.path}`, options, async (request, reply) => {
       const companyId = request.params.id.toLowerCase();

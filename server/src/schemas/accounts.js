@@ -35,5 +35,5 @@ export const companyProfile = object({
   phone: text,
   email: text,
   fy_start_month: month,
-  support: nullable(object({ email: text, phone: text })),
+  support: nullable(object({ email: text, phone: text, phones: { type: 'array', items: text } })),
 });

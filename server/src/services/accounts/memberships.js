@@ -28,3 +28,13 @@ export async function removeMember(trx, { identifier, companyId }) {
     .executeTakeFirst();
   if (!numDeletedRows) throw new Error(`${user.identifier} is not a member of company ${companyId}.`);
 }
+
+export async function hasMembers(trx, companyId) {
+  const member = await trx
+    .selectFrom('accounts.memberships')
+    .select('user_id')
+    .where('company_id', '=', companyId)
+    .limit(1)
+    .executeTakeFirst();
+  return member !== undefined;
+}

@@ -1,4 +1,5 @@
 import { normaliseIdentifier } from '../../../../common/identifier.js';
+import { findPhoneNumbers } from '../../phoneNumbers.js';
 
 // Wider than a sign-in number: a help line may be a landline or a short toll-free number.
 const DIALABLE = /^\+?(?:[ ()-]*\d){6,15}$/;
@@ -19,5 +20,5 @@ export async function getSupportContact(trx) {
     .selectFrom('accounts.support_contact')
     .select(['email', 'phone'])
     .executeTakeFirst();
-  return contact ?? null;
+  return contact ? { ...contact, phones: findPhoneNumbers(contact.phone) } : null;
 }
