@@ -6,7 +6,7 @@ export const RECORD_FIELDS = {
     ...SHARED,
     ...['truck_id', 'driver_id', 'party_id', 'destination', 'material', 'gross_wt', 'tare_wt', 'net_wt'],
     ...['challan_no', 'slip_no', 'rate', 'freight', 'advance', 'bill_id', 'voucher_id'],
-    ...['reg_no', 'party_name'],
+    ...['owner', 'hire', 'reg_no', 'party_name'],
   ],
   bill: [...SHARED, 'bill_no', 'party_id', 'quantity', 'rate', 'gross', 'deductions', 'net', 'party_name'],
   invoice: [
@@ -17,7 +17,7 @@ export const RECORD_FIELDS = {
   voucher: [
     ...SHARED,
     ...['voucher_no', 'payee', 'gross', 'tds', 'diesel_deduction', 'net', 'mode'],
-    ...['mismatch', 'trucks'],
+    ...['payee_pan', 'payee_key', 'mismatch', 'trucks'],
   ],
   receipt: [...SHARED, 'party_id', 'invoice_id', 'amount', 'mode', 'party_name', 'invoice_no'],
   fuel: [...SHARED, 'truck_id', 'pump', 'litres', 'amount', 'mode', 'reg_no'],

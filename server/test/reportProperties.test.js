@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { reportColumns } from '../../common/columns.js';
+import { layoutOf } from '../../common/reports/layout.js';
 import { folded } from './books/exact.js';
 import { EXPECTED_REPORTS, expectedLedger } from './books/expectedReports.js';
 import { useOffice } from './books/office.js';
@@ -40,7 +40,7 @@ async function checkReport(company, name, query, expected) {
   const actual = await wholeReport(company, name, query);
   assert.deepEqual(shaped(actual, expected), expected);
 
-  const columns = reportColumns(name, query);
+  const { columns } = layoutOf(name, query);
   const cell = ({ kind, value }, row, group) => {
     const text = String(value(row, group) ?? '');
     return kind === 'text' && text.startsWith('=') ? `'${text}` : text;

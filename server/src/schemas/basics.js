@@ -1,6 +1,5 @@
 import { STATUS_BY_CODE } from '../../../common/books/errors.js';
-
-export const UUID_PATTERN = /^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$/;
+import { UUID_PATTERN } from '../../../common/books/ids.js';
 
 export const text = { type: 'string' };
 export const uuid = { type: 'string', format: 'uuid', pattern: UUID_PATTERN.source };
@@ -15,3 +14,4 @@ export const refusal = {
 
 /** A route's `response`: its own reply, and the one shape that every error takes. */
 export const replies = (ok, status = 200) => ({ [status]: ok, '4xx': refusal, '5xx': refusal });
+export { UUID_PATTERN };

@@ -172,7 +172,7 @@ export const EXPECTED_REPORTS = {
   cash(books, { range, q }) {
     const inCash = (rows) => where(rows, 'mode', 'cash');
     const postings = [
-      ...post('receipt', inCash(books.receipts), 'plus', 'amount', q, ['party_name']),
+      ...post('receipt', inCash(books.receipts), 'plus', 'amount', q, ['party_name', 'invoice_no']),
       ...post('voucher', inCash(books.vouchers), 'minus', 'net', q, ['payee', 'voucher_no']),
       ...post('fuel', inCash(books.fuel_entries), 'minus', 'amount', q, ['pump', 'reg_no']),
     ];

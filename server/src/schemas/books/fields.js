@@ -1,4 +1,5 @@
-import { RECORDS } from '../../services/books/records.js';
+import { column } from '../../../../common/books/columns.js';
+import { RECORD_FIELDS } from '../../../../common/books/records.js';
 import { nullable, text } from '../basics.js';
 
 export const whole = { type: 'integer' };
@@ -11,29 +12,31 @@ export const listOf = (items) => ({ type: 'array', items });
 /** An object whose properties are all optional. Only those listed are sent, so no helper column is. */
 export const object = (properties) => ({ type: 'object', properties });
 
-export const each = (names, schema) => Object.fromEntries(names.split(/\s+/).map((name) => [name, schema]));
+const SCHEMA_BY_KIND = { id: text, text, texts: listOf(text), flag, date, count: whole };
 
-// Any other field of a record is text.
-const FIELDS = {
-  ...each('date due_date', date),
-  ...each('driver_id bill_id voucher_id invoice_id invoice_no contact', nullable(text)),
-  ...each(
-    `gross_wt tare_wt net_wt rate freight advance quantity gross deductions net taxable cgst sgst igst
-     total paid tds diesel_deduction amount litres`,
-    decimal,
-  ),
-  mismatch: flag,
-  trucks: listOf(text),
+function schemaOf(field) {
+  const schema = SCHEMA_BY_KIND[field.kind] ?? decimal;
+  return field.nullable ? nullable(schema) : schema;
+}
+
+/** The properties for some declared fields, given by name or as columns. */
+export function fieldProperties(fields) {
+  return Object.fromEntries(fields.map((field) => [column(field).key, schemaOf(column(field))]));
+}
+
+export const recordProperties = (type) => fieldProperties(RECORD_FIELDS[type]);
+
+/** Totals with every one of `figures`. A reply that lacks one fails instead of being sent. */
+export function totalsOf(figures) {
+  const properties = fieldProperties(figures);
+  return { ...object(properties), required: Object.keys(properties) };
+}
+
+export const PAGE_LINKS = {
+  follows: { ...nullable(text), description: 'The id, drill or key of the row before this page' },
+  next_page: nullable(whole),
 };
 
-export function recordProperties(type) {
-  const { columns, shown } = RECORDS[type];
-  return Object.fromEntries([...columns, ...Object.keys(shown)].map((name) => [name, FIELDS[name] ?? text]));
-}
-
-export function figureProperties(figures) {
-  const schemaOf = (name) => (name.endsWith('_rate') ? nullable(decimal) : decimal);
-  return Object.fromEntries(
-    Object.entries(figures).map(([name, { isCount }]) => [name, isCount ? whole : schemaOf(name)]),
-  );
-}
+/** A page of a list or a report. */
+export const page = (properties) =>
+  object({ as_of: date, has_records: flag, latest_date: nullable(date), ...properties, ...PAGE_LINKS });

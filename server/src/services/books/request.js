@@ -32,18 +32,16 @@ export const allOf = (...conditions) => sql`(${sql.join(conditions.filter(Boolea
  * Checks a request and returns what every query needs of it. `scope` is the condition for the
  * company's records in the range; `search` is undefined when nothing is searched for.
  */
-export function readRequest({ trx, companyId, query, today }, { allDates = false } = {}) {
+export function readRequest(input, { allDates = false } = {}) {
+  const { trx, companyId, query, today } = input;
   const range = allDates ? undefined : readRange(query, today);
   const owned = sql`company_id = ${companyId}`;
   return {
-    trx,
-    query,
-    today,
+    ...input,
     range,
     owned,
     scope: allOf(owned, range && between(range.from, range.to)),
-    search: readSearch(trx, owned, query.q),
+    search: readSearch(trx, owned, query.q, query.match),
   };
 }
-
-export const pageSlice = ({ page, page_size }) => ({ offset: (page - 1) * page_size, limit: page_size });
+export { pageSlice } from '../engine/page.js';

@@ -1,74 +1,69 @@
 import { sql } from 'kysely';
-import { voucherColumns } from '../../../../common/columns.js';
-import { exportCsv } from '../engine/exports/csv.js';
-import { readPage } from '../engine/page.js';
 import { count, money, remainder } from '../engine/figures.js';
-import { byFreeText, byMonth, byQuarter, isUuid, oneGroup } from '../reports/groupings.js';
-import { recordView } from '../reports/recordView.js';
-import { NEWEST_FIRST } from './records.js';
-import { allOf, readRequest } from './request.js';
+import { answerExport, answerPage } from './answer.js';
+import { byPayee, oneGroup } from './groupings.js';
+import { readListing } from './listing.js';
+import { byMonth, byQuarter } from './periods.js';
+import { NEWEST_FIRST, OLDEST_FIRST } from './records.js';
+import { recordView } from './recordView.js';
+import { allOf } from './request.js';
 
 const HAS = { tds: 'tds <> 0', diesel: 'diesel_deduction <> 0', mismatch: 'excess <> 0' };
 
-export const SUMMARY_FIGURES = {
+const figures = {
   count: count(),
   gross: money('gross'),
   tds: money('tds'),
   diesel_deduction: money('diesel_deduction'),
   net: money('net'),
-};
-
-export const VOUCHER_FIGURES = {
-  ...SUMMARY_FIGURES,
   cash_net: money('net', "mode = 'cash'"),
   bank_net: remainder('net', 'cash_net'),
   mismatch_count: count(HAS.mismatch),
   difference: money('excess', HAS.mismatch),
 };
 
-async function matching({ scope, search, query: { mode, has, payee } }) {
-  return allOf(
-    scope,
-    await search?.voucher(),
-    mode && sql`mode = ${mode}`,
-    has && sql.raw(HAS[has]),
-    payee && sql`payee_key = ${isUuid(payee) ? payee : sql`fleet_key(${payee})`}`,
-  );
+async function matching({ scope, search, query: { mode, has } }) {
+  return allOf(scope, await search?.voucher(), mode && sql`mode = ${mode}`, has && sql.raw(HAS[has]));
 }
 
-async function respond(request, view, { by, toItem = (row) => row }) {
-  if (request.query.format === 'csv') {
-    return exportCsv(request, view, by ? `vouchers-by-${by}` : 'vouchers', voucherColumns(by));
-  }
-  const { groups, ...page } = await readPage(request, view, ['vouchers']);
-  return { ...page, items: groups.flatMap((group) => group.rows.map(toItem)) };
+function voucherOrder({ by, descending }) {
+  if (by === 'date') return descending ? NEWEST_FIRST : OLDEST_FIRST;
+  return sql`${sql.ref(by)} ${sql.raw(descending ? 'desc' : 'asc')}, ${NEWEST_FIRST}`;
+}
+
+const withSpans = (period, range) => ({
+  ...period,
+  details: (lines) => lines.map(({ key }) => ({ key, ...period.span(key, range) })),
+});
+
+const SUMMARY_LINES = {
+  payee: byPayee,
+  month: ({ range }) => withSpans(byMonth, range),
+  quarter: ({ range }) => withSpans(byQuarter, range),
+};
+
+async function readItems(request, view) {
+  const { groups, ...page } = await answerPage(request, view);
+  return { ...page, items: groups.flatMap((group) => group.rows) };
 }
 
 export async function listVouchers(input) {
-  const request = readRequest(input);
-  const view = recordView('voucher', {
-    where: await matching(request),
-    figures: VOUCHER_FIGURES,
-    group: oneGroup,
-    order: NEWEST_FIRST,
-  });
-  return respond(request, view, {});
+  const request = readListing('vouchers', input);
+  const order = voucherOrder(request.sort);
+  const view = recordView('voucher', { where: await matching(request), figures, order });
+  return request.isExport ? answerExport(request, view) : readItems(request, view);
 }
 
 export async function summariseVouchers(input) {
-  const request = readRequest(input);
-  const { by } = request.query;
-  const line = {
-    payee: { ...byFreeText(request, 'vouchers', 'payee'), order: 'tds desc, sort' },
-    month: byMonth,
-    quarter: byQuarter,
-  }[by];
+  const request = readListing('vouchers/summary', input);
   const view = {
-    source: sql`vouchers where ${await matching(request)}`,
-    figures: VOUCHER_FIGURES,
+    from: sql`vouchers`,
+    where: await matching(request),
+    figures,
     group: oneGroup,
-    line,
+    line: SUMMARY_LINES[request.query.by](request),
   };
-  const toItem = (row) => ({ ...row, key: row.drill, ...line.span?.(row.drill, request.range) });
-  return respond(request, view, { by, toItem });
+  if (request.isExport) return answerExport(request, view);
+  const page = await readItems(request, view);
+  return { ...page, items: page.items.map(({ drill, ...line }) => ({ ...line, key: drill })) };
 }

@@ -1,30 +1,59 @@
-// A figure is summed twice. `cell` reduces the records of one cell, the smallest part of a report;
-// `total` reduces cells to a line, a group or the top totals, so the three cannot disagree.
+import { sql } from 'kysely';
 
-const filter = (condition) => (condition ? ` filter (where ${condition})` : '');
+/**
+ * A figure is summed twice. First the records of each cell, the smallest part of a view, are reduced to `cells`.
+ * Then `total` reduces cells to a line, a group or the top totals, so those three cannot disagree.
+ * @callback Figure
+ * @param {string} name What the view calls it
+ * @returns {{cells: Object<string, import('./view.js').Sql>, total: string, isCount?: boolean}}
+ */
 
-const added = (zero) => (value, condition) => ({
-  cell: `sum(${value})${filter(condition)}`,
-  total: (name) => `coalesce(sum(${name}), ${zero})`,
+const aggregate = (call, condition) => sql.raw(condition ? `${call} filter (where ${condition})` : call);
+
+const added = (cell, zero) => (name) => ({
+  cells: { [name]: cell },
+  total: `coalesce(sum(${name}), ${zero})`,
 });
 
-export const money = added('0.00');
-export const measure = added('0.000');
+export const money = (value, condition) => added(aggregate(`sum(${value})`, condition), '0.00');
 
-export const count = (condition) => ({
-  cell: `count(*)${filter(condition)}`,
-  total: (name) => `coalesce(sum(${name}), 0)`,
+export const measure = (value, condition) => added(aggregate(`sum(${value})`, condition), '0.000');
+
+/** Money that `query` finds for each cell in another table. */
+export const moneyFrom = (query) => added(sql`(${query})`, '0.00');
+
+export const count = (condition) => (name) => ({
+  ...added(aggregate('count(*)', condition), '0')(name),
   isCount: true,
 });
 
-export const lowest = (value) => ({ cell: `min(${value})`, total: (name) => `min(${name})` });
-export const highest = (value) => ({ cell: `max(${value})`, total: (name) => `max(${name})` });
+export const lowest = (value, condition) => (name) => ({
+  cells: { [name]: aggregate(`min(${value})`, condition) },
+  total: `min(${name})`,
+});
 
-/** A figure worked out from the cells of other figures. */
-export const derived = (value) => ({ total: () => value });
+export const highest = (value, condition) => (name) => ({
+  cells: { [name]: aggregate(`max(${value})`, condition) },
+  total: `max(${name})`,
+});
+
+/** A figure worked out from the cells of the view's other figures, and of any `helpers`, which are not shown. */
+export const derived =
+  (total, helpers = {}) =>
+  () => ({ cells: cellsOf(helpers), total });
 
 /** What is left of the money figure `whole` after `part`; cheaper than a second sum over the records. */
 export const remainder = (whole, part) =>
   derived(`coalesce(sum(${whole}), 0.00) - coalesce(sum(${part}), 0.00)`);
 
-export const HAULAGE = { trips: count(), net_wt: measure('net_wt'), freight: money('freight') };
+/** A figure that has no meaning in this view. */
+export const notApplicable = derived('null::numeric');
+
+/** SQL for a rounded quotient, null at a zero divisor. The wide scale keeps it from being rounded twice. */
+export const quotient = (dividend, divisor, decimals) =>
+  `round(round(${dividend}, 24) / nullif(${divisor}, 0), ${decimals})`;
+
+/** The cells of all the figures, by name. */
+export function cellsOf(figures) {
+  return Object.assign({}, ...Object.entries(figures).map(([name, figure]) => figure(name).cells));
+}

@@ -1,76 +1,106 @@
 import { sql } from 'kysely';
+import { cellsOf } from './figures.js';
 
-const list = (items) => sql.raw(items.join(', '));
+// One statement reads a view's records, once:
+//   cells   the figures of each combination of a group's column and a line's column
+//   groups  the cells added up by group, each with its number of rows
+//   shown   the groups that the slice touches, each with the number of rows before it, its `start`
+// The top totals and the slice's summary lines are added up from the same cells.
 
-function figureLists(figures) {
-  const entries = Object.entries(figures);
-  // Decimals go into JSON as text, since a JSON number would be read as a float.
-  const asJson = (value) =>
-    sql.raw(
-      `json_build_object(${entries.map(
-        ([name, figure]) => `'${name}', (${value(name, figure)})${figure.isCount ? '' : '::text'}`,
-      )})`,
-    );
-  return {
-    cells: entries.filter(([, figure]) => figure.cell).map(([name, { cell }]) => `${cell} as ${name}`),
-    totals: list(entries.map(([name, { total }]) => `${total(name)} as ${name}`)),
-    json: asJson((name) => name),
-    groupJson: asJson((name, figure) => (figure.isBalance ? `${name} + brought_forward` : name)),
-    carries: entries.some(([, figure]) => figure.isBalance),
-  };
+const BY_LABEL = { by: 'label', descending: false };
+
+const commaList = (items) => sql.raw(items.join(', '));
+
+const totalsList = (figures) =>
+  commaList(Object.entries(figures).map(([name, figure]) => `${figure(name).total} as ${name}`));
+
+// Decimals go into JSON as text, since a JSON number would be read as a float.
+function totalsJson(figures) {
+  const pairs = Object.entries(figures).map(([name, figure]) =>
+    figure(name).isCount ? `'${name}', ${name}` : `'${name}', ${name}::text`,
+  );
+  return sql`json_build_object(${commaList(pairs)})`;
 }
 
-/** The rows of `relation`, each with the `label` and `sort` of its key, looked up once a key. */
-function named(relation, { name }) {
+/** The rows of `relation`, each with the `label` and `label_order` of its key, looked up once a key. */
+function labelled(relation, grouping) {
   const rows = sql.table(relation);
-  if (!name) return sql`select *, null as label from ${rows}`;
+  if (!grouping.name) return sql`select *, null as label, key as label_order from ${rows}`;
   return sql`with names as materialized (
-      select keys.key, name.* from (select distinct key from ${rows}) keys, lateral (${name}) name)
+      select keys.key, name.* from (select distinct key from ${rows}) keys, lateral (${grouping.name}) name)
     select * from ${rows} join names using (key)`;
 }
 
-const ordering = ({ order }) => list([order, 'key'].filter(Boolean));
+// The key comes last, so that ties fall the same way on every page.
+function ordering(grouping, sort) {
+  if (!sort && grouping.order) return sql.raw(grouping.order);
+  const { by, descending } = sort ?? BY_LABEL;
+  const value = sql.ref(by === 'label' ? 'label_order' : by);
+  return sql`${value} ${sql.raw(descending ? 'desc' : 'asc')} nulls last, label_order, key`;
+}
 
-function lineQuery({ group, line }, figures, { offset, limit }) {
+function cellsQuery({ from, where, figures, group, line, rowCount = 'count(*)' }) {
+  const columns = [...new Set([group.column, line?.column].filter(Boolean))].map((name) => sql.ref(name));
+  const sums = Object.entries(cellsOf(figures)).map(([name, cell]) => sql`${cell} as ${sql.ref(name)}`);
+  return sql`select ${sql.join([...columns, ...sums])}, ${sql.raw(rowCount)} as row_count
+    from ${from} where ${where}
+    ${columns.length > 0 ? sql`group by ${sql.join(columns)}` : sql``}`;
+}
+
+function groupsQuery({ figures, group, line }) {
+  const rowCount = line ? `count(distinct ${line.key})` : 'sum(row_count)';
+  return sql`select ${sql.raw(group.key)} as key, ${totalsList(figures)}, ${sql.raw(rowCount)} as row_count
+    from cells group by 1`;
+}
+
+function shownQuery({ group, sort, isFolded, carried }, { offset, limit }) {
+  const size = sql.raw(isFolded ? 'least(row_count, 1)' : 'row_count');
+  return sql`select * from (
+      select *, ${size} as size, coalesce(sum(${size}) over earlier, 0) as start,
+        ${carried ? sql`coalesce(sum(${sql.ref(carried.change)}) over earlier, 0)` : sql`0`} as brought_forward
+      from (${labelled('groups', group)}) labelled
+      window earlier as (order by ${ordering(group, sort)} rows between unbounded preceding and 1 preceding)
+    ) placed
+    where size > 0 and start + size > ${offset}::bigint and start < ${offset + limit}::bigint`;
+}
+
+function groupsJson({ figures, carried }) {
+  const totals = Object.keys(figures).map((name) =>
+    carried?.balances.includes(name) ? `${name} + brought_forward as ${name}` : name,
+  );
+  return sql`select json_agg(json_build_object('key', key, 'label', label, 'start', start,
+      'row_count', row_count, 'totals', ${totalsJson(figures)}) order by start)
+    from (select key, label, start, row_count, ${commaList(totals)} from shown) page`;
+}
+
+function linesJson({ figures, group, line, sort, isFolded }, { offset, limit }) {
+  if (!line || isFolded) return sql`null`;
+  const order = sql`order by start, ${ordering(line, sort)}`;
   return sql`with lines as (
-      select ${sql.raw(line.key)} as key, start, ${figures.totals}
+      select ${sql.raw(line.key)} as key, group_key, start, ${totalsList(figures)}
       from cells join (select key as group_key, start from shown) page on ${sql.raw(group.key)} = group_key
-      group by 1, 2)
-    select json_agg(json_build_object('key', key, 'label', label, 'figures', ${figures.json})
-      order by start, ${ordering(line)})
-    from (select * from (${named('lines', line)}) named order by start, ${ordering(line)}
+      group by 1, 2, 3)
+    select json_agg(json_build_object('key', key, 'group_key', group_key, 'label', label,
+      'totals', ${totalsJson(figures)}) ${order})
+    from (select * from (${labelled('lines', line)}) labelled ${order}
       offset (select coalesce(${offset}::bigint - min(start), 0) from shown) limit ${limit}) page`;
 }
 
 /**
- * Reads a view's records once, and gives its `totals`, its `size` in rows, the `groups` that a slice
- * of those rows touches, each with its own `start` and `size`, and that slice's summary `lines`.
+ * A view's `totals`, `row_count` and `group_count`, with the `groups` that a slice touches and its summary `lines`.
+ * @param {import('./view.js').View} view
+ * @param {import('./view.js').Slice} slice
  */
 export async function readOverview(trx, view, slice) {
-  const { source, group, line, size = 'count(*)', groupDetails = sql`'{}'::json` } = view;
-  const figures = figureLists(view.figures);
-  const columns = [...new Set([group.column, line?.column].filter(Boolean))];
-
-  const { rows } = await sql`with cells as materialized (
-      select ${list([...columns, `${size} as size`, ...figures.cells])} from ${source}
-      ${columns.length > 0 ? sql`group by ${list(columns)}` : sql``}),
-    groups as (
-      select ${sql.raw(group.key)} as key, ${figures.totals},
-        ${sql.raw(line ? `count(distinct ${line.key})` : 'sum(size)')} as size
-      from cells group by 1),
-    shown as (
-      select * from (
-        select *, coalesce(sum(size) over earlier, 0) as start
-          ${figures.carries ? sql`, coalesce(sum(closing) over earlier, 0) as brought_forward` : sql``}
-        from (${named('groups', group)}) named
-        window earlier as (order by ${ordering(group)} rows between unbounded preceding and 1 preceding)
-      ) placed
-      where size > 0 and start + size > ${slice.offset} and start < ${slice.offset + slice.limit})
+  const { rows } = await sql`with
+      cells as materialized (${cellsQuery(view)}),
+      groups as (${groupsQuery(view)}),
+      shown as (${shownQuery(view, slice)})
     select
-      (select ${figures.json} from (select ${figures.totals} from cells) top) as totals,
-      (select coalesce(sum(size), 0)::bigint from groups) as size,
-      (select json_agg(json_build_object('key', key, 'label', label, 'start', start, 'size', size,
-        'totals', ${figures.groupJson}, 'details', ${groupDetails}) order by start) from shown) as groups,
-      (${line ? lineQuery(view, figures, slice) : sql`null`}) as lines`.execute(trx);
-  return { ...rows[0], groups: rows[0].groups ?? [] };
+      (select ${totalsJson(view.figures)} from (select ${totalsList(view.figures)} from cells) top) as totals,
+      (select coalesce(sum(row_count), 0)::bigint from groups) as row_count,
+      (select count(*) from groups where row_count > 0) as group_count,
+      coalesce((${groupsJson(view)}), '[]'::json) as groups,
+      coalesce((${linesJson(view, slice)}), '[]'::json) as lines`.execute(trx);
+  return rows[0];
 }

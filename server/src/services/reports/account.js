@@ -1,45 +1,39 @@
 import { sql } from 'kysely';
-import { balanceFigures, movements, runningView } from './balances.js';
-import { byMonth, byParty } from './groupings.js';
+import { byParty, readLabel } from '../books/groupings.js';
+import { byMonth } from '../books/periods.js';
+import { allOf } from '../books/request.js';
+import { accountsView, runningView } from './shared/balances.js';
 
-const names = ['debit', 'credit'];
-const figures = balanceFigures(names);
 const POSITIONS = { owing: 'Owing', in_advance: 'In advance', settled: 'Settled' };
 
 const byPosition = {
-  column: 'standing',
-  key: 'standing',
+  column: 'final_balance',
+  key: `case sign(final_balance) when 1 then 'owing' when -1 then 'in_advance' else 'settled' end`,
   label: (key) => POSITIONS[key],
   order: `array_position('{${Object.keys(POSITIONS)}}', key)`,
 };
 
-const ledger = (where, invoiceMatches, receiptMatches) => [
-  { type: 'invoice', amount: 'total', adds: true, where, matches: invoiceMatches },
-  { type: 'receipt', amount: 'amount', where, matches: receiptMatches },
-];
+const ledger = (where, matches = {}) => ({
+  addedAs: 'debit',
+  takenAs: 'credit',
+  postings: [
+    { type: 'invoice', amount: 'total', adds: true, where, matches: matches.invoice },
+    { type: 'receipt', amount: 'amount', where, matches: matches.receipt },
+  ],
+});
 
-export default {
-  sources: ['invoices', 'receipts'],
-  figures,
-  async view(request) {
-    const book = ledger((await request.search?.party()) ?? sql`true`);
-    return {
-      source: sql`(select *, bool_or(shown) over party as moved,
-            case sign(sum(added - taken) over party)
-              when 1 then 'owing' when -1 then 'in_advance' else 'settled' end as standing
-          from (${movements(request, book, 'party_id')}) movements
-          window party as (partition by party_id)) accounts
-        where moved or standing <> 'settled'`,
-      figures,
-      group: byPosition,
-      line: byParty,
-    };
-  },
-  drill(request, party) {
-    const invoiceNo = request.search?.invoiceNo;
-    const forInvoice =
-      invoiceNo && sql`exists (select from invoices where id = receipts.invoice_id and ${invoiceNo})`;
-    const book = ledger(sql`party_id = ${party}`, invoiceNo, forInvoice);
-    return byParty.isKey(party) && runningView(request, { book, names, group: byMonth });
-  },
-};
+export async function view(request) {
+  const book = ledger(allOf(request.narrowing, await request.search?.party()));
+  return { ...accountsView(request, book, byParty(request)), group: byPosition };
+}
+
+export async function drill(request, party) {
+  const { narrowing, search } = request;
+  const line = byParty(request);
+  if (!line.isKey(party)) return undefined;
+  const book = ledger(allOf(narrowing, sql`party_id = ${party}`), {
+    invoice: await search?.ledgerInvoice(),
+    receipt: await search?.ledgerReceipt(),
+  });
+  return { ...runningView(request, book, byMonth), subject: () => readLabel(request, line, party) };
+}

@@ -1,7 +1,7 @@
+import { byDay } from '../books/periods.js';
+import { recordView } from '../books/recordView.js';
 import { allOf } from '../books/request.js';
 import { count, measure, money } from '../engine/figures.js';
-import { byDay } from './groupings.js';
-import { recordView } from './recordView.js';
 
 const figures = {
   count: count(),
@@ -11,9 +11,6 @@ const figures = {
   net: money('net'),
 };
 
-export default {
-  sources: ['bills'],
-  figures,
-  view: async ({ scope, search }) =>
-    recordView('bill', { where: allOf(scope, await search?.bill()), figures, group: byDay }),
-};
+export async function view({ scope, search }) {
+  return recordView('bill', { where: allOf(scope, await search?.bill()), figures, group: byDay });
+}

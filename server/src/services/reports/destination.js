@@ -1,15 +1,24 @@
-import { derived, HAULAGE, highest, lowest } from '../engine/figures.js';
-import { byFreeText } from './groupings.js';
-import { byHighestFreight, tripSummary } from './tripSummary.js';
+import { sql } from 'kysely';
+import { byDestination, oneGroup } from '../books/groupings.js';
+import { allOf } from '../books/request.js';
+import { derived, highest, lowest, quotient } from '../engine/figures.js';
+import { TRIP_FIGURES, tripsBehind } from './shared/trips.js';
 
-export default tripSummary({
-  figures: {
-    ...HAULAGE,
-    // The wide scale keeps the quotient from being rounded before it is rounded to the paisa.
-    avg_rate: derived('round(round(sum(freight), 24) / nullif(sum(net_wt), 0), 2)'),
-    min_rate: lowest('rate'),
-    max_rate: highest('rate'),
-  },
-  line: (request) => byHighestFreight(byFreeText(request, 'trips', 'destination')),
-  searched: 'destination',
-});
+const figures = {
+  ...TRIP_FIGURES,
+  avg_rate: derived(quotient('sum(freight)', 'sum(net_wt)', 2)),
+  min_rate: lowest('rate'),
+  max_rate: highest('rate'),
+};
+
+export async function view(request) {
+  return {
+    from: sql`trips`,
+    where: allOf(request.scope, await request.search?.destination()),
+    figures,
+    group: oneGroup,
+    line: byDestination(request),
+  };
+}
+
+export const drill = (request, key) => tripsBehind(request, { line: byDestination(request), key, figures });

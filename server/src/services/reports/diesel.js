@@ -1,8 +1,10 @@
 import { sql } from 'kysely';
+import { isUuid } from '../../../../common/books/ids.js';
+import { byPump, byTruck, readLabel } from '../books/groupings.js';
+import { byMonth } from '../books/periods.js';
+import { recordView } from '../books/recordView.js';
 import { allOf } from '../books/request.js';
 import { count, measure, money, remainder } from '../engine/figures.js';
-import { byFreeText, byTruck, isUuid } from './groupings.js';
-import { recordView } from './recordView.js';
 
 const figures = {
   entries: count(),
@@ -13,39 +15,31 @@ const figures = {
 };
 
 // A group's key leaves the other half blank, for all of a truck's or a pump's entries.
-const drillKey = (truck, pump) => `${truck}.${pump}`;
+const drillKey = (truck = '', pump = '') => `${truck}.${pump}`;
 
-export default {
-  sources: ['fuel_entries'],
-  figures,
-  async view(request) {
-    const byPump = byFreeText(request, 'fuel_entries', 'pump');
-    return {
-      source: sql`fuel_entries where ${allOf(request.scope, await request.search?.fuel())}`,
-      figures,
-      ...(request.query.by === 'pump'
-        ? {
-            groupDetails: sql`json_build_object('drill', '.' || shown.key)`,
-            group: byPump,
-            line: { ...byTruck, drill: drillKey },
-          }
-        : {
-            groupDetails: sql`json_build_object('drill', shown.key || '.')`,
-            group: byTruck,
-            line: { ...byPump, drill: (pump, truck) => drillKey(truck, pump) },
-          }),
-    };
-  },
-  async drill({ scope, search }, key) {
-    const ids = key.split('.');
-    const [truck, pump] = ids;
-    if (ids.length !== 2 || !(truck || pump) || !ids.filter(Boolean).every(isUuid)) return undefined;
-    const where = allOf(
-      scope,
-      truck && sql`truck_id = ${truck}`,
-      pump && sql`pump_key = ${pump}`,
-      await search?.fuel(),
-    );
-    return recordView('fuel', { where, figures });
-  },
-};
+export async function view(request) {
+  const trucks = { ...byTruck(request), drill: (truck, pump) => drillKey(truck, pump) };
+  const pumps = { ...byPump(request), drill: (pump, truck) => drillKey(truck, pump) };
+  const [group, line] = request.query.by === 'pump' ? [pumps, trucks] : [trucks, pumps];
+  const where = allOf(request.scope, await request.search?.fuel());
+  return { from: sql`fuel_entries`, where, figures, group, line };
+}
+
+export async function drill(request, key) {
+  const ids = key.split('.');
+  const [truck, pump] = ids;
+  if (ids.length !== 2 || !(truck || pump) || !ids.filter(Boolean).every(isUuid)) return undefined;
+
+  async function subject() {
+    const truckName = truck && (await readLabel(request, byTruck(request), truck));
+    const pumpName = pump && (await readLabel(request, byPump(request), pump));
+    return [truckName, pumpName].filter(Boolean).join(' · ');
+  }
+  const where = allOf(
+    request.scope,
+    truck && sql`truck_id = ${truck}`,
+    pump && sql`pump_key = ${pump}`,
+    await request.search?.fuel(),
+  );
+  return recordView('fuel', { where, figures, group: byMonth, subject });
+}

@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import { OLDEST_FIRST } from '../books/records.js';
+import { recordView } from '../books/recordView.js';
 import { allOf } from '../books/request.js';
 import { count, measure } from '../engine/figures.js';
-import { oneGroup } from './groupings.js';
-import { recordView } from './recordView.js';
 
 const figures = {
   trips: count(),
@@ -12,14 +11,10 @@ const figures = {
   net_wt: measure('net_wt'),
 };
 
-export default {
-  sources: ['trips'],
-  figures,
-  view: async ({ scope, search }) =>
-    recordView('trip', {
-      where: allOf(scope, await search?.trip()),
-      figures,
-      group: oneGroup,
-      order: sql`slip_order nulls last, ${OLDEST_FIRST}`,
-    }),
-};
+export async function view({ scope, search }) {
+  return recordView('trip', {
+    where: allOf(scope, await search?.trip()),
+    figures,
+    order: sql`slip_order nulls last, ${OLDEST_FIRST}`,
+  });
+}

@@ -1,17 +1,13 @@
 import { sql } from 'kysely';
+import { byParty } from '../books/groupings.js';
+import { recordView } from '../books/recordView.js';
 import { allOf } from '../books/request.js';
-import { HAULAGE } from '../engine/figures.js';
-import { byParty } from './groupings.js';
-import { recordView } from './recordView.js';
+import { TRIP_FIGURES } from './shared/trips.js';
 
-export default {
-  sources: ['trips'],
-  allDates: true,
-  figures: HAULAGE,
-  view: async ({ scope, search }) =>
-    recordView('trip', {
-      where: allOf(scope, sql`bill_id is null`, await search?.trip()),
-      figures: HAULAGE,
-      group: byParty,
-    }),
-};
+export async function view(request) {
+  return recordView('trip', {
+    where: allOf(request.scope, sql`bill_id is null`, await request.search?.trip()),
+    figures: TRIP_FIGURES,
+    group: byParty(request),
+  });
+}

@@ -1,9 +1,17 @@
-import { HAULAGE } from '../engine/figures.js';
-import { byTruck } from './groupings.js';
-import { byHighestFreight, tripSummary } from './tripSummary.js';
+import { sql } from 'kysely';
+import { byTruck, oneGroup } from '../books/groupings.js';
+import { allOf } from '../books/request.js';
+import { TRIP_FIGURES, tripsBehind } from './shared/trips.js';
 
-export default tripSummary({
-  figures: HAULAGE,
-  line: () => byHighestFreight(byTruck),
-  searched: 'truck',
-});
+export async function view(request) {
+  return {
+    from: sql`trips`,
+    where: allOf(request.scope, await request.search?.truck()),
+    figures: TRIP_FIGURES,
+    group: oneGroup,
+    line: byTruck(request),
+  };
+}
+
+export const drill = (request, key) =>
+  tripsBehind(request, { line: byTruck(request), key, figures: TRIP_FIGURES });

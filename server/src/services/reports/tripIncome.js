@@ -1,10 +1,14 @@
-import { count, money } from '../engine/figures.js';
-import { byDay, byMonth } from './groupings.js';
-import { tripSummary } from './tripSummary.js';
+import { sql } from 'kysely';
+import { byDay, byMonth } from '../books/periods.js';
+import { allOf } from '../books/request.js';
+import { TRIP_FIGURES, tripsBehind } from './shared/trips.js';
 
-export default tripSummary({
-  figures: { trips: count(), freight: money('freight') },
-  group: byMonth,
-  line: () => byDay,
-  searched: 'trip',
-});
+const figures = { trips: TRIP_FIGURES.trips, freight: TRIP_FIGURES.freight };
+
+const line = { ...byDay, details: (days) => days.map(({ key }) => ({ key, date: key })) };
+
+export async function view({ scope, search }) {
+  return { from: sql`trips`, where: allOf(scope, await search?.trip()), figures, group: byMonth, line };
+}
+
+export const drill = (request, key) => tripsBehind(request, { line, key, figures });

@@ -1,0 +1,45 @@
+import { sql } from 'kysely';
+import { exportCsv } from '../engine/exports/csv.js';
+import { readPage } from '../engine/page.js';
+import { byPayee, readLabel } from './groupings.js';
+import { payeeKey } from './listing.js';
+import { fillRecords, hasRecords, latestDate, RECORDS } from './records.js';
+import { allOf } from './request.js';
+
+/** The view as the request asks for it: sorted, folded, or narrowed to one group. */
+export function arrange(request, view) {
+  const { trx, query, layout, sort, isExport } = request;
+  const missing = layout.figures.find(({ key }) => !view.figures[key]);
+  if (missing) throw new Error(`${layout.name} has no SQL for its figure ${missing.key}`);
+  return {
+    subject: query.payee && (() => readLabel(request, byPayee(request), payeeKey(query.payee))),
+    ...view,
+    where: allOf(view.where, query.group && sql`${sql.ref(view.group.column)} = ${query.group}`),
+    // A list's sort is of its records, which its own query orders.
+    sort: layout.group || layout.line ? sort : undefined,
+    isFolded: layout.isFolded,
+    fillRecords: (rows) => fillRecords(trx, rows, { isExport }),
+  };
+}
+
+/**
+ * What lets a screen explain an empty answer: whether the company has such records at all, and when it last did.
+ * `where` picks those records among the others of their types.
+ */
+export async function readPresence(request, hasRows, where) {
+  if (hasRows) return { has_records: true, latest_date: null };
+  const tables = request.layout.types.map((type) => RECORDS[type].table);
+  const latest = await latestDate(request, tables, where);
+  return { has_records: latest !== null || (await hasRecords(request, tables, where)), latest_date: latest };
+}
+
+export function answerExport(request, view) {
+  const { name, columns } = request.layout;
+  const title = request.query.drill ? `${name}-records` : name.replace('/summary', `-by-${request.query.by}`);
+  return exportCsv(request, arrange(request, view), title, columns);
+}
+
+export async function answerPage(request, view, { among } = {}) {
+  const page = await readPage(request.trx, arrange(request, view), request.query);
+  return { as_of: request.today, ...(await readPresence(request, page.row_count > 0, among)), ...page };
+}

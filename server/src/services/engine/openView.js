@@ -1,0 +1,81 @@
+import { readOverview } from './overview.js';
+
+const byKey = (entries) => new Map(entries.map((entry) => [entry.key, entry]));
+
+/** Gives groups or lines their labels, and whatever further details their grouping has. */
+async function describe(grouping, entries) {
+  if (entries.length === 0) return [];
+  const details = byKey((await grouping.details?.(entries)) ?? []);
+  return entries.map((entry) => {
+    const { totals, ...fields } = details.get(entry.key) ?? {};
+    return {
+      ...entry,
+      ...fields,
+      label: entry.label ?? grouping.label(entry.key),
+      totals: { ...entry.totals, ...totals },
+    };
+  });
+}
+
+async function readGroups(view, overview) {
+  const groups = await describe(view.group, overview.groups);
+  return groups.map(({ start, ...group }) => ({ ...group, drill: view.group.drill?.(group.key) }));
+}
+
+async function readLines(view, overview) {
+  const lines = await describe(view.line, overview.lines);
+  return lines.map(({ key, totals, ...line }) => ({
+    ...line,
+    ...totals,
+    drill: view.line.drill?.(key, line.group_key) ?? key,
+  }));
+}
+
+async function findRecords(trx, view, { groups }, { offset, limit }) {
+  // Earlier groups are left out of the query, which need not count its way past their records.
+  const withinGroups = { offset: offset - groups[0].start, limit };
+  return (await view.findRecords(view, groups, withinGroups).execute(trx)).rows;
+}
+
+/** The rows of a slice, each with its `group_key`. */
+function findRows(trx, view, overview, groups, slice) {
+  if (groups.length === 0) return [];
+  if (view.isFolded) return groups.map(({ key, totals }) => ({ ...totals, key, group_key: key }));
+  return view.line ? readLines(view, overview) : findRecords(trx, view, overview, slice);
+}
+
+/**
+ * Opens a slice of a view: its `totals`, `rowCount` and `groupCount`, and the `groups` that the slice touches.
+ * `batches(size)` then yields the slice's rows as `{ row, group }`, so that an export never holds all its records
+ * at once. A folded view's rows are its groups' totals.
+ * @param {import('./view.js').View} view
+ * @param {import('./view.js').Slice} slice
+ */
+export async function openView(trx, view, slice) {
+  const overview = await readOverview(trx, view, slice);
+  const groups = await readGroups(view, overview);
+  const groupsByKey = byKey(groups);
+  const hasRecords = !view.isFolded && !view.line;
+
+  async function* batches(size) {
+    const rows = await findRows(trx, view, overview, groups, slice);
+    while (rows.length > 0) {
+      const batch = rows.splice(0, size);
+      const complete = hasRecords ? await view.fillRecords(batch) : batch;
+      yield complete.map(({ group_key: key, ...row }) => ({ row, group: groupsByKey.get(key) }));
+    }
+  }
+
+  return {
+    totals: overview.totals,
+    rowCount: overview.row_count,
+    groupCount: overview.group_count,
+    groups,
+    batches,
+  };
+}
+
+/** The top totals of a view alone. */
+export async function readTotals(trx, view) {
+  return (await readOverview(trx, view, { offset: 0, limit: 0 })).totals;
+}
