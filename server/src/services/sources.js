@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 export async function listSources(trx, companyId) {
   const { rows } = await sql`
     with imported as (
-      select name, saved_at, imported_at, records from sources.files where company_id = ${companyId}
+      select name, saved_at, imported_at, records from sources.files
+      where company_id = ${companyId} and not has_left
     ), followed as (
       select folder, file.name, coalesce(folders.problem, file.problem) as problem
       from sources.folder_files file join sources.folders using (folder)

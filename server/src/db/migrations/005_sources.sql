@@ -15,14 +15,16 @@ create table sources.files (
   company_id uuid not null,
   name text not null,
   saved_at timestamptz not null,
-  imported_at timestamptz not null,
-  records integer not null,
+  imported_at timestamptz not null default clock_timestamp(),
+  records integer not null default 0,
+  -- It left a followed folder and took its records. Its answers wait for it to come back.
+  has_left boolean not null default false,
   -- The answers that hold for this file only.
   answers jsonb not null,
-  keep boolean not null,
+  keep boolean not null default false,
   -- Records that a newer file lacks, by what was decided about them.
-  dropped_ids uuid[] not null,
-  kept_ids uuid[] not null,
+  dropped_ids uuid[] not null default '{}',
+  kept_ids uuid[] not null default '{}',
   primary key (company_id, name)
 );
 

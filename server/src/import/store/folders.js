@@ -12,7 +12,30 @@ export async function findFolderCompany(trx, folder) {
   return binding?.company_id;
 }
 
-/** Binds a folder to a company. What was seen there for another company is forgotten. */
+const foldersOf = (trx, companyId) =>
+  trx.selectFrom('sources.folders').select('folder').where('company_id', '=', companyId);
+
+/** Clears the problems of some folders and of their files, or only the one that is listed under `name`. */
+async function clearProblemsIn(trx, folders, name) {
+  for (const table of ['sources.folders', 'sources.folder_files']) {
+    await trx
+      .updateTable(table)
+      .set({ problem: null })
+      .where('folder', 'in', folders)
+      .$if(name !== undefined, (query) => query.where('name', '=', name))
+      .execute();
+  }
+}
+
+/** Clears the problem that the company's list of sources shows under a name. */
+export function clearProblem(trx, companyId, name) {
+  return clearProblemsIn(trx, foldersOf(trx, companyId), name);
+}
+
+/**
+ * Binds a folder to a company, and forgets what was seen there for another. The problems of the company's
+ * other folders go, since a folder that was moved would otherwise be missing for ever.
+ */
 export async function bindFolder(trx, folder, companyId) {
   await trx
     .deleteFrom('sources.folders')
@@ -24,6 +47,7 @@ export async function bindFolder(trx, folder, companyId) {
     .values({ folder, name: path.basename(folder), company_id: companyId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  await clearProblemsIn(trx, foldersOf(trx, companyId).where('folder', '<>', folder));
 }
 
 /** The files seen in a folder. `fingerprint` is of the last version imported, or null if none was. */
@@ -35,7 +59,7 @@ export function listFolderFiles(trx, folder) {
       join.onRef('source.company_id', '=', 'bound.company_id').onRef('source.name', '=', 'seen.name'),
     )
     .select(['seen.name', 'seen.fingerprint', 'seen.problem'])
-    .select((expression) => expression('source.name', 'is not', null).as('imported'))
+    .select((expression) => expression('source.has_left', 'is', false).as('imported'))
     .where('seen.folder', '=', folder)
     .orderBy('seen.name')
     .execute();
@@ -63,10 +87,11 @@ export async function setFolderProblem(trx, folder, problem) {
   await trx.updateTable('sources.folders').set({ problem }).where('folder', '=', folder).execute();
 }
 
-export async function forgetFile(trx, folder, name) {
+/** Forgets that a file was seen in any of the company's folders. */
+export async function forgetFile(trx, companyId, name) {
   await trx
     .deleteFrom('sources.folder_files')
-    .where('folder', '=', folder)
+    .where('folder', 'in', foldersOf(trx, companyId))
     .where('name', '=', name)
     .execute();
 }

@@ -1,0 +1,153 @@
+import { listSources } from '../../services/sources.js';
+import { ImportError, refuseToGuess } from '../errors.js';
+import { KINDS } from '../kinds.js';
+import { clearProblem } from './folders.js';
+import { refusalForRecordsInUse } from './losses.js';
+import { mergeStored, planImport } from './plan.js';
+import { refusal } from './refusals.js';
+import { refuseRepeatedInvoices } from './repeatedInvoices.js';
+import {
+  advanceRevision,
+  deleteSource,
+  markLeft,
+  packSheets,
+  readRevision,
+  replaceSource,
+  updateSource,
+} from './sources.js';
+import { RecordsInUse, writeChanges } from './write.js';
+
+// A desktop deleted a truck or party between the plan and the write, or locked the same records.
+const CLASHES_WITH_DESKTOP = { foreign_key_violation: '23503', deadlock_detected: '40P01' };
+const MAX_CLASHES = 3;
+
+/**
+ * @typedef {object} Saved
+ * @property {number} revision The company's, after this.
+ * @property {Record<string, { added: number, changed: number, removed: number, unchanged: number }>} counts
+ *   By kind, for the kinds that have any. `unchanged` counts only what the imported files hold.
+ * @property {{ kind: string, field: string, number: string, rows: number }[]} unlinked The numbers in the
+ *   imported files that name no record.
+ */
+
+const namesIn = ({ put, remove, left }) => [...put.map((source) => source.name), ...remove, ...left];
+
+function countByKind(changes) {
+  const counts = {};
+  for (const kind of Object.keys(KINDS)) {
+    const { added, changed, removed, unchanged } = changes.find(({ table }) => table.kind === kind);
+    const ofKind = { added: added.length, changed: changed.length, removed, unchanged };
+    if (Object.values(ofKind).some((count) => count > 0)) counts[kind] = ofKind;
+  }
+  return counts;
+}
+
+// An import that has to start again does not ask again.
+function askingOnce(ask) {
+  const answers = new Map();
+  return async (question) => {
+    if (!answers.has(question.message)) answers.set(question.message, await ask(question));
+    return answers.get(question.message);
+  };
+}
+
+function refuseSharedNames(sources) {
+  const names = sources.map((source) => source.name);
+  const shared = names.find((name, index) => names.indexOf(name) !== index);
+  if (shared === undefined) return;
+  throw refusal(shared, `Two of the files are named ${shared}. Import one of them by itself, with --name.`);
+}
+
+async function refuseMissingCompany(trx, companyId, request) {
+  const company = await trx
+    .selectFrom('companies')
+    .select('id')
+    .where('id', '=', companyId)
+    .executeTakeFirst();
+  if (!company) throw refusal(namesIn(request)[0], 'The company has been deleted from the database.');
+}
+
+async function refuseUnknownSources(trx, companyId, names) {
+  const known = (await listSources(trx, companyId)).map((source) => source.name);
+  const unknown = names.find((name) => !known.includes(name));
+  if (unknown === undefined) return;
+  const choices = known.length > 0 ? `Its sources are: ${known.join(', ')}.` : 'It has none.';
+  throw refusal(unknown, `The company has no source named "${unknown}". ${choices}`);
+}
+
+/** Writes a plan, unless another import has finished since `revision`. It gives whether it did. */
+async function commitPlan(db, companyId, request, plan, { revision, onProgress }) {
+  const packed = new Map();
+  for (const source of request.put) packed.set(source, await packSheets(source.sheets));
+
+  return db.write(async (trx) => {
+    if (!(await advanceRevision(trx, companyId, revision))) return false;
+    await writeChanges(trx, companyId, plan.changes, onProgress);
+    for (const name of request.remove) await deleteSource(trx, companyId, name);
+    for (const name of request.left) await markLeft(trx, companyId, name);
+    for (const [source, batches] of packed) await replaceSource(trx, companyId, source, batches);
+    for (const [source, records] of plan.recordCounts) await updateSource(trx, companyId, source, records);
+    for (const name of namesIn(request)) await clearProblem(trx, companyId, name);
+    return true;
+  });
+}
+
+/** One try at an import. It gives null if another import overtook it. */
+async function trySaving(db, companyId, request, options) {
+  const currentRevision = () => db.autocommit((trx) => readRevision(trx, companyId));
+  const revision = await currentRevision();
+  await db.autocommit((trx) => refuseMissingCompany(trx, companyId, request));
+  await db.autocommit((trx) => refuseUnknownSources(trx, companyId, request.remove));
+  try {
+    const plan = await planImport(db, companyId, request, options);
+    const summary = { counts: countByKind(plan.changes), unlinked: plan.unlinked };
+    if (options.dryRun) return revision === (await currentRevision()) ? { revision, ...summary } : null;
+    const isSaved = await commitPlan(db, companyId, request, plan, { ...options, revision });
+    return isSaved ? { revision: revision + 1, ...summary } : null;
+  } catch (error) {
+    if (error instanceof RecordsInUse) {
+      throw refusalForRecordsInUse(error, namesIn(request), await mergeStored(db, companyId));
+    }
+    if (error instanceof ImportError && revision !== (await currentRevision())) return null;
+    throw error;
+  }
+}
+
+/**
+ * Imports files and removes sources, all or nothing. No transaction is open while it compares or asks.
+ * A refusal is an `ImportError` whose `source` is the name of the source that it is about.
+ *
+ * @param {object} db
+ * @param {string} companyId
+ * @param {object} request
+ * @param {import('../read/types.js').Source[]} [request.put] One from a followed folder also has
+ *   `seen: { folder, fingerprint }`.
+ * @param {string[]} [request.remove] Names from `listSources`.
+ * @param {string[]} [request.left] Files that have left a followed folder, imported or not. They are removed
+ *   too, but their answers are remembered.
+ * @param {object} [settings]
+ * @param {boolean} [settings.replace]
+ * @param {boolean} [settings.keep]
+ * @param {boolean} [settings.dryRun]
+ * @param {import('../errors.js').Ask} [settings.ask]
+ * @param {(progress: { step: 'comparing' | 'writing', done: number, total: number }) => void} [settings.onProgress]
+ * @returns {Promise<Saved>}
+ */
+export async function saveSources(db, companyId, { put = [], remove = [], left = [] }, settings = {}) {
+  const { ask = refuseToGuess, onProgress = () => {} } = settings;
+  const options = { ...settings, ask: askingOnce(ask), onProgress };
+  refuseSharedNames(put);
+  for (const source of put) await refuseRepeatedInvoices(source);
+
+  let clashes = 0;
+  for (;;) {
+    try {
+      // Records' ids are made from the company's, so it must have one spelling.
+      const saved = await trySaving(db, companyId.toLowerCase(), { put, remove, left }, options);
+      if (saved) return saved;
+    } catch (error) {
+      clashes += 1;
+      if (!Object.values(CLASHES_WITH_DESKTOP).includes(error.code) || clashes > MAX_CLASHES) throw error;
+    }
+  }
+}
