@@ -1,85 +1,90 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { isUnreachable, RequestError } from '../api/http';
 import { pageCount } from '../api/pages';
 import { queryClient, refetchInView } from '../api/queryClient';
-import { cachedReply, fetchAndCache, fetchNextPage } from '../api/replies';
+import { cachedReply, fetchAndCache } from '../api/replies';
 import { cacheKeyOf } from '../api/resources';
 import { t } from '../i18n/translate';
 import { connectedStore } from '../offline/connection';
 import { toast } from '../services/toast';
+import { useNextPage } from './useNextPage';
+
+/** @typedef {import('../api/resources').Resource} Resource */
 
 // These parameters change what a reply's rows are, so a screen cannot draw one such reply as another.
 const SHAPING_PARAMS = ['by', 'rows', 'drill'];
 
 const shapeOf = ({ path, params }) => [path, ...SHAPING_PARAMS.map((name) => params[name])].join(' ');
 
-function failureOf({ data, error }) {
-  if (data?.body.deleted) return new RequestError('deleted', t('state.deleted'));
-  return error?.code === 'cancelled' ? null : error;
-}
-
-function useNextPage(resource, key, query) {
-  const mutation = useMutation({
-    mutationKey: [key],
-    mutationFn: (shown) => fetchNextPage(resource, shown),
-    onSuccess(longer, shown) {
-      // A refresh replaces the rows that this page follows. The list asks for the page again after it.
-      const isSuperseded =
-        queryClient.getQueryData([key]) !== shown || queryClient.isFetching({ queryKey: [key] });
-      if (isSuperseded) return;
-      queryClient.setQueryData([key], longer);
-      const booksChanged = longer.fetchedAt !== shown.fetchedAt;
-      if (booksChanged) refetchInView({ except: key });
-    },
-  });
-  const hasMore = Boolean(query.data?.body.next_page) && !query.isPlaceholderData;
+function queryOptionsFor(resource) {
+  const queryKey = [resource && cacheKeyOf(resource)];
+  const shape = resource && shapeOf(resource);
   return {
-    hasMore,
-    loadingMore: mutation.isPending,
-    moreError: mutation.variables === query.data ? mutation.error : null,
-    loadMore() {
-      if (hasMore && !query.isFetching && !mutation.isPending) mutation.mutate(query.data);
-    },
-  };
-}
-
-/**
- * A resource's cached reply at once, then a fresh one. It is fetched again whenever `active` turns true.
- * While a new search or range loads, the last reply of the same shape stands in, marked `outdated`.
- * A null resource asks for nothing and has no body. `askAgainAfter(body)` may give a pause in ms,
- * after which it is fetched again.
- *
- * @param {import('../api/resources').Resource | null} resource
- */
-export function useResource(resource, { active = true, askAgainAfter } = {}) {
-  const key = resource ? cacheKeyOf(resource) : null;
-  const shape = resource ? shapeOf(resource) : null;
-  const connected = connectedStore.useValue();
-
-  const query = useQuery({
-    queryKey: [key],
+    queryKey,
     queryFn: ({ signal }) => {
-      const pages = pageCount(queryClient.getQueryData([key])?.body);
+      const pages = pageCount(queryClient.getQueryData(queryKey)?.body);
       return fetchAndCache(resource, { pages, signal });
     },
-    enabled: active && key !== null,
-    refetchInterval: ({ state }) => state.data && askAgainAfter?.(state.data.body),
     meta: { shape },
     initialData: () => (resource ? cachedReply(resource) : undefined),
     initialDataUpdatedAt: 0,
     placeholderData: (previous, previousQuery) =>
       previousQuery?.meta.shape === shape ? previous : undefined,
-  });
-  const reply = query.data?.body.deleted ? undefined : query.data;
+  };
+}
 
+function failureOf({ data, error }) {
+  if (data?.body.deleted) return new RequestError('deleted', t('state.deleted'));
+  return error?.code === 'cancelled' ? null : error;
+}
+
+/** What a screen draws from. `settledAt` changes each time that a request ends, well or badly. */
+function stateOf(result, connected) {
+  const reply = result.data?.body.deleted ? undefined : result.data;
   return {
     body: reply?.body,
     fetchedAt: reply?.fetchedAt,
-    outdated: query.isPlaceholderData,
-    loading: query.isFetching,
-    error: failureOf(query),
-    offline: !connected || query.error?.code === 'offline',
-    ...useNextPage(resource, key, query),
+    outdated: result.isPlaceholderData,
+    loading: result.isFetching,
+    error: failureOf(result),
+    offline: !connected || result.error?.code === 'offline',
+    settledAt: result.isFetching ? null : Math.max(result.dataUpdatedAt, result.errorUpdatedAt),
+  };
+}
+
+/**
+ * A resource's cached reply at once, then a fresh one. While a new search or range loads, the last
+ * reply of the same shape stands in, marked `outdated`.
+ *
+ * @param {Resource | null} resource Null asks for nothing, and has no body
+ * @param {object} [options]
+ * @param {boolean} [options.active] It is fetched again whenever this turns true, and rests while it is false
+ * @param {object} [options.after] Another query, which must not be kept waiting: this one is fetched after each
+ *   time that one is
+ * @param {(body: object) => number | false} [options.askAgainAfter] The pause in ms before it is fetched again
+ */
+export function useResource(resource, { active = true, after, askAgainAfter } = {}) {
+  const options = queryOptionsFor(resource);
+  const [key] = options.queryKey;
+  const isWanted = active && Boolean(resource);
+  const connected = connectedStore.useValue();
+
+  const result = useQuery({
+    ...options,
+    enabled: isWanted && !after,
+    refetchInterval: ({ state }) => state.data && askAgainAfter?.(state.data.body),
+  });
+
+  const { refetch } = result;
+  const turn = isWanted && after?.settledAt;
+  useEffect(() => {
+    if (turn) refetch();
+  }, [key, refetch, turn]);
+
+  return {
+    ...stateOf(result, connected),
+    ...useNextPage(resource, key, result),
 
     /** What the user means by Refresh: this resource, and all else in view with it. */
     async refresh() {
@@ -89,10 +94,17 @@ export function useResource(resource, { active = true, askAgainAfter } = {}) {
 
     /** A fresh reply for a document; the one on screen only if the server cannot be reached. */
     async latest() {
-      const result = await query.refetch();
-      const failure = failureOf(result);
+      const fresh = await refetch();
+      const failure = failureOf(fresh);
       if (failure && !isUnreachable(failure)) throw failure;
-      return result.data;
+      return fresh.data;
     },
   };
+}
+
+/** The states of any number of resources that have no pages. */
+export function useResources(resourceList) {
+  const connected = connectedStore.useValue();
+  const results = useQueries({ queries: resourceList.map(queryOptionsFor) });
+  return results.map((result) => stateOf(result, connected));
 }

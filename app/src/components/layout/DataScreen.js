@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCompany } from '../../hooks/useCompany';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import FailureBanner from '../states/FailureBanner';
@@ -36,8 +37,10 @@ export default function DataScreen({
   entries = NONE,
   footer,
   dock,
+  ofSeveralCompanies,
   children,
 }) {
+  const { company } = useCompany();
   const [scrolled, setScrolled] = useState(false);
   const { bottom } = useSafeAreaInsets();
   const queries = [query, ...others];
@@ -58,7 +61,7 @@ export default function DataScreen({
         {actions}
       </ScreenHeader>
       {fetchedAt && <FailureBanner queries={queries} fetchedAt={fetchedAt} onRetry={query.refresh} />}
-      <SourceNotice />
+      {!ofSeveralCompanies && <SourceNotice companyId={company.id} />}
       <EntryList
         query={query}
         entries={entries}

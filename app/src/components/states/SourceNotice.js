@@ -50,7 +50,7 @@ function UnreadSources({ unread }) {
 }
 
 /** Shows for as long as the latest state of a spreadsheet is not in the figures, and opens the cause. */
-export default function SourceNotice() {
-  const unread = useFollowedSources().filter(({ problem }) => problem);
+export default function SourceNotice({ companyId }) {
+  const unread = useFollowedSources(companyId).filter(({ problem }) => problem);
   return unread.length > 0 && <UnreadSources unread={unread} />;
 }
