@@ -27,7 +27,7 @@ test("an item has its table's columns and the names that it shows, and nothing e
   await company.add('trips');
   const [trip] = (await company.get('/trips')).items;
   const fields = `id company_id date truck_id driver_id party_id destination material gross_wt tare_wt net_wt
-    challan_no slip_no rate freight advance bill_id voucher_id reg_no party_name`;
+    challan_no slip_no rate freight advance bill_id voucher_id reg_no party_name owner hire`;
   assert.deepEqual(Object.keys(trip).sort(), fields.split(/\s+/).sort());
   assert.deepEqual([trip.net_wt, trip.rate, trip.freight, trip.bill_id], ['0.000', '0.0000', '0.00', null]);
 });

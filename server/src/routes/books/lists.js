@@ -1,11 +1,23 @@
-import { listResponse } from '../../schemas/books/lists.js';
+import { listResponse, listTotalsQuery, listTotalsResponse } from '../../schemas/books/lists.js';
 import { listingQuery } from '../../schemas/books/queries.js';
-import { listRecords } from '../../services/books/lists.js';
+import { listRecords, totalRecords } from '../../services/books/lists.js';
 
-export const listRoutes = ['trip', 'bill', 'invoice'].map((type) => ({
-  path: `/${type}s`,
-  summary: `A page of ${type}s, newest first`,
-  query: listingQuery(`${type}s`),
-  response: listResponse(type),
-  handle: (input) => listRecords(type, input),
-}));
+const TYPE_BY_LIST = { trips: 'trip', bills: 'bill', invoices: 'invoice' };
+
+export const listRoutes = Object.entries(TYPE_BY_LIST).flatMap(([name, type]) => [
+  {
+    path: `/${name}`,
+    summary: `A page of ${name}, newest first`,
+    query: listingQuery(name),
+    response: listResponse(type),
+    csv: true,
+    handle: (input) => listRecords(type, input),
+  },
+  {
+    path: `/${name}/totals`,
+    summary: `The totals of all ${name} that the list gives for the same parameters`,
+    query: listTotalsQuery(name),
+    response: listTotalsResponse(name),
+    handle: (input) => totalRecords(type, input),
+  },
+]);

@@ -1,14 +1,17 @@
 import { nullable, text } from '../basics.js';
 import { decimal, fieldProperties, listOf, object, recordProperties, totalsOf } from './fields.js';
 
-const mismatch = object({ field: text, recorded: decimal, expected: decimal, difference: decimal });
+export const mismatches = listOf(
+  object({ field: text, recorded: decimal, expected: decimal, difference: decimal }),
+);
 
-const detail = (type, properties) =>
-  object({ ...recordProperties(type), ...properties, mismatches: listOf(mismatch) });
+export const billLink = object(fieldProperties(['id', 'bill_no']));
+
+const detail = (type, properties) => object({ ...recordProperties(type), ...properties, mismatches });
 
 export const tripResponse = detail('trip', {
   ...fieldProperties(['driver_name']),
-  bill: nullable(object(fieldProperties(['id', 'bill_no']))),
+  bill: nullable(billLink),
   voucher: nullable(object(fieldProperties(['id', 'voucher_no']))),
 });
 
@@ -18,7 +21,7 @@ export const billResponse = detail('bill', {
 });
 
 export const invoiceResponse = detail('invoice', {
-  ...fieldProperties(['outstanding']),
+  ...fieldProperties(['round_off', 'outstanding']),
   lines: listOf(
     object(fieldProperties(['invoice_id', 'description', 'hsn', 'quantity', 'rate', 'amount', 'gst_rate'])),
   ),
@@ -27,5 +30,5 @@ export const invoiceResponse = detail('invoice', {
 export const voucherResponse = detail('voucher', {
   ...fieldProperties(['tds_percent']),
   trips: listOf(object(recordProperties('trip'))),
-  trip_totals: totalsOf(['count', 'net_wt', 'freight', 'advance']),
+  trip_totals: totalsOf(['count', 'net_wt', 'freight', 'advance', 'hire']),
 });

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { INVOICE_ROUND_OFF, mismatchedRecords } from './mismatches.js';
-import { OLDEST_FIRST, recordFields, RECORDS } from './records.js';
+import { OLDEST_FIRST, recordFields, tableOf } from './records.js';
 
 async function readRecord(type, { trx, companyId, params }, ...extras) {
   const isRecord = sql`id = ${params.id} and company_id = ${companyId}`;
   const { rows } = await sql`
     select ${sql.join([recordFields(type), ...extras])},
       coalesce((select mismatches from (${mismatchedRecords(type, isRecord)}) found), '[]') as mismatches
-    from ${sql.table(RECORDS[type].table)} record where ${isRecord}`.execute(trx);
+    from ${tableOf(type)} record where ${isRecord}`.execute(trx);
   return rows[0];
 }
 
@@ -59,7 +59,7 @@ export async function readVoucher(input) {
   const source = sql`trips record where company_id = ${voucher.company_id} and voucher_id = ${voucher.id}`;
   const paid = await readTrips(input.trx, source, {
     figures: sql`coalesce(sum(net_wt), 0.000) as net_wt, coalesce(sum(freight), 0.00) as freight,
-      coalesce(sum(advance), 0.00) as advance`,
+      coalesce(sum(advance), 0.00) as advance, sum(nullif(hire, 0)) as hire`,
   });
   return { ...voucher, ...paid };
 }

@@ -1,29 +1,61 @@
 import { sql } from 'kysely';
-import { fillRecords, hasRecords, NEWEST_FIRST, RECORDS } from './records.js';
-import { allOf, pageSlice, readRequest } from './request.js';
+import { count, measure, money } from '../engine/figures.js';
+import { readTotals } from '../engine/openView.js';
+import { answerExport, arrange, readPresence } from './answer.js';
+import { readItems } from './items.js';
+import { readListing } from './listing.js';
+import { NEWEST_FIRST, RECORDS } from './records.js';
+import { recordView } from './recordView.js';
+import { allOf } from './request.js';
 
-const STATUS_FILTERS = {
-  trip: { no_voucher: sql`voucher_id is null` },
-  invoice: { billed: sql`status = 'billed'`, non_billed: sql`status = 'non_billed'` },
+const HAS_STATUS = {
+  no_voucher: sql`voucher_id is null`,
+  billed: sql`status = 'billed'`,
+  non_billed: sql`status = 'non_billed'`,
 };
 
-/** A page of trips, bills or invoices. Nothing is counted, so a page costs the same in any size of books. */
+export const BILL_FIGURES = {
+  count: count(),
+  quantity: measure('quantity'),
+  gross: money('gross'),
+  deductions: money('deductions'),
+  net: money('net'),
+};
+
+const FIGURES = {
+  trip: { count: count(), net_wt: measure('net_wt'), freight: money('freight'), advance: money('advance') },
+  bill: BILL_FIGURES,
+  invoice: {
+    count: count(),
+    taxable: money('taxable'),
+    cgst: money('cgst'),
+    sgst: money('sgst'),
+    igst: money('igst'),
+    total: money('total'),
+    paid: money('paid'),
+  },
+};
+
+async function openList(type, input) {
+  const request = readListing(RECORDS[type].table, input);
+  const { scope, search, query } = request;
+  const where = allOf(scope, await search?.[type](), HAS_STATUS[query.status]);
+  return { request, view: recordView(type, { where, figures: FIGURES[type], order: NEWEST_FIRST }) };
+}
+
+/** A page of trips, bills or invoices, or all of them as a file. */
 export async function listRecords(type, input) {
-  const request = readRequest(input);
-  const { trx, query, scope, search } = request;
-  const { table } = RECORDS[type];
-  const { offset, limit } = pageSlice(query);
-  // One row more at each end: the row before tells a client whether its earlier pages still join this one.
-  const before = Math.min(offset, 1);
-  const { rows: around } = await sql`select ${sql.lit(type)} as type, id from ${sql.table(table)}
-    where ${allOf(scope, await search?.[type](), STATUS_FILTERS[type]?.[query.status])}
-    order by ${NEWEST_FIRST} offset ${offset - before} limit ${before + limit + 1}`.execute(trx);
-  const rows = around.slice(before);
-  return {
-    as_of: request.today,
-    has_records: rows.length > 0 || (await hasRecords(request, [table])),
-    items: await fillRecords(trx, rows.slice(0, limit)),
-    follows: (before && around[0]?.id) || null,
-    next_page: rows.length > limit ? query.page + 1 : null,
-  };
+  const { request, view } = await openList(type, input);
+  if (request.isExport) return answerExport(request, view);
+  const page = await readItems(
+    request,
+    sql`select ${sql.lit(type)} as type, id from ${view.from} where ${view.where} order by ${NEWEST_FIRST}`,
+  );
+  return { ...page, ...(await readPresence(request, page.items.length > 0)) };
+}
+
+/** The totals have a request of their own, so that a list's first rows never wait for them. */
+export async function totalRecords(type, input) {
+  const { request, view } = await openList(type, input);
+  return { as_of: request.today, totals: await readTotals(request.trx, arrange(request, view)) };
 }

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { RECORDS } from './records.js';
+import { tableOf } from './records.js';
 
 const INVOICE_TOTAL = 'taxable + cgst + sgst + igst';
 
@@ -54,7 +54,7 @@ export const INVOICE_ROUND_OFF = sql.raw(
 );
 
 function withParts(type, where) {
-  const table = sql.table(RECORDS[type].table);
+  const table = tableOf(type);
   if (!PARTS[type]) return table;
   return sql`${table} left join (
     select record.id, sum(part.amount) as parts

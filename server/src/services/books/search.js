@@ -57,8 +57,6 @@ export function readSearch(trx, owned, q, match) {
   const tripText = async (term) => [term.inRecord, await by.truck(term), await by.party(term)];
 
   return {
-    text: exactTerm(text).inRecord,
-    invoiceNo: exactTerm(text).inNumber,
     trip: () => matching(tripText, AMOUNTS.trip),
     bill: () => matching(async (term) => [term.inRecord, await by.party(term)], AMOUNTS.bill),
     invoice: () =>

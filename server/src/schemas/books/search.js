@@ -1,0 +1,31 @@
+import { FOUND_TYPES } from '../../services/books/find.js';
+import { text, uuid } from '../basics.js';
+import { fieldProperties, flag, object } from './fields.js';
+import { anyRecordProperties, itemsPage } from './lists.js';
+import { oneOf, PAGING, SEARCH } from './queries.js';
+
+export const findQuery = {
+  ...object({
+    q: SEARCH.q,
+    type: oneOf(...FOUND_TYPES),
+    match: {
+      ...oneOf('loose', 'number'),
+      description: 'With number, only records whose own number is all of q',
+    },
+    ...PAGING,
+  }),
+  required: ['q'],
+};
+
+export const findResponse = itemsPage({
+  ...object({ type: oneOf(...FOUND_TYPES), number_match: flag, ...anyRecordProperties(FOUND_TYPES) }),
+  description: "A record, with its type's fields",
+});
+
+export const partiesQuery = object({ ...SEARCH, party: uuid, ...PAGING });
+
+export const partiesResponse = itemsPage(object({ id: text, name: text, ...fieldProperties(['contact']) }));
+
+export const trucksQuery = object({ ...SEARCH, truck: uuid, ...PAGING });
+
+export const trucksResponse = itemsPage(object(fieldProperties(['id', 'reg_no'])));
