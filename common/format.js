@@ -47,6 +47,9 @@ export const formatMonth = (isoMonth) => `${monthName(isoMonth)} ${isoMonth.slic
 export const formatDate = (isoDate) =>
   `${Number(isoDate.slice(8))} ${shortMonthName(isoDate)} ${isoDate.slice(0, 4)}`;
 
+export const formatRange = ({ from, to }) =>
+  from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+
 const BY_KIND = {
   text: String,
   date: formatDate,

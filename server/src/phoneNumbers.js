@@ -1,8 +1,9 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { foldText } from '../../common/text.js';
 
 const HOME_COUNTRY = 'IN';
 const LONGEST_NUMBER = 17;
-const RUN_OF_DIGITS = /\+?\d[\d\s().\p{Pd}]*/gu;
+const RUN_OF_DIGITS = /\+?\d[\d ().-]*/g;
 const GROUP_OF_DIGITS = /\+?\d+/g;
 // A mobile number, one with its trunk prefix, or a toll-free one. Any other needs its country code.
 const DIALLED_AS_WRITTEN = /^(?:[6-9]\d{9}$|0[1-9]|18[06]0)/;
@@ -27,7 +28,7 @@ function numberAtStart(groups) {
  */
 export function findPhoneNumbers(text) {
   const found = new Set();
-  for (const run of (text ?? '').match(RUN_OF_DIGITS) ?? []) {
+  for (const run of foldText(text ?? '').match(RUN_OF_DIGITS) ?? []) {
     const groups = run.match(GROUP_OF_DIGITS);
     while (groups.length > 0) {
       const number = numberAtStart(groups);
