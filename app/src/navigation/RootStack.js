@@ -1,9 +1,9 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo, useEffect, useMemo, useState } from 'react';
+import { sessionStore } from '../api/session';
 import { useCompany } from '../hooks/useCompany';
 import { t } from '../i18n/translate';
-import { sessionStore } from '../services/session';
 import { palette } from '../theme/palette';
 import { clearAddress } from './clearAddress';
 import { stateAfterCompanySwitch } from './companySwitch';
