@@ -1,24 +1,11 @@
-import { formatNumber, safeFileName } from '../../../common/format';
-import { MAX_PAGE_SIZE, PAGE_SIZE } from '../../../common/limits';
-import { cachedReply, fetchCsv, fetchFresh } from '../api/replies';
+import { formatNumber } from '../../../common/format';
 import { isUnreachable } from '../api/http';
-import { resources } from '../api/resources';
+import { cachedReply, fetchFresh } from '../api/replies';
+import { resources, withParams } from '../api/resources';
 import { t } from '../i18n/translate';
-import { shareCsv, sharePdf } from './files';
-import { tablePdf } from './pdf/tablePdf';
-
-// A table says what to fetch (`resource`), how to lay it out (`columns`, `totals`, `groupNote`, `footnote`)
-// and how to head it (`title`, `subject`, `filters`, and `day` when it covers only that of its range).
-
-export const TOO_LONG_FOR_PDF = 'too_long_for_pdf';
-
-function fileNameOf({ title, subject, day, resource, today }, extension) {
-  const { from, to } = resource.params;
-  return safeFileName(
-    [title, day ?? (from ? `${from} to ${to}` : today), subject].filter(Boolean).join(' '),
-    extension,
-  );
-}
+import { downloadExport } from './download';
+import { shareFile, sharePdf } from './files';
+import { reportPdf } from './pdf/reportPdf';
 
 export async function fetchLetterhead(companyId, signal) {
   const profile = resources.profile(companyId);
@@ -31,21 +18,23 @@ export async function fetchLetterhead(companyId, signal) {
   }
 }
 
-export async function exportPdf(table, { signal, onProgress }) {
-  const [{ body, fetchedAt }, company] = await Promise.all([
-    fetchFresh(table.resource, { pages: MAX_PAGE_SIZE / PAGE_SIZE, signal }),
-    fetchLetterhead(table.resource.companyId, signal),
-  ]);
-  if (body.next_page) throw Object.assign(new Error(TOO_LONG_FOR_PDF), { code: TOO_LONG_FOR_PDF });
-  onProgress(t('export.building'));
-  const named = { ...table, subject: table.subjectIn?.(body) ?? table.subject };
-  const fileName = fileNameOf(named, 'pdf');
-  await sharePdf(tablePdf(named, body, { company, fetchedAt, fileName }), signal);
+/** Every row of a list or a report, with what its heading needs. It is never cached. */
+export function fetchForPrint(resource, signal) {
+  return fetchFresh({ ...withParams(resource, { format: 'print' }), expects: 'scope' }, { signal });
 }
 
-export async function exportCsv(table, { signal, onProgress }) {
-  const onDownloadProgress = ({ loaded }) =>
-    onProgress(t('export.received', { size: formatNumber(Math.ceil(loaded / 1024)) }));
-  const text = await fetchCsv(table.resource, { signal, onDownloadProgress });
-  await shareCsv({ fileName: fileNameOf(table, 'csv'), text });
+/** Fetches every row of `resource` in one of EXPORT_FORMATS, and opens the share sheet. `onProgress` takes a line of copy. */
+export async function shareExport(resource, format, { signal, onProgress }) {
+  onProgress(t('export.fetching'));
+  if (format === 'print') {
+    const reply = await fetchForPrint(resource, signal);
+    onProgress(t('export.building'));
+    await sharePdf(reportPdf(reply), signal);
+    return;
+  }
+
+  const reportBytes = (bytes) =>
+    onProgress(t('export.received', { size: formatNumber(Math.ceil(bytes / 1024)) }));
+  const download = await downloadExport(resource, format, { signal, onProgress: reportBytes });
+  if (!signal.aborted) await shareFile(download, format);
 }

@@ -1,3 +1,8 @@
+import { http } from '../api/http';
+
+// The largest export over a slow mobile link takes far longer than a screen's figures may.
+const DOWNLOAD_TIMEOUT_MS = 300000;
+
 let printFrame = null;
 let downloadUrl = null;
 
@@ -6,9 +11,22 @@ export async function deleteExports() {
   if (downloadUrl) URL.revokeObjectURL(downloadUrl);
 }
 
-export async function shareCsv({ fileName, text }) {
+/** Downloads to a blob, whatever the reply's status. */
+export async function receiveFile(url, { headers, signal, onProgress }) {
+  const response = await http.get(url, {
+    headers,
+    signal,
+    responseType: 'blob',
+    timeout: DOWNLOAD_TIMEOUT_MS,
+    validateStatus: null,
+    onDownloadProgress: ({ loaded }) => onProgress(loaded),
+  });
+  return { status: response.status, headers: response.headers, file: response.data };
+}
+
+export async function shareFile({ file, fileName }) {
   await deleteExports();
-  downloadUrl = URL.createObjectURL(new Blob([text], { type: 'text/csv' }));
+  downloadUrl = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href: downloadUrl, download: fileName }).click();
 }
 

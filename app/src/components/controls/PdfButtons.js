@@ -6,8 +6,8 @@ import { printPdf, sharePdf } from '../../services/files';
 import { toast } from '../../services/toast';
 import ActionButton from './ActionButton';
 
-/** Share and Print for the `paper` of the record in `query`. */
-export default function PdfButtons({ query, paper, shareLabel }) {
+/** Share and Print for the record in `query`, which `buildPdf` lays out. */
+export default function PdfButtons({ query, paper, buildPdf = paper, shareLabel }) {
   const task = useTask();
 
   function start(name, deliver) {
@@ -16,9 +16,9 @@ export default function PdfButtons({ query, paper, shareLabel }) {
         query.latest(),
         fetchLetterhead(query.body.company_id, signal),
       ]);
-      if (!signal.aborted) await deliver(paper(body, { company, fetchedAt }), signal);
+      if (!signal.aborted) await deliver(buildPdf(body, { company, fetchedAt }), signal);
     };
-    task.run(name, job, () => toast(t('export.failed.pdf')));
+    task.run(name, job, () => toast(t('export.failed.print')));
   }
 
   return (

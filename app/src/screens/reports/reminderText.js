@@ -1,36 +1,41 @@
-import { formatField } from '../../../../common/books/columns';
-import { formatDate, formatMoney } from '../../../../common/format';
+import { formatDate, formatMoney, isZero } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
-import { creditLines } from './credits';
 
-// A message is read on a phone; the total covers every invoice, however many are named.
-const INVOICES_NAMED = 15;
-
-function invoiceLine(invoice) {
-  const values = {
+function invoiceText(invoice) {
+  const text = t('reminder.invoice', {
     invoice: invoice.invoice_no,
-    amount: formatField('outstanding', invoice),
-    date: formatField('due_date', invoice),
-  };
-  const late = invoice.days_overdue > 0 ? ` (${plural('report.daysOverdue', invoice.days_overdue)})` : '';
-  return t('reminder.invoice', values) + late;
+    amount: formatMoney(invoice.outstanding),
+    date: formatDate(invoice.due_date),
+  });
+  return invoice.days_overdue > 0 ? `${text} (${plural('report.daysOverdue', invoice.days_overdue)})` : text;
 }
 
-/** The message for the one party in an Outstanding reply. */
-export function reminderText(company, { as_of: asOf, groups: [{ label, totals, rows }] }) {
-  const unnamed = totals.count - Math.min(rows.length, INVOICES_NAMED);
-  const paragraphs = [
-    t('reminder.greeting', { party: label }),
-    plural('reminder.total', totals.count, {
-      amount: formatMoney(totals.outstanding),
+function requestText({ amounts, invoices, asOf }) {
+  if (isZero(amounts.payable)) return t('reminder.nothingToPay');
+  const allAreDue = invoices.every((invoice) => invoice.due_date <= asOf);
+  return t(allAreDue ? 'reminder.pay' : 'reminder.payWhenDue', { amount: formatMoney(amounts.payable) });
+}
+
+/**
+ * The paragraphs that go before and after the list of invoices, in the message and in the PDF.
+ * @param {import('./reminder').Reminder} reminder
+ */
+export function reminderParagraphs(reminder) {
+  const { company, party, asOf, invoices, amounts } = reminder;
+  const before = [
+    party.name.trim() ? t('reminder.greeting', { party: party.name }) : t('reminder.greetingUnnamed'),
+    plural('reminder.total', invoices.length, {
+      amount: formatMoney(amounts.unpaid),
       date: formatDate(asOf),
     }),
-    [
-      ...rows.slice(0, INVOICES_NAMED).map(invoiceLine),
-      ...(unnamed ? [t('reminder.more', { count: unnamed })] : []),
-    ].join('\n'),
-    ...creditLines('reminder', totals),
-    t('reminder.closing', { company }),
   ];
-  return paragraphs.join('\n\n');
+  const credits = ['on_account', 'overpaid']
+    .filter((credit) => !isZero(amounts[credit]))
+    .map((credit) => t(`reminder.${credit}`, { amount: formatMoney(amounts[credit]) }));
+  return { before, after: [...credits, requestText(reminder), company.name] };
+}
+
+export function reminderText(reminder) {
+  const { before, after } = reminderParagraphs(reminder);
+  return [...before, reminder.invoices.map(invoiceText).join('\n'), ...after].join('\n\n');
 }

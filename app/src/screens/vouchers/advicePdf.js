@@ -1,30 +1,37 @@
 import { column } from '../../../../common/books/columns';
-import { safeFileName } from '../../../../common/format';
+import { recordFileName } from '../../../../common/exports/fileName';
 import { plural, t } from '../../i18n/translate';
+import { factStrip, paragraph, sumBlock } from '../../services/pdf/blocks';
+import { pdfDocument } from '../../services/pdf/document';
+import { IN_PRINT, printedFacts, recordRow, totalRow } from '../../services/pdf/rows';
+import { table } from '../../services/pdf/table';
 import { voucherSum } from '../../utils/sums';
-import { joinWithDots, factsOf } from '../../utils/text';
-import { markup } from '../../services/pdf/markup';
-import { dataRow, factStrip, ON_PAPER, paper, sumBlock, table, totalRow } from '../../services/pdf/page';
+import { joinWithDots } from '../../utils/text';
+
+const FACTS = ['payee', 'payee_pan', 'voucher_no', 'date', 'mode'].map((field) => column(field));
 
 // The truck owner reads this, and the customer, rate or freight would give away the company's margin.
-const COLUMNS = ['date', 'reg_no', 'challan_no', 'destination', 'net_wt'].map((field) => column(field));
+const COLUMNS = ['date', 'reg_no', 'challan_no', 'destination', 'net_wt', 'hire'].map((field) =>
+  column(field),
+);
 
-export function advicePdf(voucher, details) {
-  const { trips, trip_totals: totals } = voucher;
-  const rows = [
-    trips.map((trip) => dataRow(COLUMNS, trip)),
-    totalRow(COLUMNS, plural('count.trips', totals.count), totals),
-  ];
-  return paper({
-    ...details,
-    title: t('paper.advice'),
-    fileName: safeFileName(voucher.voucher_no, 'pdf'),
-    content: [
-      factStrip(factsOf(['payee', 'voucher_no', 'date', 'mode'], voucher)),
-      trips.length
-        ? table(joinWithDots(details.company.name, voucher.payee, voucher.voucher_no), COLUMNS, rows)
-        : markup`<p class="muted">${t('voucher.noTrips')}</p>`,
-      sumBlock(voucherSum(voucher, ON_PAPER), voucher.net),
+function tripsBlock({ trips, trip_totals: totals }) {
+  if (trips.length === 0) return paragraph(t('voucher.noTrips'), { isMuted: true });
+  const rows = trips.map((trip) => recordRow(COLUMNS, trip));
+  return table(COLUMNS, [...rows, totalRow(COLUMNS, plural('count.trips', totals.count), totals)]);
+}
+
+export function advicePdf(voucher, { company, fetchedAt }) {
+  return pdfDocument({
+    company,
+    fetchedAt,
+    title: t('pdf.advice'),
+    subject: joinWithDots(voucher.voucher_no, voucher.payee),
+    fileName: recordFileName(voucher.voucher_no),
+    blocks: [
+      factStrip(printedFacts(FACTS, voucher)),
+      tripsBlock(voucher),
+      sumBlock(voucherSum(voucher, IN_PRINT), voucher.net),
     ],
   });
 }

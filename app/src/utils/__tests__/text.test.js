@@ -1,4 +1,4 @@
-import { amountInWords } from '../amountInWords';
+import { amountInWords } from '../../services/pdf/amountInWords';
 import { callLink, mailLink } from '../contactLinks';
 
 test.each([

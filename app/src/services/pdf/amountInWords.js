@@ -1,5 +1,5 @@
 import { toWords } from 'to-words/en-IN';
-import { isNegative, unsigned } from '../../../common/format';
+import { isNegative, unsigned } from '../../../../common/format';
 
 const CRORE = 10000000n;
 
