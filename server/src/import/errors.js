@@ -1,5 +1,11 @@
 /** A refused import. The app shows the message, so it names files and never paths. */
-export class ImportError extends Error {}
+export class ImportError extends Error {
+  /** `isTransient` says that the cause, such as a lock, may pass without the file's changing. */
+  constructor(message, { isTransient = false, ...options } = {}) {
+    super(message, options);
+    this.isTransient = isTransient;
+  }
+}
 
 /**
  * Something that the importer cannot tell and will not guess.

@@ -4,10 +4,12 @@
  * @property {string[]} headers What offices call its column, besides the field's own name. The template
  *   uses the first.
  * @property {string[]} vagueHeaders Headers that mean this field only where no column has a plainer one.
+ * @property {{ header: string, field: string }} [beside] A vague header that needs another field's column.
  * @property {'money' | 'weight' | 'litres' | 'quantity' | 'rate' | 'price' | 'percent'} [measure] What a
  *   number counts. A weight is in tonnes and a rate is per tonne; a price is per anything.
  * @property {number} [places] A number's decimal places in its table.
  * @property {number} [digits] The most digits that its table holds before the point.
+ * @property {boolean} [creditIsNegative] Dr and Cr are its sign, not only the side of the ledger.
  * @property {string[]} [values] The modes that its table holds.
  * @property {boolean} [nullable] Missing is null, where other fields have zero or blank text.
  * @property {boolean} [sheetOnly] It is read to work out something else, and rows do not hold it.
@@ -28,11 +30,14 @@ function fieldOf(traits) {
   return (headers, vagueHeaders) => ({ ...traits, headers: list(headers), vagueHeaders: list(vagueHeaders) });
 }
 
+const MONEY = { type: 'number', measure: 'money', places: 2, digits: 14 };
+
 const date = fieldOf({ type: 'date' });
 const text = fieldOf({ type: 'text' });
 const status = fieldOf({ type: 'status' });
 const mode = fieldOf({ type: 'mode', values: ['cash', 'bank'] });
-const money = fieldOf({ type: 'number', measure: 'money', places: 2, digits: 14 });
+const money = fieldOf(MONEY);
+const debt = fieldOf({ ...MONEY, creditIsNegative: true });
 const weight = fieldOf({ type: 'number', measure: 'weight', places: 3, digits: 12 });
 const litres = fieldOf({ type: 'number', measure: 'litres', places: 3, digits: 12 });
 const quantity = fieldOf({ type: 'number', measure: 'quantity', places: 3, digits: 12 });
@@ -40,6 +45,8 @@ const rate = fieldOf({ type: 'number', measure: 'rate', places: 4, digits: 10 })
 const price = fieldOf({ type: 'number', measure: 'price', places: 4, digits: 10 });
 const percent = fieldOf({ type: 'number', measure: 'percent', places: 4, digits: 10 });
 const nullable = (field) => ({ ...field, nullable: true });
+// Away from a tare weight, "Gross" and "Net" are as likely to be rupees.
+const besideTare = (header, field) => ({ ...field, beside: { header, field: 'tare_wt' } });
 const sheetOnly = (field) => ({ ...field, sheetOnly: true });
 
 // Short forms (No, Amt, Wt, Qty, Dt, Vch, Inv) match their long ones, so each header is listed one way.
@@ -82,18 +89,18 @@ export const KINDS = {
         'To Place, To City, To Station, To Location, Unloading Point, Delivery Place, Station, Place',
       ),
       material: text('Material, Material Name', 'Goods, Commodity, Product, Product Name, Item, Item Name'),
-      gross_wt: weight('Gross Weight, Loaded Weight', 'Gross'),
+      gross_wt: besideTare('Gross', weight('Gross Weight, Loaded Weight')),
       tare_wt: weight('Tare Weight, Empty Weight, Tare'),
-      net_wt: weight(
-        'Net Weight, Weight',
-        'Net, Quantity, Net Quantity, Actual Weight, Tonnage, Tonnes, Tons, MT',
+      net_wt: besideTare(
+        'Net',
+        weight('Net Weight, Weight', 'Quantity, Net Quantity, Actual Weight, Tonnage, Tonnes, Tons, MT'),
       ),
       challan_no: text(
         'Challan No, Challan, LR No, GCN No',
         'LR, GR No, CN No, DC No, Bilty No, Consignment No, Docket No',
       ),
       slip_no: text('Slip No, Ticket No, Slip, Loading Slip, Loading Slip No', 'Weighment Slip No, RST No'),
-      rate: rate('Rate, Freight Rate', 'Party Rate'),
+      rate: rate('Rate, Freight Rate', 'Party Rate, Freight'),
       freight: money(
         'Freight, Fare, Revenue, Freight Amount, Freight Charges',
         'Amount, Total Freight, Party Freight, Trip Amount, Total Amount, Total',
@@ -192,7 +199,7 @@ export const KINDS = {
       status: status('Status', 'Invoice Status, Billing Status, Bill Status'),
       taxable: money(
         'Taxable Value, Taxable Amount',
-        'Assessable Value, Basic Amount, Sub Total, Sale Amount, Value, Freight, Freight Amount',
+        'Assessable Value, Basic Amount, Sub Total, Sale Amount, Value, Freight, Freight Amount, Amount',
       ),
       cgst: tax('CGST', 'Central Tax, Central Tax Amount'),
       sgst: tax('SGST', 'State Tax, State Tax Amount, SGST/UTGST, UTGST, State/UT Tax'),
@@ -205,7 +212,7 @@ export const KINDS = {
         money('Paid, Paid Amount, Amount Paid, Received, Amount Received, Received Amount, Payment Received'),
       ),
       balance: sheetOnly(
-        money(
+        debt(
           'Balance, Balance Amount, Balance Due, Outstanding, Outstanding Amount',
           'Pending, Pending Amount, Amount Due, Due Amount',
         ),

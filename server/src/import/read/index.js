@@ -46,6 +46,7 @@ export async function readSource(path, settings = {}) {
     );
   }
 
+  onProgress?.({ step: 'opening' });
   const reader = startReader();
   const complaints = text(reader.stderr);
   const sheets = [];
@@ -54,11 +55,15 @@ export async function readSource(path, settings = {}) {
       signal?.throwIfAborted();
       let reply = null;
       if (message.type === 'ready') reply = { path, name, options, remembered };
-      if (message.type === 'progress') onProgress?.(message.progress);
       if (message.type === 'question') reply = await ask(message.question);
       if (message.type === 'sheet') sheets.push({ ...message.sheet, rows: [] });
-      if (message.type === 'rows') sheets.at(-1).rows.push(...message.rows);
-      if (message.type === 'refused') throw new ImportError(message.reason);
+      if (message.type === 'rows') {
+        const sheet = sheets.at(-1);
+        sheet.rows.push(...message.rows);
+        onProgress?.({ step: 'reading', sheet: sheet.name, done: sheet.rows.length, total: message.total });
+      }
+      if (message.type === 'refused')
+        throw new ImportError(message.reason, { isTransient: message.isTransient });
       if (message.type === 'done') {
         return { ...message.source, name, savedAt: new Date(message.source.savedAt), sheets };
       }

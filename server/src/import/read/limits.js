@@ -5,6 +5,9 @@ const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_BYTES = 50 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 500 * MEGABYTE;
 export const MAX_ROWS = 500_000;
+/** Rows beyond the limit that a file may have for its titles, header and totals. */
+export const ROOM_FOR_HEADINGS = 20;
+export const MAX_COLUMNS = 16_384;
 export const MAX_HEAP_MEGABYTES = 2048;
 
 /** How many cells or rows a message or summary lists. */
@@ -23,3 +26,16 @@ export const tooManyRows = (name) =>
 
 export const needsTooMuchMemory = (name) =>
   tooLarge(`${name} needs over the limit of ${MAX_HEAP_MEGABYTES} MB of memory to read`);
+
+export const tooManyColumns = (name) =>
+  new ImportError(
+    `${name} has a row of over ${MAX_COLUMNS.toLocaleString('en-US')} cells, which no spreadsheet holds.`,
+  );
+
+export const damaged = (name) =>
+  new ImportError(
+    `${name} is damaged, half-written or not a workbook. Open it in Excel and save it again as .xlsx.`,
+  );
+
+export const passwordProtected = (name) =>
+  new ImportError(`${name} is password-protected. Save a copy without the password, and import that.`);

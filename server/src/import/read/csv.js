@@ -1,0 +1,58 @@
+import Papa from 'papaparse';
+import { ImportError } from '../errors.js';
+import { countKnownHeaders } from './headerRow.js';
+import { MAX_COLUMNS, MAX_ROWS, ROOM_FOR_HEADINGS, tooManyColumns, tooManyRows } from './limits.js';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 64 * 1024;
+
+// Papa Parse's own guess goes by even row lengths, which titles and amounts such as 1,20,000 mislead.
+function chooseSeparator(text) {
+  const trials = SEPARATORS.map((delimiter) => {
+    const { data } = Papa.parse(text.slice(0, SAMPLE_LENGTH), { delimiter, newline: '\n', preview: 100 });
+    const wordCells = (cells) => cells.filter((cell) => /^\D+$/.test(cell)).length;
+    return {
+      delimiter,
+      known: Math.max(1, ...data.map(countKnownHeaders)),
+      words: Math.max(0, ...data.map(wordCells)),
+    };
+  });
+  return trials.sort((a, b) => b.known - a.known || b.words - a.words)[0].delimiter;
+}
+
+/** @returns {import('./cells.js').Grid} */
+export function csvGrid(savedText, name) {
+  // Files that were added to by several programs mix their line endings. Excel shows no "sep=" line.
+  const text = savedText.replace(/\r+\n?/g, '\n').replace(/^sep=.\n/i, '');
+  const separator = chooseSeparator(text);
+  const rows = [];
+  let count = 0;
+  let filled = 0;
+
+  Papa.parse(text, {
+    delimiter: separator,
+    newline: '\n',
+    // Its fast mode would split the whole text before the limits are checked.
+    fastMode: false,
+    step({ data: cells, errors }) {
+      count += 1;
+      if (errors.length > 0) {
+        throw new ImportError(
+          `${name} has a quotation mark out of place in row ${count}, or is cut short there. Mend it, or save it again.`,
+        );
+      }
+      if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
+      if (cells.every((cell) => cell === '')) return;
+      filled += 1;
+      if (filled > MAX_ROWS + ROOM_FOR_HEADINGS) throw tooManyRows(name);
+      rows[count - 1] = cells;
+    },
+  });
+  return {
+    name: '',
+    rows,
+    merges: [],
+    separator,
+    endsMidLine: rows.length === count && !text.endsWith('\n'),
+  };
+}
