@@ -4,6 +4,10 @@ import { root } from './workspace.js';
 
 const cluster = await startPostgres({ settings: { fsync: 'off' } });
 const env = { ...process.env, TEST_DATABASE_URL: cluster.url };
-const { status } = spawnSync('npm', ['run', 'test:server'], { cwd: root, stdio: 'inherit', env });
+const { status } = spawnSync(process.execPath, ['scripts/runTests.js', 'server'], {
+  cwd: root,
+  stdio: 'inherit',
+  env,
+});
 await cluster.stop();
 process.exitCode = status ?? 1;

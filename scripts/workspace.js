@@ -1,5 +1,5 @@
 // These scripts run before anything is installed, so they use only Node's own modules.
-import { spawn, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
@@ -10,7 +10,6 @@ export const appDir = path.join(root, 'app');
 export const command = path.join(root, 'server/bin/fleet-dashboard.js');
 
 const expoCli = path.join(appDir, 'node_modules/expo/bin/cli');
-const expoEnv = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Runs a program to its end, and exits with it if it fails. */
 export function run(program, args, { env, ...options } = {}) {
@@ -28,17 +27,7 @@ export function run(program, args, { env, ...options } = {}) {
 }
 
 export const expo = (args, env) =>
-  run(process.execPath, [expoCli, ...args], { cwd: appDir, env: { ...expoEnv, ...env } });
-
-/** Starts the server beside this script, for as long as the script runs. */
-export function serveInBackground(env) {
-  const server = spawn(process.execPath, [command, 'serve'], {
-    cwd: root,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, ...env },
-  });
-  process.on('exit', () => server.kill());
-}
+  run(process.execPath, [expoCli, ...args], { cwd: appDir, env: { EXPO_NO_TELEMETRY: '1', ...env } });
 
 function filesUnder(name) {
   if (!statSync(name).isDirectory()) return [name];
