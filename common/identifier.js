@@ -1,16 +1,27 @@
-const EMAIL = /^[^\s@\p{Cc}]+@[^\s@.\p{Cc}]+(\.[^\s@.\p{Cc}]+)+$/u;
-const MAX_EMAIL_LENGTH = 254;
-const PHONE = /^\+?\d{10,15}$/;
-// Spaces, hyphens and dashes, and the invisible direction marks that address books copy with a number.
-const PHONE_SEPARATORS = /[\s\-\u2010-\u2015\u200e\u200f\u202a-\u202e]/g;
-const INDIAN_PREFIX = /^(?:91|0)(?=\d{10}$)/;
+import { foldText, phoneDigits } from './text.js';
 
-/** The one spelling of an email address or phone number that accounts are kept under, or null. */
+const EMAIL = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
+const MAX_EMAIL_LENGTH = 254;
+const CONTROL_CHARACTER = /\p{Cc}/u;
+const PHONE_DIGITS = /^\d{10,15}$/;
+const PLUS_AFTER_A_DIGIT = /\d.*\+/;
+// Dialled in place of "+" before a country's code.
+const INTERNATIONAL_PREFIX = /^00(?=[1-9]\d{9})/;
+
+function normaliseEmail(folded) {
+  // As it is copied from a link or from a mail's header.
+  const email = folded.replace(/^mailto:|^<|>$/g, '').toLowerCase();
+  return email.length <= MAX_EMAIL_LENGTH && EMAIL.test(email) ? email : null;
+}
+
+function normalisePhone(folded) {
+  const digits = (phoneDigits(folded) ?? '').replace(INTERNATIONAL_PREFIX, '');
+  return PHONE_DIGITS.test(digits) && !PLUS_AFTER_A_DIGIT.test(folded) ? digits : null;
+}
+
+/** The one spelling of an email address or phone number, however it was typed or pasted, or null. */
 export function normaliseIdentifier(text) {
-  const trimmed = text.trim();
-  if (trimmed.includes('@')) {
-    return trimmed.length <= MAX_EMAIL_LENGTH && EMAIL.test(trimmed) ? trimmed.toLowerCase() : null;
-  }
-  const phone = trimmed.replace(PHONE_SEPARATORS, '');
-  return PHONE.test(phone) ? phone.replace('+', '').replace(INDIAN_PREFIX, '') : null;
+  if (CONTROL_CHARACTER.test(text.replace(/\s/g, ''))) return null;
+  const folded = foldText(text);
+  return folded.includes('@') ? normaliseEmail(folded) : normalisePhone(folded);
 }

@@ -4,7 +4,7 @@ import { createQueues } from '../http/queues.js';
 import { loginRequest, refreshRequest, signInReply } from '../schemas/accounts.js';
 import { replies } from '../schemas/basics.js';
 import { logIn } from '../services/accounts/login.js';
-import { endSignIn, renewSignIn } from '../services/accounts/tokens.js';
+import { endSignIn, renewSignIn, sessionExpired } from '../services/accounts/tokens.js';
 
 // Hashing is slow on purpose, so one network must not be able to take every thread.
 const LOGINS_AT_ONCE_PER_NETWORK = 2;
@@ -35,11 +35,13 @@ export async function authRoutes(app, { db, clock }) {
     return enqueue(network, abandoned, () => logIn(db, { ...body, network }, clock()));
   });
 
-  app.post(
-    '/auth/refresh',
-    describe('Swap a refresh token for new tokens', refreshRequest),
-    async ({ body }) => db.quickWrite((trx) => renewSignIn(trx, body.refresh_token, clock())),
-  );
+  const refreshOptions = describe('Swap a refresh token for new tokens', refreshRequest);
+  app.post('/auth/refresh', refreshOptions, async ({ body }) => {
+    const signIn = await db.quickWrite((trx) => renewSignIn(trx, body.refresh_token, clock()));
+    // Refused only after the commit, which may have ended a sign-in.
+    if (!signIn) throw sessionExpired();
+    return signIn;
+  });
 
   await app.register(logoutRoute, { db });
 }

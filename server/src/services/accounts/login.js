@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import { ApiError } from '../../errors.js';
-import { passwordMatches } from './secrets.js';
+import { hashPassword, passwordMatches } from './secrets.js';
 import { countAttempt, recordSuccess } from './throttle.js';
 import { startSignIn } from './tokens.js';
-import { findUser, parseIdentifier } from './users.js';
+import { findUsers, parseIdentifier } from './users.js';
 
 const EXPIRING_TABLES = ['accounts.login_failures', 'accounts.known_networks', 'accounts.sign_ins'];
 
@@ -19,14 +19,22 @@ async function forgetExpired(db, now) {
   }
 }
 
+async function userWithPassword(users, password) {
+  // The same work for an unknown account, so that timing does not reveal who has one.
+  if (users.length === 0) await hashPassword(password);
+  for (const user of users) {
+    if (await passwordMatches(user.password_hash, password)) return user;
+  }
+  throw wrongCredentials();
+}
+
 export async function logIn(db, { identifier, password, network }, now) {
   const attempt = { identifier: parseIdentifier(identifier), network };
-  const user = await db.quickWrite(async (trx) => {
-    await countAttempt(trx, attempt, now);
-    return findUser(trx, identifier);
-  });
+  const users = await db.autocommit((connection) => findUsers(connection, identifier));
+  const userIds = users.map(({ id }) => id);
+  await db.quickWrite((trx) => countAttempt(trx, { ...attempt, userIds }, now));
   await db.autocommit((connection) => forgetExpired(connection, now));
-  if (!(await passwordMatches(user?.password_hash, password))) throw wrongCredentials();
+  const user = await userWithPassword(users, password);
 
   return db.quickWrite(async (trx) => {
     const signIn = await startSignIn(trx, user, now);

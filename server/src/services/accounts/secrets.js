@@ -23,9 +23,4 @@ const canonical = (password) => password.normalize('NFKC');
 
 export const hashPassword = (password) => hash(canonical(password), COST);
 
-/** Without a stored hash it does the same work, so that timing does not reveal who has an account. */
-export async function passwordMatches(storedHash, password) {
-  if (storedHash) return verify(storedHash, canonical(password));
-  await hashPassword(password);
-  return false;
-}
+export const passwordMatches = (storedHash, password) => verify(storedHash, canonical(password));

@@ -22,15 +22,15 @@ function tooManyAttempts(until, now) {
   return new ApiError('too_many_attempts', message, { retryAfterSeconds });
 }
 
-async function readHistory(trx, { identifier, network }, now) {
+async function readHistory(trx, { identifier, network, userIds }, now) {
   const live = sql`accounts.login_failures where expires_at > ${now}`;
   const { rows } = await sql`
     select count(*) as accounts_tried, min(expires_at) as first_expiry,
       (select coalesce(sum(failures), 0) from ${live} and identifier_hash = ${digest(identifier)})
         as account_failures,
       exists(
-        select from accounts.known_networks k join accounts.users u on u.id = k.user_id
-        where u.identifier = ${identifier} and k.network = ${network} and k.expires_at > ${now}
+        select from accounts.known_networks k
+        where k.user_id = any(${userIds}) and k.network = ${network} and k.expires_at > ${now}
       ) as known
     from ${live} and network = ${network}`.execute(trx);
   return rows[0];

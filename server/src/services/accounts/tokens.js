@@ -36,9 +36,21 @@ export async function startSignIn(trx, user, now) {
   return rows[0] ? issuePair(trx, { signInId: rows[0].id, user, now }) : null;
 }
 
+/** Retires every pair of the sign-in but `pair` and its latest successors, which a phone may yet receive. */
+async function retireOtherPairs(trx, pair) {
+  await sql`
+    update accounts.token_pairs set retired = true
+    where sign_in_id = ${pair.sign_in_id} and not retired and id <> ${pair.id} and id not in (
+      select id from accounts.token_pairs
+      where sign_in_id = ${pair.sign_in_id} and not retired and parent_id = ${pair.id}
+      order by id desc limit ${MAX_UNUSED_SUCCESSORS - 1}
+    )`.execute(trx);
+}
+
 /**
- * Swaps a refresh token for a new pair. The reply may be lost on its way, so the used token stays
- * good until one of its successors is used; that retires it and the successors that never arrived.
+ * Swaps a refresh token for a new pair, or gives null. The reply may be lost on its way, so the used
+ * token stays good until one of its successors is used; that retires it and its other successors.
+ * A retired token that comes back shows that two devices hold the sign-in, which then ends for both.
  */
 export async function renewSignIn(trx, refreshToken, now) {
   const pairOf = sql`accounts.token_pairs where refresh_hash = ${digest(refreshToken)}`;
@@ -49,20 +61,18 @@ export async function renewSignIn(trx, refreshToken, now) {
     where u.id = s.user_id and s.expires_at > ${now} and s.id = (select sign_in_id from ${pairOf})
     returning u.id, u.identifier, u.display_name`.execute(trx);
   const [user] = renewed.rows;
-  const [pair] = (await sql`select id, sign_in_id from ${pairOf}`.execute(trx)).rows;
-  if (!user || !pair) throw sessionExpired();
+  if (!user) return null;
 
-  await sql`
-    delete from accounts.token_pairs
-    where sign_in_id = ${pair.sign_in_id} and id <> ${pair.id} and id not in (
-      select id from accounts.token_pairs
-      where sign_in_id = ${pair.sign_in_id} and parent_id = ${pair.id}
-      order by id desc limit ${MAX_UNUSED_SUCCESSORS - 1}
-    )`.execute(trx);
+  const [pair] = (await sql`select id, sign_in_id, retired from ${pairOf}`.execute(trx)).rows;
+  if (pair.retired) {
+    await trx.deleteFrom('accounts.sign_ins').where('id', '=', pair.sign_in_id).execute();
+    return null;
+  }
+  await retireOtherPairs(trx, pair);
   return issuePair(trx, { signInId: pair.sign_in_id, parentId: pair.id, user, now });
 }
 
-/** An expired access token will do: signing out must not need a refresh first. */
+/** An expired or retired access token will do: signing out must not need a refresh first. */
 export async function endSignIn(trx, accessToken) {
   const { numAffectedRows } = await sql`
     delete from accounts.sign_ins
@@ -78,7 +88,8 @@ export async function identify(trx, accessToken, now) {
       array(select company_id::text from accounts.memberships m where m.user_id = s.user_id) as "companyIds"
     from accounts.token_pairs p
     join accounts.sign_ins s on s.id = p.sign_in_id
-    where p.access_hash = ${digest(accessToken)} and p.access_expires_at > ${now}`.execute(trx);
+    where p.access_hash = ${digest(accessToken)} and p.access_expires_at > ${now}
+      and not p.retired`.execute(trx);
   if (!rows[0]) throw sessionExpired();
   return rows[0];
 }

@@ -21,12 +21,23 @@ function hashNewPassword(password) {
   return hashPassword(password);
 }
 
-export function findUser(trx, identifier) {
-  return trx
-    .selectFrom('accounts.users')
-    .selectAll()
-    .where('identifier', '=', parseIdentifier(identifier))
-    .executeTakeFirst();
+/**
+ * The accounts that `text` names, the closest spelling first. Release 1.0.0 stored some identifiers
+ * with their prefix or invisible characters, so two accounts may share one number.
+ */
+export async function findUsers(trx, text) {
+  const identifier = parseIdentifier(text);
+  const asTyped = identifier.includes('@') ? text.trim().toLowerCase() : text.replace(/\D/g, '');
+  const { rows } = await sql`
+    select * from accounts.users
+    where strpos(identifier, ${identifier}) > 0 or octet_length(identifier) > length(identifier)
+    order by identifier = ${asTyped} desc, identifier = ${identifier} desc, identifier`.execute(trx);
+  return rows.filter((user) => normaliseIdentifier(user.identifier) === identifier);
+}
+
+export async function findUser(trx, identifier) {
+  const [user] = await findUsers(trx, identifier);
+  return user;
 }
 
 export async function requireUser(trx, identifier) {
@@ -37,6 +48,8 @@ export async function requireUser(trx, identifier) {
 
 export async function addUser(trx, { identifier, name, password }) {
   if (!name.trim()) throw new Error('The name must not be blank.');
+  const alreadyExists = new Error(`An account for ${identifier} already exists.`);
+  if (await findUser(trx, identifier)) throw alreadyExists;
   const user = await trx
     .insertInto('accounts.users')
     .values({
@@ -47,17 +60,17 @@ export async function addUser(trx, { identifier, name, password }) {
     .onConflict((conflict) => conflict.doNothing())
     .returning(['id', 'identifier', 'display_name'])
     .executeTakeFirst();
-  if (!user) throw new Error(`An account for ${identifier} already exists.`);
+  if (!user) throw alreadyExists;
   return user;
 }
 
 /** Also ends every sign-in made with the old password, and lifts any wait after failed logins. */
 export async function changePassword(trx, identifier, password) {
-  const { id, identifier: stored } = await requireUser(trx, identifier);
+  const { id } = await requireUser(trx, identifier);
   const passwordHash = await hashNewPassword(password);
   await trx.updateTable('accounts.users').set('password_hash', passwordHash).where('id', '=', id).execute();
   await trx.deleteFrom('accounts.sign_ins').where('user_id', '=', id).execute();
-  await resetThrottling(trx, { id, identifier: stored });
+  await resetThrottling(trx, { id, identifier: parseIdentifier(identifier) });
 }
 
 export async function removeUser(trx, identifier) {
