@@ -52,6 +52,7 @@ export function readSettings(env) {
   return {
     databaseUrl: given('DATABASE_URL') && parseDatabaseUrl(given('DATABASE_URL')),
     dataDir: given('DATA_DIR') ?? '.data',
+    namesDatabase: Boolean(given('DATABASE_URL') || given('DATA_DIR')),
     host: given('HOST') ?? '127.0.0.1',
     port: parsePort(given('PORT') ?? '4000'),
     timeZone: parseTimeZone(given('BUSINESS_TIME_ZONE') ?? 'Asia/Kolkata'),

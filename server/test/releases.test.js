@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
-import { sql } from 'kysely';
-import { connectPglite } from '../src/db/embedded.js';
+import { connectPglite } from '../src/db/embedded/index.js';
 import { connectPostgres } from '../src/db/postgres.js';
-import { BUSINESS_TABLES } from '../src/services/accounts/desktop.js';
+import { BUSINESS_TABLES } from '../src/db/tables.js';
 import { createFolder } from './support/command.js';
 import { createTestDatabase } from './support/database.js';
 import { listOperations, urlOf, validValues } from './support/operations.js';
@@ -29,10 +28,11 @@ async function restore(dump, { databaseUrl, dataDir }) {
     ? connectPostgres(databaseUrl)
     : await connectPglite(path.join(dataDir, 'pglite'));
   try {
-    await sql.raw(`${dump}; set search_path = public`).execute(connection.writer);
+    await connection.writer.query(`${dump}; set search_path = public`);
     const tables = {};
-    for (const table of TABLES)
-      tables[table] = await connection.writer.selectFrom(table).selectAll().execute();
+    for (const table of TABLES) {
+      tables[table] = (await connection.writer.query(`select * from ${table}`)).rows;
+    }
     return tables;
   } finally {
     await connection.close();

@@ -6,6 +6,7 @@ it('defaults to an embedded database on loopback, and takes a blank setting as u
   assert.deepEqual(readSettings({ DATABASE_URL: '', PORT: ' ' }), {
     databaseUrl: undefined,
     dataDir: '.data',
+    namesDatabase: false,
     host: '127.0.0.1',
     port: 4000,
     timeZone: 'Asia/Kolkata',

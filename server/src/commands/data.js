@@ -9,14 +9,14 @@ import { describeFailure, print } from './output.js';
 import { printDemoSignIn } from './serve.js';
 
 export async function migrateCommand(settings) {
-  const db = await openConfigured(settings);
+  const db = await openConfigured(settings, { mayCreate: true });
   await db.close();
   print('The schema is up to date.');
 }
 
 export async function demoCommand(settings) {
   const today = todayIn(settings.timeZone, new Date());
-  await inTransaction(settings, (trx) => loadDemo(trx, today));
+  await inTransaction(settings, (trx) => loadDemo(trx, today), { mayCreate: true });
   print(`The demo companies have records up to ${today}.`);
   printDemoSignIn();
 }

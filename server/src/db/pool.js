@@ -6,9 +6,10 @@ const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.DATE, (text) => text);
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-// Set on every connection, so that a cluster's or a role's own defaults cannot change an answer.
-const SESSION_SETTINGS = {
+/** Set on every connection, so that a cluster's or a role's own defaults cannot change an answer. */
+export const SESSION_SETTINGS = {
   search_path: 'public',
+  client_encoding: 'UTF8',
   datestyle: 'ISO, YMD',
   timezone: 'UTC',
   jit: 'off',
@@ -29,7 +30,7 @@ function dropWhenSilent(pool, milliseconds) {
   pool.on('release', (_, client) => client.connection.stream.setTimeout(0));
 }
 
-/** Kysely over a pg pool. Both drivers come through here, so they read and write values alike. */
+/** A pg pool. Both kinds of database come through here, so they read and write values alike. */
 export function createPool(config, { statementTimeoutMs = 0 } = {}) {
   const setUp = Object.entries({ ...SESSION_SETTINGS, statement_timeout: statementTimeoutMs })
     .map(([name, value]) => `set ${name} = '${value}'`)
@@ -37,5 +38,9 @@ export function createPool(config, { statementTimeoutMs = 0 } = {}) {
   const onConnect = (client) => client.on('error', ignore).query(setUp);
   const pool = new pg.Pool({ ...config, types, onConnect }).on('error', ignore);
   if (statementTimeoutMs) dropWhenSilent(pool, statementTimeoutMs + SILENCE_GRACE_MS);
+  return pool;
+}
+
+export function createKysely(pool) {
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }

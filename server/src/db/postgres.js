@@ -15,10 +15,16 @@ export function connectPostgres(connectionString) {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
   };
-  const pools = {
-    reader: createPool({ ...config, max: 16 }, REQUEST_LIMITS),
-    quick: createPool({ ...config, max: 4 }, REQUEST_LIMITS),
-    writer: createPool({ ...config, max: 4, idleTimeoutMillis: 1000 }),
+  const reader = createPool({ ...config, max: 16 }, REQUEST_LIMITS);
+  const quick = createPool({ ...config, max: 4 }, REQUEST_LIMITS);
+  const writer = createPool({ ...config, max: 4, idleTimeoutMillis: 1000 });
+  return {
+    reader,
+    quick,
+    writer,
+    // If PostgreSQL cannot be asked, giving up the connection at least frees its place in the pool.
+    cancel: ({ client, processId }) =>
+      quick.query('select pg_cancel_backend($1)', [processId]).catch(() => client.end()),
+    close: () => Promise.all([reader.end(), quick.end(), writer.end()]),
   };
-  return { ...pools, close: () => Promise.all(Object.values(pools).map((pool) => pool.destroy())) };
 }

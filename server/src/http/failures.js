@@ -1,4 +1,4 @@
-import { isOutage } from '../db/outage.js';
+import { isDiskFull, isOutage } from '../db/outage.js';
 import { ApiError } from '../errors.js';
 import { describeValidation } from './validation.js';
 
@@ -11,6 +11,13 @@ function toApiError(error, request) {
 
   // Only these fields: a database error's other fields can quote the values of a row.
   const cause = { code: error.code, message: error.message };
+  if (isDiskFull(error)) {
+    request.log.error({ cause }, 'disk full');
+    return new ApiError(
+      'unavailable',
+      "The server's disk is full. Nothing is lost; ask for space to be freed.",
+    );
+  }
   if (isOutage(error)) {
     request.log.warn({ cause }, 'database unavailable');
     return new ApiError('unavailable', 'The database is not answering. Try again shortly.');

@@ -1,10 +1,12 @@
 import { todayIn } from '../../../common/dates.js';
+import { retryWhileLocked } from '../db/snapshot.js';
 import { ApiError } from '../errors.js';
 import { bearerToken } from '../http/bearer.js';
 import { createDownloads } from '../http/downloads.js';
 import { createQueues } from '../http/queues.js';
 import { companyList, companyProfile } from '../schemas/accounts.js';
 import { object, replies, text, uuid } from '../schemas/basics.js';
+import { companyExists } from '../services/accounts/memberships.js';
 import { identify } from '../services/accounts/tokens.js';
 import { findOwningCompany, getCompanyProfile, listMemberCompanies } from '../services/companies.js';
 import { companyRoutes, recordRoutes } from './books/index.js';
@@ -20,10 +22,10 @@ const profileRoute = {
   handle: ({ trx, companyId }) => getCompanyProfile(trx, companyId),
 };
 
+const notAMember = () => new ApiError('not_a_member', 'You are not a member of this company.');
+
 function requireMembership(user, companyId) {
-  if (!user.companyIds.includes(companyId)) {
-    throw new ApiError('not_a_member', 'You are not a member of this company.');
-  }
+  if (!user.companyIds.includes(companyId)) throw notAMember();
 }
 
 function describe({ summary, params, query, response, csv }) {
@@ -43,9 +45,19 @@ function describe({ summary, params, query, response, csv }) {
 export async function scopedRoutes(app, { db, clock, timeZone }) {
   const enqueue = createQueues(READS_AT_ONCE_PER_USER);
   const sendCsv = createDownloads();
-  const read = (request, work) => enqueue(request.user.id, request.abandoned, () => db.read(work));
-  const run = (route, { params, query }, trx, companyId) =>
-    route.handle({ trx, companyId, params, query, today: todayIn(timeZone, clock()) });
+
+  function read({ user, abandoned }, work) {
+    return retryWhileLocked(abandoned, () => enqueue(user.id, abandoned, () => db.read(work, abandoned)));
+  }
+
+  function download(request, reply, work) {
+    const { abandoned } = request;
+    return retryWhileLocked(abandoned, () => sendCsv(request, reply, () => db.read(work, abandoned)));
+  }
+
+  function run(route, { params, query }, trx, companyId) {
+    return route.handle({ trx, companyId, params, query, today: todayIn(timeZone, clock()) });
+  }
 
   app.decorateRequest('user', null);
   app.addHook('onRequest', async (request) => {
@@ -54,8 +66,8 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
   });
 
   const listSchema = { summary: "The signed-in user's companies, by name", response: replies(companyList) };
-  app.get('/companies', { schema: listSchema }, async ({ user }) => ({
-    items: await db.autocommit((trx) => listMemberCompanies(trx, user.id)),
+  app.get('/companies', { schema: listSchema }, async (request) => ({
+    items: await read(request, (trx) => listMemberCompanies(trx, request.user.id)),
     time_zone: timeZone,
   }));
 
@@ -64,8 +76,12 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
     app.get(`/companies/:id${route.path}`, options, async (request, reply) => {
       const companyId = request.params.id.toLowerCase();
       requireMembership(request.user, companyId);
-      const work = (trx) => run(route, request, trx, companyId);
-      if (route.csv && request.query.format === 'csv') return sendCsv(request, reply, () => db.read(work));
+      async function work(trx) {
+        // A membership outlasts its company, which the desktop may insert again.
+        if (!(await companyExists(trx, companyId))) throw notAMember();
+        return run(route, request, trx, companyId);
+      }
+      if (route.csv && request.query.format === 'csv') return download(request, reply, work);
       return read(request, work);
     });
   }

@@ -14,7 +14,7 @@ import { createTestDatabase } from './database.js';
 export async function startServer({ now = '2027-01-06T06:30:00Z', databaseUrl, dataDir, ...options } = {}) {
   let time = new Date(now);
   const scratch = databaseUrl || dataDir ? undefined : await createTestDatabase();
-  const db = await openDatabase({ databaseUrl: databaseUrl ?? scratch?.url, dataDir });
+  const db = await openDatabase({ databaseUrl: databaseUrl ?? scratch?.url, dataDir, isServer: true });
   const app = await buildApp({
     db,
     clock: () => time,

@@ -1,19 +1,5 @@
 import { sql } from 'kysely';
-
-export const BUSINESS_TABLES = [
-  'companies',
-  'trucks',
-  'drivers',
-  'parties',
-  'trips',
-  'fuel_entries',
-  'bills',
-  'bill_trips',
-  'invoices',
-  'invoice_lines',
-  'vouchers',
-  'receipts',
-];
+import { BUSINESS_TABLES } from '../../db/tables.js';
 
 /** Lets an existing PostgreSQL role write the business tables, provided it cannot reach accounts. */
 export async function grantDesktop(trx, roleName) {
@@ -37,10 +23,9 @@ export async function grantDesktop(trx, roleName) {
     );
   }
   const role = sql.id(roleName);
+  const tables = sql.join(BUSINESS_TABLES.map(sql.table));
   await sql`
     grant connect on database ${sql.id(rows[0].database)} to ${role};
     grant usage on schema public to ${role};
-    grant select, insert, update, delete on ${sql.join(BUSINESS_TABLES.map(sql.table))} to ${role}`.execute(
-    trx,
-  );
+    grant select, insert, update, delete, truncate on ${tables} to ${role}`.execute(trx);
 }

@@ -2,6 +2,15 @@ import { requireUser } from './users.js';
 
 export const ROLES = ['owner', 'staff'];
 
+export async function companyExists(trx, companyId) {
+  const company = await trx
+    .selectFrom('companies')
+    .select('id')
+    .where('id', '=', companyId)
+    .executeTakeFirst();
+  return company !== undefined;
+}
+
 /** Adds the user to the company, or changes the role of one who is already in it. */
 export async function addMember(trx, { identifier, companyId, role }) {
   const user = await requireUser(trx, identifier);
