@@ -1,4 +1,5 @@
 import { todayIn } from '../../../common/dates.js';
+import { EXPORT_FORMATS } from '../../../common/exports/formats.js';
 import { retryWhileLocked } from '../db/snapshot.js';
 import { ApiError } from '../errors.js';
 import { bearerToken } from '../http/bearer.js';
@@ -28,13 +29,17 @@ function requireMembership(user, companyId) {
   if (!user.companyIds.includes(companyId)) throw notAMember();
 }
 
-function describe({ summary, params, query, response, csv }) {
-  const content = { 'application/json': { schema: response }, 'text/csv': { schema: text } };
+function describe({ summary, params, query, response }) {
+  const content = {
+    'application/json': { schema: response },
+    [EXPORT_FORMATS.csv.contentType]: { schema: text },
+    [EXPORT_FORMATS.xlsx.contentType]: { schema: { ...text, format: 'binary' } },
+  };
   return {
     summary,
     params: object({ id: uuid, ...params?.properties }),
     ...(query && { querystring: query }),
-    response: replies(csv ? { content } : response),
+    response: replies(query?.properties.format ? { content } : response),
   };
 }
 
@@ -44,15 +49,10 @@ function describe({ summary, params, query, response, csv }) {
  */
 export async function scopedRoutes(app, { db, clock, timeZone }) {
   const enqueue = createQueues(READS_AT_ONCE_PER_USER);
-  const sendCsv = createDownloads();
+  const sendExport = createDownloads({ read, clock, timeZone });
 
   function read({ user, abandoned }, work) {
     return retryWhileLocked(abandoned, () => enqueue(user.id, abandoned, () => db.read(work, abandoned)));
-  }
-
-  function download(request, reply, work) {
-    const { abandoned } = request;
-    return retryWhileLocked(abandoned, () => sendCsv(request, reply, () => db.read(work, abandoned)));
   }
 
   function run(route, { params, query }, trx, companyId) {
@@ -81,8 +81,8 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
         if (!(await companyExists(trx, companyId))) throw notAMember();
         return run(route, request, trx, companyId);
       }
-      if (route.csv && request.query.format === 'csv') return download(request, reply, work);
-      return read(request, work);
+      const isExport = route.query?.properties.format && request.query.format in EXPORT_FORMATS;
+      return isExport ? sendExport(request, reply, work) : read(request, work);
     });
   }
 
@@ -90,8 +90,9 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
     app.get(`/${route.table}/:id`, { schema: describe(route) }, async (request) =>
       read(request, async (trx) => {
         const companyId = await findOwningCompany(trx, route.table, request.params.id);
-        if (!companyId)
+        if (!companyId) {
           throw new ApiError('not_found', 'This record does not exist. It may have been deleted.');
+        }
         requireMembership(request.user, companyId);
         return run(route, request, trx, companyId);
       }),
