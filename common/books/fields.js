@@ -35,6 +35,7 @@ const TEXTS = {
   party_name: { kind: 'text', title: 'Party' },
   customer_name: { kind: 'text', title: 'Customer' },
   contact: { kind: 'text', title: 'Contact', nullable: true },
+  phones: { kind: 'texts', title: 'Phone numbers' },
   payee: { kind: 'text', title: 'Payee' },
   owner: { kind: 'text', title: 'Owner', nullable: true },
   payee_pan: { kind: 'text', title: 'PAN', nullable: true },
@@ -73,6 +74,7 @@ const CHOICES = {
   mode: { kind: 'text', title: 'Mode', choices: { cash: 'Cash', bank: 'Bank', credit: 'Credit' } },
   status: { kind: 'text', title: 'Status', choices: { billed: 'Billed', non_billed: 'Non-billed' } },
   mismatch: { kind: 'flag', title: 'Check', choices: { true: 'Does not add up' } },
+  pan_missing: { kind: 'flag', title: 'PAN', choices: { true: 'No PAN' } },
   partial: { kind: 'flag', title: 'Partial', choices: { true: 'Yes' } },
 };
 
@@ -134,6 +136,7 @@ const AMOUNTS = {
   outstanding: { kind: 'money', title: 'Outstanding' },
   on_account: { kind: 'money', title: 'On account' },
   overpaid: { kind: 'money', title: 'Overpaid' },
+  unpaid: { kind: 'money', title: 'Unpaid' },
   payable: { kind: 'money', title: 'Payable today' },
   overdue: { kind: 'money', title: 'Overdue' },
   not_due: { kind: 'money', title: 'Not due' },

@@ -5,7 +5,8 @@ const INVOICE_AMOUNTS = ['taxable', 'cgst', 'sgst', 'igst', 'total', 'paid'];
 const VOUCHER_AMOUNTS = ['gross', 'tds', 'diesel_deduction', 'net'];
 const VOUCHER_FIGURES = ['count', ...VOUCHER_AMOUNTS, 'cash_net', 'bank_net', 'mismatch_count', 'difference'];
 const VOUCHER_FILTERS = [VOUCHER_MODE, VOUCHER_HAS, PAYEE];
-const SUMMARY_COLUMNS = ['voucher_count', ...VOUCHER_AMOUNTS];
+const PAYEE_COLUMNS = ['voucher_count', ...VOUCHER_AMOUNTS, 'pan', 'tds_percent'];
+const PERIOD_COLUMNS = ['voucher_count', ...VOUCHER_AMOUNTS, 'tds_percent', 'from', 'to', 'partial'];
 
 /**
  * The lists of the Transactions tab, by their path under a company.
@@ -42,7 +43,17 @@ export const LISTS = {
     lead: 'net',
     order: '-date',
     figures: VOUCHER_FIGURES,
-    columns: ['date', 'voucher_no', 'payee', 'trucks', 'mode', ...VOUCHER_AMOUNTS, 'mismatch'],
+    columns: [
+      'date',
+      'voucher_no',
+      'payee',
+      'trucks',
+      'mode',
+      ...VOUCHER_AMOUNTS,
+      'mismatch',
+      'pan',
+      'tds_percent',
+    ],
     filters: VOUCHER_FILTERS,
     sorts: ['date', ...VOUCHER_AMOUNTS],
   },
@@ -51,9 +62,9 @@ export const LISTS = {
     lead: 'net',
     figures: VOUCHER_FIGURES,
     by: {
-      payee: { title: 'Vouchers by payee', lines: 'payee', order: '-tds', columns: SUMMARY_COLUMNS },
-      month: { title: 'Vouchers by month', lines: 'month', order: 'label', columns: SUMMARY_COLUMNS },
-      quarter: { title: 'Vouchers by quarter', lines: 'quarter', order: 'label', columns: SUMMARY_COLUMNS },
+      payee: { title: 'Vouchers by payee', lines: 'payee', order: '-tds', columns: PAYEE_COLUMNS },
+      month: { title: 'Vouchers by month', lines: 'month', order: 'label', columns: PERIOD_COLUMNS },
+      quarter: { title: 'Vouchers by quarter', lines: 'quarter', order: 'label', columns: PERIOD_COLUMNS },
     },
     filters: VOUCHER_FILTERS,
     sorts: ['label', 'count', ...VOUCHER_AMOUNTS],

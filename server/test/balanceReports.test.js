@@ -155,3 +155,80 @@ test("a debtor's contact is the party's, or else that of its latest invoice with
   ]);
   assert.deepEqual(pluck((await company.report('outstanding')).groups, 'contact'), ['111', '222', null]);
 });
+
+test("a debtor's phones are the numbers in its contact", async () => {
+  const company = await office.newCompany();
+  await company.add('invoices', { total: 1, contact: 'Pune 411019, 98220 33333 / 98220 44444' });
+  assert.deepEqual((await company.report('outstanding')).groups[0].phones, ['9822033333', '9822044444']);
+});
+
+test('a reminder leaves out whatever is dated after today', async () => {
+  const company = await office.newCompany();
+  const nextWeek = '2027-01-13';
+  await company.addAll('invoices', [
+    { total: 10000 },
+    { total: 7000, date: nextWeek },
+    { total: -300, date: nextWeek },
+  ]);
+  await company.add('receipts', { amount: 5000, date: nextWeek });
+  const [{ totals, reminder }] = (await company.report('outstanding')).groups;
+  assert.deepEqual([totals.outstanding, totals.on_account], ['17000.00', '0.00']);
+  assert.deepEqual(reminder, { unpaid: '10000.00', overpaid: '0.00', payable: '10000.00' });
+});
+
+test('credit notes and money on account leave nothing payable, whatever the search', async () => {
+  const company = await office.newCompany();
+  await company.addAll('invoices', [{ total: 9000 }, { total: 1000, invoice_no: 'INV-7' }, { total: -4000 }]);
+  await company.add('receipts', { amount: 6000 });
+  const [{ reminder }] = (await company.report('outstanding', { q: 'INV-7' })).groups;
+  assert.deepEqual(reminder, { unpaid: '10000.00', overpaid: '4000.00', payable: '0.00' });
+});
+
+test("the cash book finds a receipt by its invoice's number", async () => {
+  const company = await office.newCompany();
+  const invoice = await company.add('invoices', { invoice_no: 'INV-104' });
+  await company.addAll('receipts', [
+    { amount: 700, mode: 'cash', invoice_id: invoice.id },
+    { amount: 50, mode: 'cash' },
+  ]);
+  for (const query of [{ q: 'inv-104' }, { q: 'works inv104', match: 'loose' }]) {
+    const { totals } = await company.report('cash', query);
+    assert.deepEqual([totals.cash_in, totals.closing], ['700.00', '750.00']);
+  }
+});
+
+test('a page names the row before it, which shows that an entry has moved although no total has', async () => {
+  const company = await office.newCompany();
+  const days = ['2026-12-01', '2026-12-02', '2026-12-03', '2026-12-04'];
+  const [first, second, third] = await company.addAll(
+    'receipts',
+    days.map((date) => ({ date, amount: 100, mode: 'cash' })),
+  );
+  const page = (number) => company.report('cash', { ...DECEMBER, page: number, page_size: 2 });
+  const shown = await page(1);
+  assert.deepEqual([shown.follows, (await page(2)).follows], [null, second.id]);
+
+  await office.server.sql("update receipts set date = '2026-12-20' where id = $1", [first.id]);
+  const next = await page(2);
+  assert.deepEqual([next.totals, next.follows], [shown.totals, third.id]);
+});
+
+test('an empty report gives the date of its newest record up to today', async () => {
+  const company = await office.newCompany();
+  await company.addAll('receipts', [{ date: '2026-08-14', mode: 'cash' }, { date: '2026-09-30' }]);
+  await company.addAll('fuel_entries', [
+    { date: '2026-07-01', mode: 'cash' },
+    { date: '2027-03-01', mode: 'cash' },
+  ]);
+  await company.add('bills', { date: '2027-03-01' });
+  const replies = [
+    await company.report('cash'),
+    await company.report('bill-register'),
+    await company.get('/vouchers'),
+  ];
+  assert.deepEqual(pluck(replies, 'has_records', 'latest_date'), [
+    [true, '2026-08-14'],
+    [true, null],
+    [false, null],
+  ]);
+});

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { drillParams } from '../../common/reports/layout.js';
 import { EXPECTED_REPORTS } from './books/expectedReports.js';
 import { pluck, rowsOf, TODAY, useOffice } from './books/office.js';
 
@@ -22,7 +23,11 @@ test('every report of an empty company has zero totals and no groups', async () 
       next_page: null,
     });
     for (const [figure, value] of Object.entries(totals)) {
-      assert.match(String(value), figure.endsWith('_rate') ? /^null$/ : /^0(\.0+)?$/, `${name} ${figure}`);
+      assert.match(
+        String(value),
+        /_(rate|percent)$/.test(figure) ? /^null$/ : /^0(\.0+)?$/,
+        `${name} ${figure}`,
+      );
     }
   }
 });
@@ -36,7 +41,13 @@ test("Transport Summary's totals follow the search", async () => {
     { truck_id: y.id, freight: 7500 },
   ]);
   const report = await company.report('transport-summary', { q: 'X' });
-  assert.deepEqual(report.totals, { trips: 2, net_wt: '0.000', freight: '22500.00' });
+  assert.deepEqual(report.totals, {
+    trips: 2,
+    net_wt: '0.000',
+    freight: '22500.00',
+    fuel_amount: '0.00',
+    fuel_percent: '0.0',
+  });
   assert.deepEqual(pluck(report.groups, 'key', 'label'), [['all', '']]);
 });
 
@@ -51,6 +62,78 @@ test('the average rate is weighted, on the line and at the top', async () => {
     pluck([report.totals, ...rowsOf(report)], 'avg_rate', 'min_rate', 'max_rate'),
     Array(2).fill(['425.00', '400.0000', '500.0000']),
   );
+});
+
+test('a fixed freight counts in the freight, and in none of the rates', async () => {
+  const company = await office.newCompany();
+  await company.addAll('trips', [
+    { destination: 'Pune', net_wt: 10, rate: 500, freight: 5000 },
+    { destination: 'Pune', freight: 9000 },
+    { destination: 'Pune', net_wt: 12, freight: 700 },
+    { destination: 'Wai', rate: 80, freight: 80 },
+  ]);
+  const report = await company.report('destination');
+  const [pune, wai] = rowsOf(report);
+  const behindPune = await company.report('destination', { drill: pune.drill });
+  assert.deepEqual(
+    pluck([report.totals, pune, behindPune.totals, wai], 'freight', 'avg_rate', 'min_rate', 'max_rate'),
+    [
+      ['14780.00', '500.00', '500.0000', '500.0000'],
+      ['14700.00', '500.00', '500.0000', '500.0000'],
+      ['14700.00', '500.00', '500.0000', '500.0000'],
+      ['80.00', null, null, null],
+    ],
+  );
+});
+
+test("Transport Summary sets the listed trucks' fuel against their freight", async () => {
+  const company = await office.newCompany();
+  const [busy, unpaid, idle] = await company.addAll('trucks', [
+    { reg_no: 'A' },
+    { reg_no: 'B' },
+    { reg_no: 'C' },
+  ]);
+  const [{ party_id: party }] = await company.addAll('trips', [
+    { truck_id: busy.id, freight: 20000 },
+    { truck_id: busy.id, freight: 10000 },
+    { truck_id: unpaid.id },
+  ]);
+  await company.addAll('fuel_entries', [
+    { truck_id: busy.id, amount: 6735 },
+    { truck_id: busy.id, amount: 999, date: '2026-12-31' },
+    { truck_id: unpaid.id, amount: 3265 },
+    { truck_id: idle.id, amount: 888 },
+  ]);
+  const fuelOf = (...totals) => pluck(totals, 'fuel_amount', 'fuel_percent');
+  const report = await company.report('transport-summary');
+  assert.deepEqual(fuelOf(report.totals, ...rowsOf(report)), [
+    ['10000.00', '33.3'],
+    ['6735.00', '22.5'],
+    ['3265.00', null],
+  ]);
+  for (const query of [{ party }, { drill: busy.id }]) {
+    assert.deepEqual(fuelOf((await company.report('transport-summary', query)).totals), [[null, null]]);
+  }
+});
+
+test("a pump's heading under a search for one truck opens only that truck's entries", async () => {
+  const company = await office.newCompany();
+  const truck = await company.add('trucks', { reg_no: 'KA 22 C 4410' });
+  await company.addAll('fuel_entries', [{ truck_id: truck.id, amount: 37470 }, { amount: 304540 }]);
+  const params = { by: 'pump', q: '4410' };
+  const [pump] = (await company.report('diesel', params)).groups;
+  const entries = await company.report('diesel', drillParams('diesel', params, pump.drill));
+  assert.deepEqual([pump.totals.amount, entries.totals.amount], ['37470.00', '37470.00']);
+});
+
+test('a party or a truck with a blank name still has a label', async () => {
+  const company = await office.newCompany();
+  const truck = await company.add('trucks', { reg_no: '' });
+  const party = await company.add('parties', { name: ' \u200b' });
+  await company.add('trips', { truck_id: truck.id, party_id: party.id });
+  const [group] = (await company.report('pending-challan')).groups;
+  const [line] = rowsOf(await company.report('transport-summary'));
+  assert.deepEqual([group.label, line.label], ['(blank)', '(blank)']);
 });
 
 test('Diesel keeps cash and credit apart, by truck or by pump', async () => {

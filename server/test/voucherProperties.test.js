@@ -102,7 +102,10 @@ for (const [seed, [filter, passes]] of FILTERS.entries()) {
           const lines = await allItems(company, '/vouchers/summary', { ...query, by }, totals);
           const parts = split(vouchers);
           assert.equal(lines.length, parts.length);
-          for (const [i, { key, label, from, to, partial, ...figures }] of lines.entries()) {
+          for (const [
+            i,
+            { key, label, from, to, partial, pan, pan_missing, tds_percent, ...figures },
+          ] of lines.entries()) {
             if (by === 'month')
               assert.equal(
                 partial,

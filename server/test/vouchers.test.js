@@ -136,7 +136,13 @@ test('a January voucher lists all its 500 December trips, oldest first', async (
   ]);
   const { net, tds_percent, trips, trip_totals } = await company.detail('vouchers', voucher);
   assert.deepEqual([net, tds_percent, trips.length, trips[0].date], ['14800.00', '1', 500, '2026-12-18']);
-  assert.deepEqual(trip_totals, { count: 500, net_wt: '10002.500', freight: '50.00', advance: '1500.00' });
+  assert.deepEqual(trip_totals, {
+    count: 500,
+    net_wt: '10002.500',
+    freight: '50.00',
+    advance: '1500.00',
+    hire: null,
+  });
 });
 
 test('a voucher with no trips and no gross has zero totals and no TDS share', async () => {
@@ -144,6 +150,60 @@ test('a voucher with no trips and no gross has zero totals and no TDS share', as
   const [empty, third] = await company.addAll('vouchers', [{}, { gross: 300, tds: 2 }]);
   const { tds_percent, trips, trip_totals } = await company.detail('vouchers', empty);
   assert.deepEqual([tds_percent, trips], [null, []]);
-  assert.deepEqual(trip_totals, { count: 0, net_wt: '0.000', freight: '0.00', advance: '0.00' });
+  assert.deepEqual(trip_totals, { count: 0, net_wt: '0.000', freight: '0.00', advance: '0.00', hire: null });
   assert.equal((await company.detail('vouchers', third)).tds_percent, '0.67');
+});
+
+test('two spellings of a quote are one payee, and either finds both', async () => {
+  const company = await office.newCompany();
+  const spellings = ["D'Souza Roadways", 'D’Souza Roadways'];
+  await company.addAll(
+    'vouchers',
+    spellings.map((payee) => ({ payee, tds: 200 })),
+  );
+  for (const q of spellings) {
+    const { items } = await company.get('/vouchers/summary', { by: 'payee', q });
+    assert.deepEqual(pluck(items, 'count', 'tds'), [[2, '400.00']]);
+  }
+});
+
+test("a payee's PAN is that of their latest voucher with one, on any date", async () => {
+  const company = await office.newCompany();
+  await company.addAll('vouchers', [
+    { payee: 'Patil', date: '2025-05-01', payee_pan: 'NEWPZ0000A' },
+    { payee: 'Patil', date: '2024-05-01', payee_pan: 'OLDPZ0000A' },
+    { payee: 'patil', gross: 20000, tds: 300, payee_pan: ' ' },
+    { payee: 'Khan', gross: 300, tds: 2 },
+    { payee: 'Om Sai' },
+  ]);
+  const { items } = await company.get('/vouchers/summary', { by: 'payee' });
+  assert.deepEqual(pluck(items, 'label', 'pan', 'pan_missing'), [
+    ['Patil', 'NEWPZ0000A', false],
+    ['Khan', null, true],
+    ['Om Sai', null, false],
+  ]);
+  assert.deepEqual(
+    pluck(await company.csv('/vouchers', { from: '2024-04-01', to: '2027-03-31' }), 'PAN', 'TDS %'),
+    [
+      ['', ''],
+      ['', '0.67'],
+      ['NEWPZ0000A', '1.5'],
+      ['NEWPZ0000A', ''],
+      ['OLDPZ0000A', ''],
+    ],
+  );
+});
+
+test('no PAN is missed in books that record none', async () => {
+  await (await office.newCompany()).add('vouchers', { payee_pan: 'AAAPZ0000A' });
+  const company = await office.newCompany();
+  await company.add('vouchers', PAID);
+  const { items } = await company.get('/vouchers/summary', { by: 'payee' });
+  assert.deepEqual(pluck(items, 'pan', 'pan_missing'), [[null, false]]);
+});
+
+test("a voucher with no payee is never given another's PAN", async () => {
+  const company = await office.newCompany();
+  await company.addAll('vouchers', [{ payee: '', payee_pan: 'AAAPZ0000A' }, { payee: '' }]);
+  assert.deepEqual(pluck(await company.csv('/vouchers'), 'PAN'), ['', 'AAAPZ0000A']);
 });

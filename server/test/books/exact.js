@@ -14,11 +14,13 @@ export const addUp = (rows, field) => rows.reduce((sum, row) => sum + exact(row[
 
 export const total = (rows, field, decimals) => written(addUp(rows, field), decimals);
 
-/** A quotient to the paisa, rounded half away from zero. */
-export function quotient(dividend, divisor) {
+/** A quotient, rounded half away from zero. */
+export function quotient(dividend, divisor, decimals = 2) {
   const size = (value) => (value < 0n ? -value : value);
-  const paise = (size(dividend) * 200n + size(divisor)) / (size(divisor) * 2n);
-  return written(paise * (dividend < 0n === divisor < 0n ? 100n : -100n));
+  const scale = 10n ** BigInt(decimals);
+  const units = (size(dividend) * 2n * scale + size(divisor)) / (size(divisor) * 2n);
+  const sign = dividend < 0n === divisor < 0n ? 1n : -1n;
+  return written((sign * units * 10000n) / scale, decimals);
 }
 
 const compare = (a, b) => Number(a > b) - Number(a < b);

@@ -54,11 +54,12 @@ const highestFreight = (parts) => sorted(parts, ({ rows }) => [-addUp(rows, 'fre
 const dayLabel = ({ date }) => new Date(date).toUTCString().slice(5, 16).replace(/^0/, '');
 
 function rates(rows) {
-  const inOrder = sorted(rows, (row) => [exact(row.rate)]);
-  const weight = addUp(rows, 'net_wt');
+  const rated = rows.filter((row) => exact(row.rate) !== 0n && exact(row.net_wt) !== 0n);
+  const inOrder = sorted(rated, (row) => [exact(row.rate)]);
+  const weight = addUp(rated, 'net_wt');
   return {
     ...haulage(rows),
-    avg_rate: weight === 0n ? null : quotient(addUp(rows, 'freight'), weight),
+    avg_rate: weight === 0n ? null : quotient(addUp(rated, 'freight'), weight),
     min_rate: inOrder[0]?.rate ?? null,
     max_rate: inOrder.at(-1)?.rate ?? null,
   };
@@ -138,7 +139,10 @@ export const EXPECTED_REPORTS = {
   account(books, { range, q }) {
     const accounts = sorted(books.parties, (party) => [folded(party.name), party.id])
       .filter((party) => finds(q, party, ['name']))
-      .map((party) => ({ label: party.name, records: expectedLedger(books, party.id, { range }) }))
+      .map((party) => ({
+        label: party.name.trim() || '(blank)',
+        records: expectedLedger(books, party.id, { range }),
+      }))
       .map((line) => ({ ...line, ...line.records.totals }))
       .filter((line) => line.records.groups.length > 0 || exact(line.opening) !== 0n);
     const groups = [
@@ -229,8 +233,8 @@ export const EXPECTED_REPORTS = {
     const byDebt = sorted(parties, ({ rows }) => [-addUp(rows, 'outstanding')]);
     const expected = report(byDebt, ageing, records('invoice', debt));
     for (const { key, totals } of expected.groups) {
-      const sum = (table, field) => addUp(where(books[table], 'party_id', key), field);
-      const spare = sum('receipts', 'amount') - sum('invoices', 'paid');
+      const received = where(books.receipts, 'party_id', key).filter((receipt) => receipt.date <= TODAY);
+      const spare = addUp(received, 'amount') - addUp(where(books.invoices, 'party_id', key), 'paid');
       totals.on_account = written(spare > 0n ? spare : 0n);
       const overpaid = where(books.invoices, 'party_id', key).filter(
         (row) => exact(row.paid) > exact(row.total),
@@ -240,8 +244,22 @@ export const EXPECTED_REPORTS = {
     return expected;
   },
 
-  'transport-summary': (books, asked) =>
-    report(asOne(matching(books.trips, asked, ['reg_no'])), haulage, (rows) =>
-      lines('trip', haulage, highestFreight(byName(rows, 'truck_id', 'reg_no')), (row) => row.reg_no),
-    ),
+  'transport-summary'(books, asked) {
+    const withoutFuel = (rows) => ({ ...haulage(rows), fuel_amount: null, fuel_percent: null });
+    function withFuel(rows) {
+      const isListed = (entry) => rows.some((trip) => trip.truck_id === entry.truck_id);
+      const fuel = addUp(inRange(books.fuel_entries, asked.range).filter(isListed), 'amount');
+      const freight = addUp(rows, 'freight');
+      const percent = freight === 0n ? null : quotient(100n * fuel, freight, 1);
+      return { ...haulage(rows), fuel_amount: written(fuel), fuel_percent: percent };
+    }
+    const figures = asked.party ? withoutFuel : withFuel;
+    return report(asOne(matching(books.trips, asked, ['reg_no'])), figures, (rows) => {
+      const trucks = highestFreight(byName(rows, 'truck_id', 'reg_no'));
+      return lines('trip', withoutFuel, trucks, (row) => row.reg_no).map((line, i) => ({
+        ...line,
+        ...figures(trucks[i].rows),
+      }));
+    });
+  },
 };

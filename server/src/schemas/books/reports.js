@@ -2,7 +2,7 @@ import { RECORD_FIELDS } from '../../../../common/books/records.js';
 import { layoutOf } from '../../../../common/reports/layout.js';
 import { REPORTS } from '../../../../common/reports/reports.js';
 import { text } from '../basics.js';
-import { fieldProperties, listOf, object, page, whole } from './fields.js';
+import { fieldProperties, listOf, object, page, totalsOf, whole } from './fields.js';
 import { listingQuery, oneOf } from './queries.js';
 
 const NAMES = Object.keys(REPORTS);
@@ -14,12 +14,18 @@ const ROW_FIGURES = fieldProperties(
   LAYOUTS.flatMap((layout) => layout.columns).filter((column) => column.isFigure && !column.ofGroup),
 );
 
+const namesake = {
+  ...whole,
+  description: 'Its number among the parties or trucks of that name, if there are several',
+};
+
 const row = {
   ...object({
     type: oneOf(...Object.keys(RECORD_FIELDS)),
     ...fieldProperties(Object.values(RECORD_FIELDS).flat()),
     label: text,
     drill: text,
+    namesake,
     ...FIGURES,
     ...ROW_FIGURES,
   }),
@@ -30,7 +36,9 @@ const group = object({
   key: text,
   label: text,
   drill: text,
-  ...fieldProperties(['contact']),
+  namesake,
+  ...fieldProperties(['contact', 'phones']),
+  reminder: totalsOf(['unpaid', 'overpaid', 'payable']),
   totals: object({ ...FIGURES, ...GROUP_FIGURES }),
   row_count: whole,
   rows: listOf(row),

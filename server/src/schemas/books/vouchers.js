@@ -18,5 +18,5 @@ export const voucherSummaryQuery = { ...listingQuery(SUMMARY), required: ['by'] 
 
 export const voucherSummaryResponse = pageOf({
   key: text,
-  ...fieldProperties([...summaryColumns, 'from', 'to', 'partial']),
+  ...fieldProperties([...summaryColumns, 'pan_missing']),
 });

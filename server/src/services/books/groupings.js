@@ -8,7 +8,7 @@ import { isUuid } from '../../../../common/books/ids.js';
 const BLANK = sql.lit('(blank)');
 const SPELLINGS_COMPARED = 9;
 
-export const keysOf = (entries) => sql`${entries.map(({ key }) => key)}::uuid[]`;
+export const keysOf = (entries) => sql`${[...new Set(entries.map(({ key }) => key))]}::uuid[]`;
 
 export const oneGroup = { key: "'all'::text", label: () => '', narrow: () => ({}) };
 
@@ -24,17 +24,30 @@ function byId(column, name) {
   return { column, key: column, name, narrow, isKey: isUuid };
 }
 
-export const byTruck = ({ owned }) =>
-  byId(
-    'truck_id',
-    sql`select reg_no as label, search_text as label_order from trucks where ${owned} and id = keys.key`,
-  );
+/** Trucks or parties, which go by id. Those that share a name are numbered as its `namesake` 1, 2 and so on. */
+function byRegister({ trx, owned }, { table, column, label, details = [] }) {
+  const register = sql`${sql.table(table)} where ${owned}`;
+  const name = sql`select case when search_text = '' then ${BLANK} else ${sql.ref(label)} end as label,
+      search_text as label_order
+    from ${register} and id = keys.key`;
 
-export const byParty = ({ owned }) =>
-  byId(
-    'party_id',
-    sql`select name as label, search_text as label_order from parties where ${owned} and id = keys.key`,
-  );
+  async function readDetails(entries) {
+    const fields = ['key', 'namesake', ...details].map((field) => sql.ref(field));
+    const { rows } = await sql`select ${sql.join(fields)} from (
+        select *, id as key,
+          case when count(*) over same_name > 1 then row_number() over (same_name order by id) end as namesake
+        from ${register} and search_text in (select search_text from ${register} and id = any(${keysOf(entries)}))
+        window same_name as (partition by search_text)) numbered`.execute(trx);
+    return rows.map((row) => ({ ...row, namesake: row.namesake ?? undefined }));
+  }
+  return { ...byId(column, name), details: [readDetails] };
+}
+
+export const byTruck = (request) =>
+  byRegister(request, { table: 'trucks', column: 'truck_id', label: 'reg_no' });
+
+export const byParty = (request) =>
+  byRegister(request, { table: 'parties', column: 'party_id', label: 'name', details: ['contact'] });
 
 function commonestSpelling(owned, table, column) {
   const key = sql.ref(`${column}_key`);
@@ -74,3 +87,9 @@ export async function readLabel({ trx }, grouping, key) {
     from (select ${key}::uuid as key) keys, lateral (${grouping.name}) name`.execute(trx);
   return rows[0]?.label ?? '';
 }
+
+/** A grouping whose groups or lines also get what `readDetails(entries)` finds for them. */
+export const withDetails = (grouping, readDetails) => ({
+  ...grouping,
+  details: [...(grouping.details ?? []), readDetails],
+});

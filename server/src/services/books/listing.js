@@ -12,7 +12,8 @@ const FILTER_NAMES = Object.values(DECLARATIONS).flatMap(({ filters = [] }) =>
 // Ignoring one of these would pass off the whole books as a part of them.
 const NEVER_IGNORED = new Set([...FILTER_NAMES, 'drill', 'rows', 'group', 'sort']);
 
-function refuseWhatCannotApply(layout, query) {
+/** `layout` needs only its `name`, and the `parameters` that it takes. */
+export function refuseWhatCannotApply(layout, query) {
   for (const name of NEVER_IGNORED) {
     if (query[name] === undefined || layout.parameters.includes(name)) continue;
     const isDrill = query.drill && layout.parameters.includes('drill');

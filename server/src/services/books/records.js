@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { FIELDS } from '../../../../common/books/fields.js';
 import { RECORD_FIELDS } from '../../../../common/books/records.js';
+import { latestPan, tdsPercent } from './tds.js';
 
 const TRUCK = { reg_no: 'select reg_no from trucks where id = record.truck_id' };
 const PARTY = { party_name: 'select name from parties where id = record.party_id' };
+const OWN_PAN = "nullif(fleet_tidy(record.payee_pan), '')";
 
 /** Each type of record: its table, and the SQL for those of its fields that are not simply that table's columns. */
 export const RECORDS = {
@@ -21,6 +23,9 @@ export const RECORDS = {
   voucher: {
     table: 'vouchers',
     computed: {
+      payee_pan: OWN_PAN,
+      pan: `coalesce(${OWN_PAN}, ${latestPan('record')})`,
+      tds_percent: tdsPercent('record.tds', 'record.gross'),
       mismatch: 'record.excess <> 0',
       trucks: `array(select distinct (select reg_no collate "C" from trucks where id = truck_id)
         from (select distinct truck_id from trips

@@ -44,4 +44,3 @@ export function readRequest(input, { allDates = false } = {}) {
     search: readSearch(trx, owned, query.q, query.match),
   };
 }
-export { pageSlice } from '../engine/page.js';

@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
-import { count, money, remainder } from '../engine/figures.js';
+import { count, derived, money, remainder } from '../engine/figures.js';
 import { answerExport, answerPage } from './answer.js';
-import { byPayee, oneGroup } from './groupings.js';
+import { byPayee, oneGroup, withDetails } from './groupings.js';
 import { readListing } from './listing.js';
 import { byMonth, byQuarter } from './periods.js';
 import { NEWEST_FIRST, OLDEST_FIRST } from './records.js';
 import { recordView } from './recordView.js';
 import { allOf } from './request.js';
+import { readPans, tdsPercent } from './tds.js';
 
 const HAS = { tds: 'tds <> 0', diesel: 'diesel_deduction <> 0', mismatch: 'excess <> 0' };
 
@@ -31,13 +32,11 @@ function voucherOrder({ by, descending }) {
   return sql`${sql.ref(by)} ${sql.raw(descending ? 'desc' : 'asc')}, ${NEWEST_FIRST}`;
 }
 
-const withSpans = (period, range) => ({
-  ...period,
-  details: (lines) => lines.map(({ key }) => ({ key, ...period.span(key, range) })),
-});
+const withSpans = (period, range) =>
+  withDetails(period, (lines) => lines.map(({ key }) => ({ key, ...period.span(key, range) })));
 
 const SUMMARY_LINES = {
-  payee: byPayee,
+  payee: (request) => withDetails(byPayee(request), (payees) => readPans(request, payees)),
   month: ({ range }) => withSpans(byMonth, range),
   quarter: ({ range }) => withSpans(byQuarter, range),
 };
@@ -59,7 +58,7 @@ export async function summariseVouchers(input) {
   const view = {
     from: sql`vouchers`,
     where: await matching(request),
-    figures,
+    figures: { ...figures, tds_percent: derived(tdsPercent('sum(tds)', 'sum(gross)')) },
     group: oneGroup,
     line: SUMMARY_LINES[request.query.by](request),
   };

@@ -5,16 +5,15 @@ const byKey = (entries) => new Map(entries.map((entry) => [entry.key, entry]));
 /** Gives groups or lines their labels, and whatever further details their grouping has. */
 async function describe(grouping, entries) {
   if (entries.length === 0) return [];
-  const details = byKey((await grouping.details?.(entries)) ?? []);
-  return entries.map((entry) => {
-    const { totals, ...fields } = details.get(entry.key) ?? {};
-    return {
-      ...entry,
-      ...fields,
-      label: entry.label ?? grouping.label(entry.key),
-      totals: { ...entry.totals, ...totals },
-    };
-  });
+  let described = entries.map((entry) => ({ ...entry, label: entry.label ?? grouping.label(entry.key) }));
+  for (const readDetails of grouping.details ?? []) {
+    const detailsByKey = byKey(await readDetails(described));
+    described = described.map((entry) => {
+      const details = detailsByKey.get(entry.key);
+      return { ...entry, ...details, totals: { ...entry.totals, ...details?.totals } };
+    });
+  }
+  return described;
 }
 
 async function readGroups(view, overview) {

@@ -31,9 +31,15 @@
  * @property {Sql} [name] A query for the `label` of `keys.key`, and the `label_order` that sorts it; or else
  * @property {(key: string) => string} [label] for keys that sort as their labels should
  * @property {string} [order] SQL that orders the keys when the view has no sort
- * @property {(entries: {key: string, totals: object}[]) => Promise<object[]>|object[]} [details] Further fields for
- *   the groups or lines of a slice, each with its `key`. Those under `totals` join the figures.
+ * @property {ReadDetails[]} [details]
  * @property {(key: string, groupKey: string) => string} [drill] What opens its records. A line's default is its key.
+ */
+
+/**
+ * Finds further fields for the groups or lines of a slice.
+ * @callback ReadDetails
+ * @param {{key: string, totals: object}[]} entries
+ * @returns {Promise<object[]>|object[]} Each with its `key`. Fields under `totals` join the figures.
  */
 
 /**

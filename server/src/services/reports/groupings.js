@@ -1,1 +1,0 @@
-export { byMonth } from '../books/periods.js';
