@@ -7,7 +7,7 @@ const office = useOffice();
 test('an empty company has zeros and twelve empty months', async () => {
   const { trips_by_month, ...figures } = await (await office.newCompany()).get('/dashboard');
   assert.deepEqual(figures, {
-    ...{ as_of: TODAY, has_records: false, from: '2027-01-01', to: '2027-01-31' },
+    ...{ as_of: TODAY, has_records: false, latest_date: null, from: '2027-01-01', to: '2027-01-31' },
     ...{ trip_income: '0.00', fuel_spend: '0.00', voucher_total: '0.00', bill_total: '0.00' },
     ...{ trip_count: 0, fuel_entry_count: 0, trucks_used: 0, drivers: 0 },
   });
@@ -38,6 +38,37 @@ test("the eight figures cover the whole current month, and only the company's ow
   assert.deepEqual(pluck(dashboard, 'trip_count', 'fuel_entry_count', 'trucks_used', 'drivers'), [
     [3, 2, 2, 1],
   ]);
+});
+
+test('a truck with a blank number is not among the trucks used', async () => {
+  const company = await office.newCompany();
+  const trucks = await company.addAll('trucks', [
+    { reg_no: '' },
+    { reg_no: ' \u200b' },
+    { reg_no: 'MH 12 AB 1234' },
+  ]);
+  await company.addAll(
+    'trips',
+    trucks.map(({ id }) => ({ truck_id: id })),
+  );
+  const { trip_count, trucks_used } = await company.get('/dashboard');
+  assert.deepEqual([trip_count, trucks_used], [3, 1]);
+});
+
+test('latest_date is that of the newest record of any kind, up to today', async () => {
+  const [company, other] = [await office.newCompany(), await office.newCompany()];
+  await other.add('trips');
+  await company.add('trips', { date: '2027-01-07' });
+  assert.deepEqual(pluck([await company.get('/dashboard', DECEMBER)], 'has_records', 'latest_date'), [
+    [true, null],
+  ]);
+
+  const tables = ['trips', 'fuel_entries', 'bills', 'invoices', 'vouchers', 'receipts'];
+  for (const [i, table] of tables.entries()) {
+    const date = `2026-0${i + 1}-15`;
+    await company.add(table, { date });
+    assert.equal((await company.get('/dashboard')).latest_date, date);
+  }
 });
 
 test('the chart ends with the current month whatever the period', async () => {

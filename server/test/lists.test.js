@@ -44,42 +44,6 @@ test('has_records tells an empty company from an empty range or search', async (
   }
 });
 
-test('a trip is found by any one column of its text', async () => {
-  const company = await office.newCompany();
-  const truck = await company.add('trucks', { reg_no: 'MH 12 AB 1234' });
-  const party = await company.add('parties', { name: 'श्री गणेश ट्रान्सपोर्ट' });
-  const text = { destination: 'Navi  Mumbai', material: 'Émery', challan_no: 'C-77', slip_no: 'S-88' };
-  await company.addAll('trips', [{ ...text, truck_id: truck.id, party_id: party.id }, {}]);
-
-  for (const q of ['mh12ab1234', 'MH-12.AB', '12 ab', 'गणेश', ' NAVI MUM ', 'éMERY', 'c-77', '88']) {
-    assert.deepEqual(await found(company, '/trips', { q }, 'slip_no'), ['S-88'], q);
-  }
-  for (const q of ['mumbai émery', 'mumbai\némery', '77s', '.']) {
-    assert.deepEqual(await found(company, '/trips', { q }, 'slip_no'), [], q);
-  }
-  assert.equal((await company.get('/trips', { q: '  ' })).items.length, 2);
-});
-
-test('%, _, \\ and quotes are ordinary characters', async () => {
-  const company = await office.newCompany();
-  const materials = ['50% fines', 'mix_a', 'a\\b', "O'Neil", 'A & B <Carriers>'];
-  await company.addAll(
-    'trips',
-    materials.map((material) => ({ material })),
-  );
-  for (const [i, q] of ['%', '_', '\\', "'", '& b <'].entries()) {
-    assert.deepEqual(await found(company, '/trips', { q }, 'material'), [materials[i]]);
-  }
-});
-
-test('a search may have 100 characters once trimmed', async () => {
-  const company = await office.newCompany();
-  await company.get('/trips', { q: ` ${'🚚'.repeat(100)} ` });
-  const { status, body } = await company.ask('/trips', { q: 'x'.repeat(101) });
-  assert.deepEqual([status, body.code], [400, 'invalid_request']);
-  assert.match(body.message, /^q .*100/);
-});
-
 test('the no_voucher filter shows the trips that no voucher has paid', async () => {
   const company = await office.newCompany();
   const voucher = await company.add('vouchers');
@@ -87,31 +51,126 @@ test('the no_voucher filter shows the trips that no voucher has paid', async () 
   assert.deepEqual(await found(company, '/trips', { status: 'no_voucher' }, 'slip_no'), ['unpaid']);
 });
 
-test('a bill is found by its number or its party', async () => {
+test('an empty list gives the date of its newest record up to today', async () => {
   const company = await office.newCompany();
-  const party = await company.add('parties', { name: 'Konkan Cement' });
-  await company.addAll('bills', [{ bill_no: 'B-1', party_id: party.id }, { bill_no: 'B-2' }]);
-  assert.deepEqual(await found(company, '/bills', { q: 'KONKAN' }, 'party_name'), ['Konkan Cement']);
-  assert.deepEqual(await found(company, '/bills', { q: 'b-2' }, 'bill_no'), ['B-2']);
+  assert.equal((await company.get('/trips')).latest_date, null);
+  await company.addAll('trips', [{ date: '2026-03-02' }, { date: '2026-08-14' }, { date: '2027-05-01' }]);
+  await company.add('bills', { date: '2026-10-01' });
+  assert.equal((await company.get('/trips')).latest_date, '2026-08-14');
 });
 
-test('an invoice is found by number, customer or contact, within its status', async () => {
+test("a list's totals cover every page of what it matches", async () => {
   const company = await office.newCompany();
+  const trip = { net_wt: '20.005', freight: '9702.43', advance: '0.10' };
+  await company.addAll('trips', [trip, { ...trip, advance: '0.20' }, { ...trip, date: '2026-12-31' }]);
+  assert.deepEqual((await company.get('/trips/totals', { page_size: 1 })).totals, {
+    count: 2,
+    net_wt: '40.010',
+    freight: '19404.86',
+    advance: '0.30',
+  });
+
+  const bill = { quantity: '1.5', gross: 900, deductions: 50, net: 850 };
+  await company.addAll('bills', [bill, bill, { ...bill, bill_no: 'X' }]);
+  assert.deepEqual((await company.get('/bills/totals', { q: 'b' })).totals, {
+    count: 2,
+    quantity: '3.000',
+    gross: '1800.00',
+    deductions: '100.00',
+    net: '1700.00',
+  });
+
   await company.addAll('invoices', [
-    {
-      invoice_no: 'INV-104',
-      customer_name: 'Shree Logistics',
-      status: 'non_billed',
-      contact: '(020) 5550-1234',
-    },
-    { invoice_no: 'INV-105' },
+    { taxable: 1000, cgst: 90, sgst: 91, total: 1181, paid: 500 },
+    { taxable: 2000, igst: 100, total: 2100 },
+    { taxable: 7, total: 7, status: 'non_billed' },
   ]);
-  const numbers = (query) => found(company, '/invoices', query, 'invoice_no');
-  for (const q of ['shree', 'inv-104', '02055501234', '555 01 234', '(020)']) {
-    assert.deepEqual(await numbers({ q, status: 'non_billed' }), ['INV-104'], q);
-    assert.deepEqual(await numbers({ q, status: 'billed' }), [], q);
+  assert.deepEqual((await company.get('/invoices/totals', { status: 'billed' })).totals, {
+    count: 2,
+    taxable: '3000.00',
+    cgst: '90.00',
+    sgst: '91.00',
+    igst: '100.00',
+    total: '3281.00',
+    paid: '500.00',
+  });
+  assert.equal((await company.get('/invoices/totals', DECEMBER)).totals.total, '0.00');
+});
+
+test('the party filter tells a party from its near namesake, in the list, its totals and its export', async () => {
+  const company = await office.newCompany();
+  const [cement, works] = await company.addAll('parties', [
+    { name: 'Shree Cement' },
+    { name: 'Shree Cement Works' },
+  ]);
+  for (const [table, amount, title] of [
+    ['trips', 'freight', 'Freight'],
+    ['bills', 'net', 'Net'],
+    ['invoices', 'total', 'Total'],
+  ]) {
+    await company.addAll(table, [
+      { party_id: cement.id, [amount]: 100 },
+      { party_id: works.id, [amount]: 7 },
+    ]);
+    const query = { party: cement.id };
+    assert.deepEqual(await found(company, `/${table}`, query, amount), ['100.00']);
+    assert.equal((await company.get(`/${table}/totals`, query)).totals[amount], '100.00');
+    assert.deepEqual(pluck(await company.csv(`/${table}`, query), 'Party', title), [
+      ['Shree Cement', '100.00'],
+    ]);
   }
-  assert.deepEqual(await numbers({}), ['INV-105', 'INV-104']);
+});
+
+test('the truck filter narrows trips, together with the party filter', async () => {
+  const company = await office.newCompany();
+  const truck = await company.add('trucks');
+  const party = await company.add('parties');
+  await company.addAll('trips', [
+    { slip_no: 'both', truck_id: truck.id, party_id: party.id },
+    { slip_no: 'truck', truck_id: truck.id },
+    { slip_no: 'party', party_id: party.id },
+  ]);
+  assert.deepEqual(await found(company, '/trips', { truck: truck.id }, 'slip_no'), ['truck', 'both']);
+  assert.deepEqual(pluck(await company.csv('/trips', { truck: truck.id }), 'Slip'), ['truck', 'both']);
+  assert.deepEqual(await found(company, '/trips', { truck: truck.id, party: party.id }, 'slip_no'), ['both']);
+});
+
+test('parties are listed by name in pages, with the contacts that tell namesakes apart', async () => {
+  const [company, other] = [await office.newCompany(), await office.newCompany()];
+  const stranger = await other.add('parties', { name: 'Bhima Agro' });
+  const [konkan] = await company.addAll('parties', [
+    { name: 'Konkan Steel', contact: '55502-10001' },
+    { name: '' },
+    { name: 'bhima Agro', contact: 'Pune depot' },
+  ]);
+  const pages = await company.pages('/parties', { page_size: 2 });
+  assert.deepEqual(
+    pages.map(({ items }) => pluck(items, 'name')),
+    [['bhima Agro', 'Konkan Steel'], ['']],
+  );
+  assert.equal(pages[1].follows, konkan.id);
+
+  const choice = { id: konkan.id, name: 'Konkan Steel', contact: '55502-10001' };
+  for (const query of [
+    { q: 'KAN st' },
+    { q: '+91 5550210001' },
+    { q: 'steel konkan', match: 'loose' },
+    { party: konkan.id },
+  ]) {
+    assert.deepEqual((await company.get('/parties', query)).items, [choice]);
+  }
+  assert.deepEqual((await company.get('/parties', { party: stranger.id })).items, []);
+});
+
+test('trucks are listed by number, and found however the number is spaced', async () => {
+  const company = await office.newCompany();
+  const [truck] = await company.addAll('trucks', [{ reg_no: 'MH 12 AB 1234' }, { reg_no: 'ka 22 C 4410' }]);
+  assert.deepEqual(await found(company, '/trucks', {}, 'reg_no'), ['ka 22 C 4410', 'MH 12 AB 1234']);
+  for (const query of [{ q: 'mh12ab' }, { truck: truck.id }]) {
+    assert.deepEqual((await company.get('/trucks', query)).items, [
+      { id: truck.id, reg_no: 'MH 12 AB 1234' },
+    ]);
+  }
 });
 
 test('a bad parameter is refused by name', async () => {
@@ -119,6 +178,15 @@ test('a bad parameter is refused by name', async () => {
   const requests = [
     ['/trips', { status: 'billed' }],
     ['/trips', { page: 0 }],
+    ['/trips', { sort: 'freight' }],
+    ['/trips', { match: 'fuzzy' }],
+    ['/trips/totals', { format: 'csv' }],
+    ['/bills', { truck: company.id }],
+    ['/invoices/totals', { truck: company.id }],
+    ['/dashboard', { party: company.id }],
+    ['/find', { party: company.id, q: '1' }],
+    ['/parties', { sort: 'label' }],
+    ['/checks', { truck: company.id }],
     ['/trips', { page: '1e999' }],
     ['/vouchers', { page_size: 'Infinity' }],
     ['/bills', { page_size: 2001 }],

@@ -92,6 +92,7 @@ test('every foreign key is deferrable, and no table has a trigger of ours', asyn
 test('values that would spoil a total are refused', async () => {
   const company = await office.newCompany();
   await assert.rejects(company.add('trips', { freight: 'NaN' }), CHECK_VIOLATION);
+  await assert.rejects(company.add('trips', { hire: 'NaN' }), CHECK_VIOLATION);
   await assert.rejects(company.add('invoices', { due_date: 'infinity' }), CHECK_VIOLATION);
   await assert.rejects(company.add('vouchers', { mode: 'credit' }), CHECK_VIOLATION);
 });
@@ -99,8 +100,8 @@ test('values that would spoil a total are refused', async () => {
 test('text of any length can be written and found, and follows an edit', async () => {
   const company = await office.newCompany();
   const long = randomBytes(5000).toString('hex');
-  const trip = await company.add('trips', { destination: long, slip_no: long });
-  await company.add('vouchers', { payee: long });
+  const trip = await company.add('trips', { destination: long, slip_no: long, owner: long });
+  await company.add('vouchers', { payee: long, payee_pan: long });
   await company.add('fuel_entries', { pump: long });
   assert.equal((await company.report('destination', { q: long.slice(-20) })).totals.trips, 1);
 

@@ -1,4 +1,4 @@
-import { text } from '../basics.js';
+import { nullable, text } from '../basics.js';
 import { date, decimal, flag, listOf, object, whole } from './fields.js';
 import { RANGE } from './queries.js';
 
@@ -9,6 +9,7 @@ export const dashboardResponse = object({
   from: date,
   to: date,
   has_records: flag,
+  latest_date: nullable(date),
   trip_income: decimal,
   fuel_spend: decimal,
   voucher_total: decimal,

@@ -13,7 +13,7 @@ const repeatedVoucher = ({ owned, scope }) => sql`
   with counted as (
     select id, date, entry_no, payee_key, net, voucher_no,
       count(*) over (partition by payee_key, date, net) as copies
-    from vouchers where ${scope}),
+    from vouchers where ${scope} and net <> 0),
   alike as (
     select *, fleet_fold(voucher_no) as number,
       (select count(*) from trips where ${owned} and voucher_id = counted.id) as trips_paid
