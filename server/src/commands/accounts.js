@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
-import { UUID_PATTERN } from '../schemas/basics.js';
-import { DEMO_ACCOUNT, DEMO_COMPANIES } from '../seed/demo.js';
+import { isUuid } from '../../../common/books/ids.js';
+import { DEMO_ACCOUNT, isDemoCompany } from '../seed/demo.js';
 import { addMember, removeMember, ROLES } from '../services/accounts/memberships.js';
 import { newPassword } from '../services/accounts/secrets.js';
 import { setSupportContact } from '../services/accounts/support.js';
@@ -11,18 +11,12 @@ import {
   parseIdentifier,
   removeUser,
 } from '../services/accounts/users.js';
-import { listAllCompanies } from '../services/companies.js';
+import { requireCompany } from '../services/companies.js';
 import { decodeText } from '../text.js';
 import { inTransaction } from './database.js';
 import { print, printTable } from './output.js';
 
 const isDemo = (identifier) => parseIdentifier(identifier) === DEMO_ACCOUNT.identifier;
-
-function parseCompanyId(text) {
-  const id = text.trim().toLowerCase();
-  if (UUID_PATTERN.test(id)) return id;
-  throw new Error(`"${text}" is not a company id. "company list" shows them.`);
-}
 
 async function readPassword() {
   const password = decodeText(await buffer(process.stdin), 'The password').replace(/[\r\n]+$/, '');
@@ -30,9 +24,13 @@ async function readPassword() {
   return password;
 }
 
-// The demo's sign-in is public, so its name is reserved and its password never changes.
-async function withPassword(settings, { identifier, passwordStdin }, save) {
+/** The demo's sign-in is public, so its name is reserved and its password never changes. */
+export function refuseDemoAccount(identifier) {
   if (isDemo(identifier)) throw new Error(`${DEMO_ACCOUNT.identifier} is reserved for the demo account.`);
+}
+
+async function withPassword(settings, { identifier, passwordStdin }, save) {
+  refuseDemoAccount(identifier);
   const password = passwordStdin ? await readPassword() : newPassword();
   print(await inTransaction(settings, (trx) => save(trx, password)));
   if (!passwordStdin) print(`Password: ${password}`);
@@ -63,28 +61,29 @@ export async function userList(settings) {
   printTable(rows, 'There are no accounts. Issue one with "user add".');
 }
 
-export async function memberAdd(settings, identifier, id, options) {
-  const companyId = parseCompanyId(id);
+export async function memberAdd(settings, identifier, idOrName, options) {
   const role = options.role.trim().toLowerCase();
-  if (!ROLES.includes(role))
+  if (!ROLES.includes(role)) {
     throw new Error(`The role must be ${ROLES.join(' or ')}, not "${options.role}".`);
-  if (isDemo(identifier) && !DEMO_COMPANIES.some((company) => company.id === companyId)) {
-    throw new Error('The demo account can belong to demo companies only, because its password is public.');
   }
-  const company = await inTransaction(settings, (trx) => addMember(trx, { identifier, companyId, role }));
-  print(`${identifier} is in ${company.name} as ${role}.`);
+  const { name } = await inTransaction(settings, async (trx) => {
+    const company = await requireCompany(trx, idOrName);
+    if (isDemo(identifier) && !isDemoCompany(company.id)) {
+      throw new Error('The demo account can belong to demo companies only, because its password is public.');
+    }
+    await addMember(trx, { identifier, companyId: company.id, role });
+    return company;
+  });
+  print(`${identifier} is in ${name} as ${role}.`);
 }
 
-export async function memberRemove(settings, identifier, id) {
-  const companyId = parseCompanyId(id);
-  await inTransaction(settings, (trx) => removeMember(trx, { identifier, companyId }));
+export async function memberRemove(settings, identifier, idOrName) {
+  await inTransaction(settings, async (trx) => {
+    // A membership outlasts its company, so an id need not be of one that exists.
+    const companyId = isUuid(idOrName) ? idOrName : (await requireCompany(trx, idOrName)).id;
+    await removeMember(trx, { identifier, companyId });
+  });
   print(`${identifier} is no longer in that company.`);
-}
-
-export async function companyList(settings) {
-  const companies = await inTransaction(settings, listAllCompanies);
-  const rows = companies.map(({ id, name }) => [id, name]);
-  printTable(rows, 'There are no companies. The desktop creates them.');
 }
 
 export async function supportSet(settings, contact) {

@@ -1,12 +1,19 @@
-import { Command } from 'commander';
+import { Command, Option } from 'commander';
+import { KINDS } from '../import/kinds.js';
 import { description, version } from '../release.js';
 import { readSettings } from '../settings.js';
 import * as accounts from './accounts.js';
+import { backupCommand, restoreCommand } from './backup.js';
+import { companyAdd, companyList, companySet } from './companies.js';
 import * as data from './data.js';
+import { importCommand, templateCommand } from './import.js';
 import { oneLine } from './output.js';
 import { serve } from './serve.js';
+import { sourceList, sourceRemove } from './sources.js';
 
 const SETTINGS_HELP = `
+A company is given by its id or its name.
+
 Settings, from the environment:
   DATABASE_URL        PostgreSQL address (unset: an embedded database in DATA_DIR)
   DATA_DIR            folder of the embedded database (.data)
@@ -44,24 +51,69 @@ function defineAccountCommands(program) {
   const member = program.command('member').description('choose who sees which company');
   define(
     member,
-    'add <identifier> <company-id>',
+    'add <identifier> <company>',
     'link an account to a company',
     accounts.memberAdd,
   ).requiredOption('--role <role>', 'owner or staff');
-  define(
-    member,
-    'remove <identifier> <company-id>',
-    'unlink an account from a company',
-    accounts.memberRemove,
-  );
-
-  const company = program.command('company').description('look up companies');
-  define(company, 'list', 'list every company with its id', accounts.companyList);
+  define(member, 'remove <identifier> <company>', 'unlink an account from a company', accounts.memberRemove);
 
   const support = program.command('support').description("manage the app's help contact");
   define(support, 'set', 'set the support contact', accounts.supportSet)
     .requiredOption('--email <email>', 'address for "Email support"')
     .requiredOption('--phone <phone>', 'number for "Call support"');
+}
+
+function addProfileOptions(command) {
+  command
+    .option('--address <text>', 'the postal address')
+    .option('--phone <number>', "the office's phone number")
+    .option('--email <address>', "the office's email address")
+    .option('--gstin <gstin>', 'the GST number')
+    .option('--pan <pan>', 'the income-tax number');
+}
+
+function defineCompanyCommands(program) {
+  const company = program.command('company').description('add, change and look up companies');
+  addProfileOptions(define(company, 'add <name>', 'add a company and print its id', companyAdd));
+  addProfileOptions(
+    define(company, 'set <company>', "change a company's profile", companySet).option(
+      '--name <name>',
+      'its new name',
+    ),
+  );
+  define(company, 'list', 'list every company with its id', companyList);
+}
+
+function defineImportCommands(program) {
+  const collect = (value, earlier = []) => [...earlier, value];
+  const oneOf = (flags, summary, choices) => new Option(flags, summary).choices(choices);
+  const units = ['kg', 'quintal', 't'];
+  define(program, 'import <file...>', 'bring spreadsheets into a company, all or nothing', importCommand)
+    .requiredOption('--company <company>', 'the company that they belong to')
+    .option('--sheet <name>', 'read only this sheet (repeatable)', collect)
+    .addOption(oneOf('--as <kind>', 'what the rows are', Object.keys(KINDS)))
+    .option('--map <header=field>', 'a column\'s field, or "none" to ignore it (repeatable)', collect)
+    .option('--set <field=value>', 'a value for a field that is blank or has no column (repeatable)', collect)
+    .addOption(oneOf('--weights <unit>', 'the unit of the weight columns', units))
+    .addOption(oneOf('--rate-per <unit>', 'the unit that the rate is for', units))
+    .addOption(oneOf('--dates <order>', 'whether the day or the month comes first', ['dmy', 'mdy']))
+    .option('--name <name>', "the name to keep the file's records under, in place of the file's own")
+    .addOption(
+      new Option('--replace', 'let go of rows and columns that this version lacks').conflicts('keep'),
+    )
+    .option('--keep', 'keep the rows of an older file that this one lacks')
+    .option('--dry-run', 'print the summary and change nothing');
+
+  const source = program.command('source').description('look up and take out imported files');
+  define(source, 'list <company>', "list a company's imported files", sourceList);
+  define(source, 'remove <company> <name>', "take a file's records out again", sourceRemove);
+
+  define(
+    program,
+    'template <file>',
+    'write an empty workbook with a sheet for each kind of record',
+    templateCommand,
+  );
 }
 
 export function runCommand(args) {
@@ -71,10 +123,22 @@ export function runCommand(args) {
     .configureOutput({ outputError: (text, write) => write(`${oneLine(text)}\n`) })
     .addHelpText('after', SETTINGS_HELP);
 
-  define(program, 'serve', 'serve the API and the web app (the default)', serve);
+  define(
+    program,
+    'serve [folder...]',
+    'serve the API and the web app (the default), and follow the spreadsheets in folders',
+    serve,
+  ).option(
+    '--owner <identifier>',
+    "make this account an owner of the folders' companies, issuing it if it is new",
+  );
+  defineImportCommands(program);
+  defineCompanyCommands(program);
   define(program, 'migrate', 'only bring the schema up to date', data.migrateCommand);
   define(program, 'demo', 'create or renew the demo companies and account', data.demoCommand);
   define(program, 'sql <file>', 'run a SQL file in one transaction', data.sqlCommand);
+  define(program, 'backup <file>', 'copy the embedded database, accounts included', backupCommand);
+  define(program, 'restore <file>', 'make a new embedded database from a backup', restoreCommand);
   defineAccountCommands(program);
   define(
     program,

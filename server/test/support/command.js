@@ -42,8 +42,8 @@ export function runCommand(args, env, input) {
 }
 
 /** `fleet-dashboard serve` in a process of its own, with a client for it. */
-export async function launchServer(env) {
-  const server = launch([], env);
+export async function launchServer(env, args = []) {
+  const server = launch(args, env);
   const url = await new Promise((resolve, reject) => {
     server.child.stdout.on('data', () => {
       const address = /http:\S+/.exec(server.output.stdout);
