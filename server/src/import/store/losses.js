@@ -1,6 +1,6 @@
 import { formatDate, formatNumber } from '../../../../common/format.js';
 import { countsIn } from './entries.js';
-import { askAbout, describeSome, refusal } from './refusals.js';
+import { askAbout } from './refusals.js';
 
 const SMALL_LOSS_RECORDS = 10;
 const SMALL_LOSS_PARTS = 5;
@@ -45,14 +45,7 @@ export async function confirmLargeLosses(names, before, after, ask) {
   }
 }
 
-/** The refusal for a `RecordsInUse`, about whichever of the named sources held those records. */
-export function refusalForRecordsInUse({ table, records }, names, before) {
-  const ids = new Set(records.map((record) => record.id));
-  const name = names.find((each) => entriesOf(before, each).some((entry) => ids.has(entry.id))) ?? names[0];
-  const listed = describeSome(records, ({ number, date }) => `${number || 'one'} of ${formatDate(date)}`);
-  return refusal(
-    name,
-    `The change to ${name} would remove ${table.kind} that the desktop's own records refer to: ${listed}. ` +
-      'Unlink them on the desktop first.',
-  );
+/** Which of the named sources held any of some records. For a made-up bill, which none held, it is the first. */
+export function findHolder(names, merged, ids) {
+  return names.find((name) => entriesOf(merged, name).some((entry) => ids.has(entry.id))) ?? names[0];
 }

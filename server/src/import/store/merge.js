@@ -60,27 +60,31 @@ async function mergeSheet(companyId, sheet, known, invoiceOf) {
   }
 }
 
-/** All entries in one order that keeps each sheet's own, as far as the sheets agree. */
+/** All entries in one order that keeps each sheet's own. Where sheets disagree, the earlier one decides. */
 function inSheetOrder(sheets) {
-  let ordered = [];
   const placed = new Set();
-  for (const sheet of sheets) {
-    const placedBefore = new Map();
-    let waiting = [];
-    for (const entry of sheet.entries) {
-      if (!placed.has(entry)) {
-        placed.add(entry);
-        waiting.push(entry);
-      } else if (waiting.length > 0) {
-        placedBefore.set(entry, waiting);
-        waiting = [];
-      }
-    }
-    if (placedBefore.size > 0)
-      ordered = ordered.flatMap((entry) => [...(placedBefore.get(entry) ?? []), entry]);
-    for (const entry of waiting) ordered.push(entry);
+  const positions = new Map(sheets.map((sheet) => [sheet, 0]));
+
+  function firstUnplaced(sheet) {
+    let position = positions.get(sheet);
+    while (placed.has(sheet.entries[position])) position += 1;
+    positions.set(sheet, position);
+    return sheet.entries[position];
   }
-  return ordered;
+
+  // The sheet's next entry, unless another sheet has one that must come before it.
+  function nextEntry(sheet, consulted) {
+    const entry = firstUnplaced(sheet);
+    const other = entry.holders.find(
+      (holder) => !consulted.includes(holder) && firstUnplaced(holder) !== entry,
+    );
+    return other ? nextEntry(other, [...consulted, other]) : entry;
+  }
+
+  for (const sheet of sheets) {
+    while (firstUnplaced(sheet)) placed.add(nextEntry(sheet, []));
+  }
+  return [...placed];
 }
 
 function sheetsOfKind(sources, kind) {

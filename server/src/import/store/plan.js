@@ -1,12 +1,16 @@
 import { linkBooks } from './books.js';
 import { compareRecords } from './compare.js';
+import { protectDesktopRecords } from './desktopReferences.js';
 import { countsIn } from './entries.js';
-import { confirmLargeLosses, mayBeLargeLoss } from './losses.js';
+import { confirmLargeLosses, findHolder, mayBeLargeLoss } from './losses.js';
 import { mergeSources } from './merge.js';
 import { readNames } from './names.js';
 import { settleOlderVersions } from './olderVersions.js';
 import { buildRecords } from './records.js';
 import { readSheets, readSources } from './sources.js';
+
+/** The names of the sources that a request imports or takes out. */
+export const namesIn = ({ put, remove, left }) => [...put.map((source) => source.name), ...remove, ...left];
 
 async function withSheets(db, companyId, sources) {
   const whole = [];
@@ -16,17 +20,17 @@ async function withSheets(db, companyId, sources) {
 }
 
 /** The company's rows as they are before the import. */
-export async function mergeStored(db, companyId) {
+async function mergeStored(db, companyId) {
   const stored = await db.autocommit((trx) => readSources(trx, companyId));
   return mergeSources(companyId, await withSheets(db, companyId, stored));
 }
 
 /** @returns {Promise<import('./entries.js').HeldSource[]>} The company's sources as they are to be. */
-async function sourcesAfter(db, companyId, { put, remove, left }, { replace, keep }) {
+async function sourcesAfter(db, companyId, request, { replace, keep }) {
   const stored = await db.autocommit((trx) => readSources(trx, companyId));
-  const removed = [...remove, ...left];
+  const removed = [...request.remove, ...request.left];
 
-  const imported = put.map(({ name, savedAt, sheets }) => {
+  const imported = request.put.map(({ name, savedAt, sheets }) => {
     // Renaming a file leaves its time alone.
     const isRenamed = (source) => removed.includes(source.name) && source.savedAt - savedAt === 0;
     const earlier = stored.find((source) => source.name === name) ?? stored.find(isRenamed);
@@ -40,7 +44,7 @@ async function sourcesAfter(db, companyId, { put, remove, left }, { replace, kee
       kept: new Set(earlier?.kept),
     };
   });
-  const going = [...removed, ...put.map((source) => source.name)];
+  const going = namesIn(request);
   const staying = stored.filter((source) => !source.hasLeft && !going.includes(source.name));
   return [...imported, ...(await withSheets(db, companyId, staying))];
 }
@@ -76,6 +80,8 @@ export async function planImport(db, companyId, request, options) {
   const names = await db.autocommit((trx) => readNames(trx, companyId));
   const records = await buildRecords(companyId, books, names);
   const changes = await compareRecords(db, companyId, records, options.onProgress);
+  const findSource = async (ids) => findHolder(namesIn(request), await mergeStored(db, companyId), ids);
+  await protectDesktopRecords(db, companyId, changes, findSource);
 
   if (request.put.length > 0 && !options.replace && mayBeLargeLoss(changes)) {
     const imported = request.put.map((source) => source.name);

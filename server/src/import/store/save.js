@@ -2,8 +2,7 @@ import { listSources } from '../../services/sources.js';
 import { ImportError, refuseToGuess } from '../errors.js';
 import { KINDS } from '../kinds.js';
 import { clearProblem } from './folders.js';
-import { refusalForRecordsInUse } from './losses.js';
-import { mergeStored, planImport } from './plan.js';
+import { namesIn, planImport } from './plan.js';
 import { refusal } from './refusals.js';
 import { refuseRepeatedInvoices } from './repeatedInvoices.js';
 import {
@@ -15,10 +14,8 @@ import {
   replaceSource,
   updateSource,
 } from './sources.js';
-import { RecordsInUse, writeChanges } from './write.js';
+import { isClashWithDesktop, writeChanges } from './write.js';
 
-// A desktop deleted a truck or party between the plan and the write, or locked the same records.
-const CLASHES_WITH_DESKTOP = { foreign_key_violation: '23503', deadlock_detected: '40P01' };
 const MAX_CLASHES = 3;
 
 /**
@@ -29,8 +26,6 @@ const MAX_CLASHES = 3;
  * @property {{ kind: string, field: string, number: string, rows: number }[]} unlinked The numbers in the
  *   imported files that name no record.
  */
-
-const namesIn = ({ put, remove, left }) => [...put.map((source) => source.name), ...remove, ...left];
 
 function countByKind(changes) {
   const counts = {};
@@ -105,9 +100,7 @@ async function trySaving(db, companyId, request, options) {
     const isSaved = await commitPlan(db, companyId, request, plan, { ...options, revision });
     return isSaved ? { revision: revision + 1, ...summary } : null;
   } catch (error) {
-    if (error instanceof RecordsInUse) {
-      throw refusalForRecordsInUse(error, namesIn(request), await mergeStored(db, companyId));
-    }
+    // The refusal may rest on a mixture of the states before and after that import.
     if (error instanceof ImportError && revision !== (await currentRevision())) return null;
     throw error;
   }
@@ -147,7 +140,7 @@ export async function saveSources(db, companyId, { put = [], remove = [], left =
       if (saved) return saved;
     } catch (error) {
       clashes += 1;
-      if (!Object.values(CLASHES_WITH_DESKTOP).includes(error.code) || clashes > MAX_CLASHES) throw error;
+      if (!isClashWithDesktop(error) || clashes > MAX_CLASHES) throw error;
     }
   }
 }

@@ -1,18 +1,20 @@
 import { sql } from 'kysely';
+import { canBeReferredTo, findUsedByDesktop } from './desktopReferences.js';
 import { inBatches } from './lists.js';
-import { allColumns, asRows, columnList, keysAsRows, TABLES } from './tables.js';
+import { allColumns, asRows, columnList, keysAsRows } from './tables.js';
 
 // Much as autovacuum decides, which the embedded database lacks and PostgreSQL runs only later.
 const ANALYZE_FROM_RECORDS = 100;
 const ANALYZE_FROM_SHARE = 0.1;
 
-/** Removing `records` of `table` would delete or unlink something that a desktop wrote. */
-export class RecordsInUse extends Error {
-  constructor(table, records) {
-    super(`A desktop's records refer to imported ${table.name}.`);
-    this.table = table;
-    this.records = records;
-  }
+const FOREIGN_KEY_VIOLATION = '23503';
+const DEADLOCK = '40P01';
+
+class NewReference extends Error {}
+
+/** Whether writing failed because of what a desktop did after the changes were worked out. */
+export function isClashWithDesktop(error) {
+  return error instanceof NewReference || [FOREIGN_KEY_VIOLATION, DEADLOCK].includes(error.code);
 }
 
 const hasSameKey = ({ key }) => sql`(${columnList(key, 'stored')}) = (${columnList(key, 'given')})`;
@@ -35,40 +37,21 @@ async function updateRecords(trx, table, records) {
     from ${asRows(table, records)} given where ${hasSameKey(table)}`.execute(trx);
 }
 
-/** Those of the ids that a record still refers to. The lock keeps a desktop from adding a reference meanwhile. */
-async function findReferenced(trx, companyId, table, ids) {
-  const references = TABLES.flatMap((other) =>
-    Object.keys(other.references)
-      .filter((column) => other.references[column] === table.name)
-      .map((column) => {
-        const inCompany = other.hasCompany ? sql`and company_id = ${companyId}` : sql``;
-        return sql`select distinct ${sql.id(column)} as id from ${sql.table(other.name)}
-          where ${sql.id(column)} = any(${ids}::uuid[]) ${inCompany}`;
-      }),
-  );
-  if (references.length === 0) return new Set();
+// Deleting would cascade to a reference that a desktop has just added. The lock holds off any further one.
+async function lockUnused(trx, companyId, table, ids) {
   await sql`select from ${sql.table(table.name)} where id = any(${ids}::uuid[]) for update`.execute(trx);
-  const { rows } = await sql.join(references, sql` union all `).execute(trx);
-  return new Set(rows.map((row) => row.id));
+  const used = await findUsedByDesktop(trx, companyId, table, ids);
+  if (used.length > 0) throw new NewReference(`A desktop has begun to use imported ${table.name}.`);
 }
 
-// By this point no imported record refers to these, so any reference that is left is a desktop's.
 async function deleteRecords(trx, companyId, table, keys) {
-  const referenced = await findReferenced(trx, companyId, table, keys);
-  // A truck, driver or party can stay. Any other record would count beside the row that corrects it.
-  if (referenced.size > 0 && table.kind) {
-    const { rows } = await sql`
-      select id, date, ${sql.id(table.number)} as number from ${sql.table(table.name)}
-      where id = any(${[...referenced]}::uuid[]) order by date, entry_no`.execute(trx);
-    throw new RecordsInUse(table, rows);
-  }
-  const free = keys.filter((key) => !referenced.has(key));
+  if (canBeReferredTo(table)) await lockUnused(trx, companyId, table, keys);
   await sql`
-    delete from ${sql.table(table.name)} stored using ${keysAsRows(table, free)} given
+    delete from ${sql.table(table.name)} stored using ${keysAsRows(table, keys)} given
     where ${hasSameKey(table)}`.execute(trx);
   await sql`
     delete from sources.records
-    where company_id = ${companyId} and table_name = ${table.name} and key = any(${free}::text[])`.execute(
+    where company_id = ${companyId} and table_name = ${table.name} and key = any(${keys}::text[])`.execute(
     trx,
   );
 }
