@@ -66,13 +66,3 @@ const BY_KIND = {
 /** A value of one of the column kinds; a missing one is the empty string. */
 export const formatValue = (kind, value, options) =>
   value === null || value === undefined ? '' : BY_KIND[kind](value, options);
-
-/** A name that every file system takes: INV/26-27/104 becomes INV-26-27-104. */
-export function safeFileName(text, extension) {
-  // 80 characters of any script stay within the 255 bytes that a file name may have.
-  const stem = text
-    .slice(0, 80)
-    .replace(/[^\p{L}\p{M}\p{N}_.]+/gu, '-')
-    .replace(/^[-.]+|[-.]+$/g, '');
-  return `${stem || 'document'}.${extension}`;
-}

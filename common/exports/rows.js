@@ -4,6 +4,11 @@ import { foldText } from '../text.js';
 
 export const nameOrBlank = (name, t) => (foldText(name ?? '') ? name : t('export.blank'));
 
+/** A group's or a summary line's name, numbered when another has the same. */
+export function distinctName({ label, namesake }, t) {
+  return namesake ? `${nameOrBlank(label, t)} (${namesake})` : nameOrBlank(label, t);
+}
+
 /** The rows that go before and after a running balance, each as its cells by the key of their column. */
 export function balanceRows(totals, range, t) {
   return {
@@ -14,7 +19,7 @@ export function balanceRows(totals, range, t) {
 
 /** The name that goes with a group's subtotal. A month that the range cuts short says which days it has. */
 export function groupName(layout, group, range, t) {
-  if (layout.group?.field !== 'month') return nameOrBlank(group.label, t);
+  if (layout.group?.field !== 'month') return distinctName(group, t);
   const month = monthRange(`${group.key}-01`);
   if (range.from <= month.from && range.to >= month.to) return group.label;
   const from = range.from > month.from ? range.from : month.from;

@@ -1,4 +1,4 @@
-import { balanceRows, groupName, lacksPan, nameOrBlank } from '../../../../common/exports/rows';
+import { balanceRows, distinctName, groupName, lacksPan } from '../../../../common/exports/rows';
 import { isZero } from '../../../../common/format';
 import { t } from '../../i18n/translate';
 import { joinWithDots } from '../../utils/text';
@@ -14,7 +14,7 @@ function printedColumns({ columns, group, lead, isFolded }) {
 
 function printedRow(columns, row, { records_pans: recordsPans }) {
   const shown = { ...row };
-  if ('label' in row) shown.label = nameOrBlank(row.label, t);
+  if ('label' in row) shown.label = distinctName(row, t);
   if (lacksPan(row, recordsPans)) shown.pan = t('export.noPan');
   return recordRow(columns, shown);
 }

@@ -31,7 +31,7 @@ export async function openExport(request, view) {
   }
 
   async function read({ signal, now, timeZone }) {
-    const scope = await readScope(request, view, opened.groups);
+    const scope = await readScope(request, view);
     const write = await READERS[format]({ layout, scope, opened, signal, now, timeZone });
     return { fileName: exportFileName(scope, format), write };
   }

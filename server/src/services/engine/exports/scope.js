@@ -32,7 +32,7 @@ function paramsOf({ layout, query }) {
  * What an export covers, with names in place of the request's ids and keys.
  * @returns {Promise<import('../../../../../common/exports/heading.js').Scope>}
  */
-export async function readScope(request, view, groups) {
+export async function readScope(request, view) {
   const { trx, companyId, today } = request;
   const { name } = request.layout;
   const params = paramsOf(request);
@@ -46,13 +46,12 @@ export async function readScope(request, view, groups) {
       .executeTakeFirst(),
     as_of: today,
     names: await readNames(request, params),
-    records_pans: false,
+    records_pans: (await view.recordsPans?.()) ?? false,
   };
 
   // The records behind a day's line are that day's, however long the range.
   if (params.drill && layoutOf(name).line.field === 'day') {
     return { ...scope, range: { from: params.drill, to: params.drill } };
   }
-  const subject = params.group ? groups[0]?.label : await view.subject?.();
-  return { ...scope, range: request.range, subject };
+  return { ...scope, range: request.range, subject: await view.subject?.() };
 }
