@@ -75,7 +75,7 @@ const CHOICES = {
   status: { kind: 'text', title: 'Status', choices: { billed: 'Billed', non_billed: 'Non-billed' } },
   mismatch: { kind: 'flag', title: 'Check', choices: { true: 'Does not add up' } },
   pan_missing: { kind: 'flag', title: 'PAN', choices: { true: 'No PAN' } },
-  partial: { kind: 'flag', title: 'Partial', choices: { true: 'Yes' } },
+  partial: { kind: 'flag', title: 'Partial', choices: { true: 'Yes', false: 'No' } },
 };
 
 const COUNTS = {

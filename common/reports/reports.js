@@ -1,4 +1,4 @@
-import { AGEING_BUCKETS, BUCKET, PARTY, TRUCK } from './filters.js';
+import { AGEING_BUCKETS, BUCKET, PARTY, PAYEE, TRUCK } from './filters.js';
 
 /**
  * What a report or a list shows and takes. Names of fields are those of books/fields.js.
@@ -14,6 +14,7 @@ import { AGEING_BUCKETS, BUCKET, PARTY, TRUCK } from './filters.js';
  * @property {string[]} [columns] What follows those names in an export. Summary lines default to `figures`.
  * @property {import('./filters.js').Filter[]} [filters]
  * @property {string[]} [sorts] For a list. A report's follow from its groups and lines.
+ * @property {boolean} [forOwners] Whether it is about truck owners, and so reached from Vouchers and not Reports
  * @property {boolean} [allDates] Whether it ignores the range
  * @property {Object<string, object>} [by] What each value of `by` changes in this declaration, the default first
  * @property {{columns: string[], keepsSearch?: boolean}} [drill] The records behind a line. They keep the search
@@ -137,5 +138,39 @@ export const REPORTS = {
     lines: 'reg_no',
     filters: [PARTY, TRUCK],
     drill: { columns: TRIP_COLUMNS },
+  },
+  'unpaid-trips': {
+    title: 'Unpaid Trips',
+    types: ['trip'],
+    lead: 'to_pay',
+    order: 'label',
+    forOwners: true,
+    allDates: true,
+    figures: ['trips', 'net_wt', 'advance', 'hire', 'to_pay', 'trips_without_hire'],
+    groupFigures: ['paid_unlinked'],
+    groups: 'owner',
+    columns: [
+      'date',
+      'reg_no',
+      'challan_no',
+      'destination',
+      'net_wt',
+      'hire',
+      'advance',
+      'to_pay',
+      'paid_unlinked',
+    ],
+    filters: [PAYEE, PARTY, TRUCK],
+  },
+  'diesel-recovery': {
+    title: 'Diesel Recovery',
+    types: ['fuel', 'voucher'],
+    lead: 'not_yet_deducted',
+    order: '-closing',
+    forOwners: true,
+    figures: ['signed_opening', 'given', 'deducted', 'not_yet_deducted'],
+    lines: 'owner',
+    filters: [PAYEE],
+    drill: { columns: ['date', 'type', 'particulars', 'reference', 'given', 'deducted', 'signed_balance'] },
   },
 };

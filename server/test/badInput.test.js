@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, it } from 'node:test';
 import fc from 'fast-check';
+import { REPORTS } from '../../common/reports/reports.js';
 import { listOperations, urlOf, validValues } from './support/operations.js';
 import { startServer } from './support/server.js';
 import { addTenant } from './support/tenants.js';
@@ -18,7 +19,8 @@ const BAD_IDS = [
 // Free text may take these or not, but must not fail on them.
 const AWKWARD = ['', ' ', "'", '\\', '%', '%zz', '$1', '{}', '[]', '__proto__', 'constructor', '\r\n', '😀'];
 const RANGE = { from: '2026-04-01', to: '2027-03-31' };
-const IGNORES_RANGE = /reports\/(pending-challan|outstanding)/;
+const UNDATED_REPORTS = Object.keys(REPORTS).filter((name) => REPORTS[name].allDates);
+const IGNORES_RANGE = new RegExp(`reports/(${UNDATED_REPORTS.join('|')})`);
 const SEED = 20270106;
 
 let server, operations, tenant;

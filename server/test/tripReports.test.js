@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { drillParams } from '../../common/reports/layout.js';
-import { EXPECTED_REPORTS } from './books/expectedReports.js';
+import { REPORTS } from '../../common/reports/reports.js';
 import { pluck, rowsOf, TODAY, useOffice } from './books/office.js';
 
 const office = useOffice();
@@ -10,7 +10,7 @@ const office = useOffice();
 test('every report of an empty company has zero totals and no groups', async () => {
   const company = await office.newCompany();
   await (await office.newCompany()).add('trips');
-  for (const name of Object.keys(EXPECTED_REPORTS)) {
+  for (const name of Object.keys(REPORTS)) {
     const { totals, ...report } = await company.report(name);
     assert.deepEqual(report, {
       as_of: TODAY,
@@ -203,8 +203,9 @@ test("a stale or another company's drill key is empty, and a malformed one is re
     diesel: `${truck_id}.${randomUUID()}`,
     'trip-income': '2020-01-01',
     'transport-summary': truck_id,
+    'diesel-recovery': randomUUID(),
   };
-  for (const name of Object.keys(EXPECTED_REPORTS)) {
+  for (const name of Object.keys(REPORTS)) {
     if (stale[name]) assert.equal((await company.report(name, { drill: stale[name] })).row_count, 0);
     for (const drill of ['', "x'", '2027-02-30', 'a.b']) {
       const { status, body } = await company.ask(`/reports/${name}`, { drill });
@@ -214,7 +215,7 @@ test("a stale or another company's drill key is empty, and a malformed one is re
   }
 });
 
-test('an unknown report is refused with the names of the ten', async () => {
+test('an unknown report is refused with the names of the known ones', async () => {
   const company = await office.newCompany();
   for (const name of ['profit', 'constructor']) {
     const { status, body } = await company.ask(`/reports/${name}`);

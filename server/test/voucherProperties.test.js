@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addUp, exact, folded, groupedBy, sorted, total, written } from './books/exact.js';
-import { finds, inRange } from './books/expectedReports.js';
+import { finds, inRange } from './books/expectedParts.js';
 import { pluck, useOffice } from './books/office.js';
 import { formulaNet, forRandomBooks } from './books/randomBooks.js';
 

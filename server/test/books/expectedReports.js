@@ -1,52 +1,27 @@
-import { addUp, exact, folded, groupedBy, quotient, sorted, total, written } from './exact.js';
+import { addUp, exact, folded, quotient, sorted, total, written } from './exact.js';
+import { expectedDieselRecovery, expectedUnpaidTrips } from './expectedOwners.js';
+import {
+  asOne,
+  byDate,
+  byName,
+  byText,
+  finds,
+  inRange,
+  lines,
+  matching,
+  monthOf,
+  oldestFirst,
+  post,
+  records,
+  report,
+  runningBook,
+  totalsOf,
+  TRIP_TEXT,
+  where,
+} from './expectedParts.js';
 import { TODAY } from './office.js';
 
 // Each report as a plain calculation over arrays. A line's `records` are what it must drill to.
-
-export const inRange = (rows, { from, to }) => rows.filter((row) => row.date >= from && row.date <= to);
-
-const compact = (text) => folded(text).replace(/[ .-]/g, '');
-
-export function finds(q, row, fields) {
-  const has = (field) =>
-    folded(row[field]).includes(folded(q)) ||
-    (field === 'reg_no' && compact(row[field]).includes(compact(q)));
-  return q === undefined || fields.some((field) => row[field] !== undefined && has(field));
-}
-
-const TRIP_TEXT = ['reg_no', 'party_name', 'destination', 'material', 'challan_no', 'slip_no'];
-const matching = (rows, { range, q }, fields) =>
-  (range ? inRange(rows, range) : rows).filter((row) => finds(q, row, fields));
-
-const oldestFirst = (rows) => sorted(rows, (row) => [row.date]);
-const monthOf = (row) => row.date.slice(0, 7);
-const byDate = (rows, keyOf) => groupedBy(oldestFirst(rows), keyOf);
-const asOne = (rows) => groupedBy(rows, () => 'all');
-const byName = (rows, id, name) =>
-  sorted(
-    groupedBy(rows, (row) => row[id]),
-    ({ key, rows: [row] }) => [folded(row[name]), key],
-  );
-// Free text has no id. Blank text comes last.
-const byText = (rows, field) =>
-  sorted(
-    groupedBy(rows, (row) => folded(row[field])),
-    ({ key }) => [key === '', key],
-  ).map(({ key, rows: group }) => ({ label: key || '(blank)', rows: group }));
-
-const records = (type, extras) => (rows) => rows.map((row) => ({ type, id: row.id, ...extras?.(row) }));
-
-const report = (groups, figures, rowsOf) => ({
-  totals: figures(groups.flatMap((group) => group.rows)),
-  groups: groups.map(({ rows, ...group }) => ({ ...group, totals: figures(rows), rows: rowsOf(rows) })),
-});
-
-const lines = (type, figures, parts, labelOf) =>
-  parts.map(({ label, rows }) => ({
-    label: label ?? labelOf(rows[0]),
-    ...figures(rows),
-    records: report(byDate(rows, monthOf), figures, records(type)),
-  }));
 
 const income = (rows) => ({ trips: rows.length, freight: total(rows, 'freight') });
 const haulage = (rows) => ({ ...income(rows), net_wt: total(rows, 'net_wt', 3) });
@@ -65,8 +40,6 @@ function rates(rows) {
   };
 }
 
-const where = (rows, field, value) => rows.filter((row) => row[field] === value);
-
 const fuelFigures = (rows) => ({
   entries: rows.length,
   litres: total(rows, 'litres', 3),
@@ -74,40 +47,6 @@ const fuelFigures = (rows) => ({
   cash_amount: total(where(rows, 'mode', 'cash'), 'amount'),
   credit_amount: total(where(rows, 'mode', 'credit'), 'amount'),
 });
-
-/** A book of postings `{ type, id, date, plus, minus, shown }` with its running balance. */
-function runningBook(postings, range, [plus, minus], periodOf) {
-  const all = oldestFirst(postings).filter((row) => row.date <= range.to);
-  const balance = (rows) => written(addUp(rows, 'plus') - addUp(rows, 'minus'));
-  const figures = (rows, isBefore, isUpToEnd) => ({
-    opening: balance(all.filter((row) => row.date < range.from || isBefore(row))),
-    [plus]: total(rows, 'plus'),
-    [minus]: total(rows, 'minus'),
-    closing: balance(all.filter(isUpToEnd)),
-  });
-  const shown = inRange(all, range).filter((row) => row.shown);
-  return {
-    totals: figures(shown, () => false, Boolean),
-    groups: groupedBy(shown, periodOf).map(({ key, rows }) => ({
-      key,
-      totals: figures(
-        rows,
-        (row) => periodOf(row) < key,
-        (row) => periodOf(row) <= key,
-      ),
-      rows: rows.map((row) => ({
-        type: row.type,
-        id: row.id,
-        [plus]: row.plus ?? '0.00',
-        [minus]: row.minus ?? '0.00',
-        balance: balance(all.slice(0, all.indexOf(row) + 1)),
-      })),
-    })),
-  };
-}
-
-const post = (type, rows, side, field, q, fields) =>
-  rows.map((row) => ({ type, id: row.id, date: row.date, [side]: row[field], shown: finds(q, row, fields) }));
 
 export function expectedLedger(books, party, { range, q }) {
   const postings = [
@@ -136,8 +75,9 @@ function ageing(rows) {
 }
 
 export const EXPECTED_REPORTS = {
-  account(books, { range, q }) {
+  account(books, { range, q, party: chosen }) {
     const accounts = sorted(books.parties, (party) => [folded(party.name), party.id])
+      .filter((party) => chosen === undefined || party.id === chosen)
       .filter((party) => finds(q, party, ['name']))
       .map((party) => ({
         label: party.name.trim() || '(blank)',
@@ -150,8 +90,7 @@ export const EXPECTED_REPORTS = {
       { label: 'In advance', rows: accounts.filter((line) => exact(line.closing) < 0n) },
       { label: 'Settled', rows: accounts.filter((line) => exact(line.closing) === 0n) },
     ];
-    const figures = (rows) =>
-      Object.fromEntries(['opening', 'debit', 'credit', 'closing'].map((name) => [name, total(rows, name)]));
+    const figures = totalsOf(['opening', 'debit', 'credit', 'closing']);
     return report(
       groups.filter(({ rows }) => rows.length > 0),
       figures,
@@ -163,7 +102,7 @@ export const EXPECTED_REPORTS = {
     const figures = (rows) => ({
       count: rows.length,
       quantity: total(rows, 'quantity', 3),
-      ...Object.fromEntries(['gross', 'deductions', 'net'].map((name) => [name, total(rows, name)])),
+      ...totalsOf(['gross', 'deductions', 'net'])(rows),
     });
     const bills = matching(books.bills, asked, ['bill_no', 'party_name']);
     return report(
@@ -216,13 +155,13 @@ export const EXPECTED_REPORTS = {
     return report(asOne(trips), figures, records('trip'));
   },
 
-  'pending-challan'(books, { q }) {
-    const trips = oldestFirst(matching(where(books.trips, 'bill_id', null), { q }, TRIP_TEXT));
+  'pending-challan'(books, { q, party, truck }) {
+    const trips = oldestFirst(matching(where(books.trips, 'bill_id', null), { q, party, truck }, TRIP_TEXT));
     return report(byName(trips, 'party_id', 'party_name'), haulage, records('trip'));
   },
 
-  outstanding(books, { q }) {
-    const debts = matching(books.invoices, { q }, ['party_name', 'invoice_no'])
+  outstanding(books, { q, party }) {
+    const debts = matching(books.invoices, { q, party }, ['party_name', 'invoice_no'])
       .map((invoice) => ({ ...invoice, ...debt(invoice) }))
       .filter((invoice) => exact(invoice.outstanding) > 0n);
     const parties = byName(
@@ -262,4 +201,8 @@ export const EXPECTED_REPORTS = {
       }));
     });
   },
+
+  'unpaid-trips': expectedUnpaidTrips,
+
+  'diesel-recovery': expectedDieselRecovery,
 };

@@ -8,7 +8,6 @@ export const reportRoutes = [
     params: reportParams,
     query: reportQuery,
     response: reportResponse,
-    csv: true,
     handle: (input) => readReport(input.params.name, input),
   },
 ];

@@ -1,5 +1,8 @@
+import * as payeeSchemas from '../../schemas/books/payees.js';
 import * as schemas from '../../schemas/books/vouchers.js';
 import { listVouchers, summariseVouchers } from '../../services/books/vouchers.js';
+import { readPayeePage } from '../../services/reports/payees/page.js';
+import { readPayeeStatement } from '../../services/reports/payees/statement.js';
 
 export const voucherRoutes = [
   {
@@ -7,7 +10,6 @@ export const voucherRoutes = [
     summary: 'A page of vouchers, newest first, with the totals of all that match',
     query: schemas.vouchersQuery,
     response: schemas.vouchersResponse,
-    csv: true,
     handle: listVouchers,
   },
   {
@@ -15,7 +17,22 @@ export const voucherRoutes = [
     summary: 'Vouchers summed by payee, month or TDS quarter',
     query: schemas.voucherSummaryQuery,
     response: schemas.voucherSummaryResponse,
-    csv: true,
     handle: summariseVouchers,
+  },
+  {
+    path: '/payees/:payee',
+    summary: "A payee's vouchers, unpaid trips and diesel in figures, with a page of the vouchers",
+    params: payeeSchemas.payeeParams,
+    query: payeeSchemas.payeeQuery,
+    response: payeeSchemas.payeeResponse,
+    handle: readPayeePage,
+  },
+  {
+    path: '/payees/:payee/statement',
+    summary: 'The same figures with every record behind them, fit to be sent to the payee',
+    params: payeeSchemas.payeeParams,
+    query: payeeSchemas.statementQuery,
+    response: payeeSchemas.statementResponse,
+    handle: readPayeeStatement,
   },
 ];

@@ -1,10 +1,17 @@
 import { sql } from 'kysely';
-import { exportCsv } from '../engine/exports/csv.js';
+import { openExport } from '../engine/exports/index.js';
 import { readPage } from '../engine/page.js';
 import { byPayee, readLabel } from './groupings.js';
 import { payeeKey } from './listing.js';
 import { fillRecords, hasRecords, latestDate, RECORDS } from './records.js';
 import { allOf } from './request.js';
+
+/** The name of the one group or payee that a request is for, if it is for one. */
+async function readSubject(request, view) {
+  const { group, payee } = request.query;
+  if (group) return readLabel(request, view.group, group);
+  return payee && readLabel(request, byPayee(request), payeeKey(payee));
+}
 
 /** The view as the request asks for it: sorted, folded, or narrowed to one group. */
 export function arrange(request, view) {
@@ -12,7 +19,7 @@ export function arrange(request, view) {
   const missing = layout.figures.find(({ key }) => !view.figures[key]);
   if (missing) throw new Error(`${layout.name} has no SQL for its figure ${missing.key}`);
   return {
-    subject: query.payee && (() => readLabel(request, byPayee(request), payeeKey(query.payee))),
+    subject: () => readSubject(request, view),
     ...view,
     where: allOf(view.where, query.group && sql`${sql.ref(view.group.column)} = ${query.group}`),
     // A list's sort is of its records, which its own query orders.
@@ -33,11 +40,7 @@ export async function readPresence(request, hasRows, where) {
   return { has_records: latest !== null || (await hasRecords(request, tables, where)), latest_date: latest };
 }
 
-export function answerExport(request, view) {
-  const { name, columns } = request.layout;
-  const title = request.query.drill ? `${name}-records` : name.replace('/summary', `-by-${request.query.by}`);
-  return exportCsv(request, arrange(request, view), title, columns);
-}
+export const answerExport = (request, view) => openExport(request, arrange(request, view));
 
 export async function answerPage(request, view, { among } = {}) {
   const page = await readPage(request.trx, arrange(request, view), request.query);

@@ -63,8 +63,9 @@ function byFreeText(keyColumn, spelling) {
   // The offset keeps the spelling from being looked up once for each use.
   return byId(
     keyColumn,
-    sql`select coalesce(tidied, ${BLANK}) as label, fleet_fold(tidied) collate "C" as label_order
-      from (select nullif(fleet_tidy(${spelling}), '') as tidied offset 0) spelt`,
+    sql`select case tidied when '' then ${BLANK} else tidied end as label,
+        nullif(fleet_fold(tidied), '') collate "C" as label_order
+      from (select fleet_tidy(${spelling}) as tidied offset 0) spelt`,
   );
 }
 

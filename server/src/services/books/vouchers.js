@@ -7,7 +7,7 @@ import { byMonth, byQuarter } from './periods.js';
 import { NEWEST_FIRST, OLDEST_FIRST } from './records.js';
 import { recordView } from './recordView.js';
 import { allOf } from './request.js';
-import { readPans, tdsPercent } from './tds.js';
+import { readPans, recordsPans, tdsPercent } from './tds.js';
 
 const HAS = { tds: 'tds <> 0', diesel: 'diesel_deduction <> 0', mismatch: 'excess <> 0' };
 
@@ -41,6 +41,10 @@ const SUMMARY_LINES = {
   quarter: ({ range }) => withSpans(byQuarter, range),
 };
 
+// An export marks a missing PAN only in books that record some.
+const exportItems = (request, view) =>
+  answerExport(request, { ...view, recordsPans: () => recordsPans(request) });
+
 async function readItems(request, view) {
   const { groups, ...page } = await answerPage(request, view);
   return { ...page, items: groups.flatMap((group) => group.rows) };
@@ -50,7 +54,7 @@ export async function listVouchers(input) {
   const request = readListing('vouchers', input);
   const order = voucherOrder(request.sort);
   const view = recordView('voucher', { where: await matching(request), figures, order });
-  return request.isExport ? answerExport(request, view) : readItems(request, view);
+  return request.isExport ? exportItems(request, view) : readItems(request, view);
 }
 
 export async function summariseVouchers(input) {
@@ -62,7 +66,7 @@ export async function summariseVouchers(input) {
     group: oneGroup,
     line: SUMMARY_LINES[request.query.by](request),
   };
-  if (request.isExport) return answerExport(request, view);
+  if (request.isExport) return exportItems(request, view);
   const page = await readItems(request, view);
   return { ...page, items: page.items.map(({ drill, ...line }) => ({ ...line, key: drill })) };
 }

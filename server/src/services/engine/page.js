@@ -35,12 +35,3 @@ export async function readPage(trx, view, paging) {
     next_page: hasMore ? paging.page + 1 : null,
   };
 }
-
-export async function openSlice(trx, view, slice) {
-  const { rowCount, batches } = await openView(trx, view, slice);
-  async function locate() {
-    const { value: entries = [] } = await batches(slice.limit).next();
-    return { rows: entries.map(({ row }) => row), owners: entries.map(({ group }) => group) };
-  }
-  return { size: rowCount, locate, complete: (rows) => rows };
-}
