@@ -32,6 +32,7 @@ export const sharing = {
   'pdf.gstin': 'GSTIN {gstin}',
   'pdf.pan': 'PAN {pan}',
   'pdf.subtotal': 'Subtotal, {group}',
+  'pdf.mismatch': 'Voucher {voucher} does not add up: its net is not gross less TDS and diesel.',
   'pdf.continued': '{heading} (continued)',
   'pdf.fetched': 'As recorded on {time}',
   'pdf.page': 'Page {page} of {pages}',

@@ -1,49 +1,57 @@
 import { CELL } from './style';
 import { textWidth, toLines } from './textSize';
 
-// In points.
-const LARGEST_TYPE = 8.5;
+// In points. A table that runs over a page is set smaller, to save paper.
+const SHORT_TABLE_TYPE = 8.5;
+const LONG_TABLE_TYPE = 7.5;
 const SMALLEST_TYPE = 7;
+const SHORT_TABLE_ROWS = 40;
 export const CELL_PADDING = 2 * CELL.paddingX;
 
 // In ems. A longer word is broken and longer text wraps, so that one odd name cannot squeeze the table.
-const LONGEST_WHOLE_WORD = 10;
+const LONGEST_WHOLE_WORD = 11;
+const BROKEN_WORD = 5;
 const LONGEST_UNWRAPPED_TEXT = 16;
-// A column is made wide enough for this share of its rows, and the rest wrap.
-const USUAL_SHARE = 0.9;
 const SLACK = 0.05;
+
+// A column is made wide enough for all but this share of its rows.
+const WRAPPED_SHARE = 0.1;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
+function roomForWord(word, { isFigure }, isBold) {
+  const width = textWidth(word, isBold);
+  return isFigure || width <= LONGEST_WHOLE_WORD ? width : BROKEN_WORD;
+}
+
 /** The ems that a column needs at `least`, for its `usual` rows, and for all of them in `full`. */
-function measure({ key, title, isFigure }, rows) {
-  let least = Math.max(...title.split(' ').map((word) => textWidth(word, true)));
-  const widths = [];
+function measure(column, rows) {
+  let least = Math.max(...column.title.split(' ').map((word) => textWidth(word, true)));
+  const lineWidths = [];
   for (const { cells, isBold } of rows) {
-    for (const words of cells?.[key] ? toLines(cells[key]) : []) {
-      const wordWidths = words.map((word) => textWidth(word, isBold));
-      least = Math.max(
-        least,
-        ...wordWidths.map((width) => (isFigure ? width : Math.min(width, LONGEST_WHOLE_WORD))),
-      );
-      widths.push(textWidth(words.join(' '), isBold));
+    for (const words of toLines(cells?.[column.key] ?? '')) {
+      least = Math.max(least, ...words.map((word) => roomForWord(word, column, isBold)));
+      lineWidths.push(textWidth(words.join(' '), isBold));
     }
   }
-  widths.sort((a, b) => b - a);
-  const usual = Math.min(widths[Math.floor(rows.length * (1 - USUAL_SHARE))] ?? 0, LONGEST_UNWRAPPED_TEXT);
+
+  lineWidths.sort((a, b) => b - a);
+  const usual = lineWidths[Math.floor(lineWidths.length * WRAPPED_SHARE)] ?? 0;
   return {
     least: least + SLACK,
-    usual: Math.max(usual, least) + SLACK,
-    full: Math.max(widths[0] ?? 0, least) + SLACK,
+    usual: Math.max(Math.min(usual, LONGEST_UNWRAPPED_TEXT), least) + SLACK,
+    full: Math.max(lineWidths[0] ?? 0, textWidth(column.title, true), least) + SLACK,
   };
 }
 
-/** `widths`, each grown by the same share of its way to its target, as far as `room` allows. */
+/** `widths` grown to their `targets` as far as `room` allows, those that need least first. */
 function grow(widths, targets, room) {
-  const wanted = sum(targets) - sum(widths);
-  if (wanted <= 0) return widths;
-  const share = Math.min(1, (room - sum(widths)) / wanted);
-  return widths.map((width, index) => width + (targets[index] - width) * share);
+  const grown = [...widths];
+  const needOf = (index) => targets[index] - widths[index];
+  for (const index of [...widths.keys()].sort((a, b) => needOf(a) - needOf(b))) {
+    grown[index] += Math.min(needOf(index), room - sum(grown));
+  }
+  return grown;
 }
 
 /** Gives a table's `minWidth`, and `fit(width)` for its font size and the ems of text that each column holds. */
@@ -53,11 +61,12 @@ export function measureColumns(columns, rows) {
   const usual = needs.map((need) => need.usual);
   const full = needs.map((need) => need.full);
   const padding = columns.length * CELL_PADDING;
+  const largestType = rows.length > SHORT_TABLE_ROWS ? LONG_TABLE_TYPE : SHORT_TABLE_TYPE;
 
   function fit(width) {
     const forText = width - padding;
-    const comfortable = Math.min(Math.max(forText / sum(usual), SMALLEST_TYPE), LARGEST_TYPE);
-    const fontSize = Math.min(comfortable, forText / sum(least));
+    const comfortable = Math.max(forText / sum(usual), SMALLEST_TYPE);
+    const fontSize = Math.min(largestType, comfortable, forText / sum(least));
     const room = forText / fontSize;
     const widths = grow(grow(least, usual, room), full, room);
     const spare = (room - sum(widths)) / columns.length;

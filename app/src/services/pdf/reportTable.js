@@ -5,18 +5,20 @@ import { joinWithDots } from '../../utils/text';
 import { noteRow, printedFacts, recordRow, totalRow, underHeading } from './rows';
 import { table } from './table';
 
-/** A group's name is its heading, and its own figures are a note, unless each group is one row. */
+/** A group's name is its heading, and its own figures are a note, unless each group is one row. So is a mismatch. */
 function printedColumns({ columns, group, lead, isFolded }) {
   return columns
     .filter((column) => isFolded || (column !== group && !column.ofGroup))
+    .filter((column) => column.key !== 'mismatch')
     .map((column) => ({ ...column, showsZero: column.key === lead.key || column.key === 'balance' }));
 }
 
-function printedRow(columns, row, { records_pans: recordsPans }) {
+function printedRows(columns, row, { records_pans: recordsPans }) {
   const shown = { ...row };
   if ('label' in row) shown.label = distinctName(row, t);
   if (lacksPan(row, recordsPans)) shown.pan = t('export.noPan');
-  return recordRow(columns, shown);
+  const notes = row.mismatch ? [noteRow(t('pdf.mismatch', { voucher: row.voucher_no }))] : [];
+  return [recordRow(columns, shown), ...notes];
 }
 
 /** Such as a party's money on account, which its subtotal does not take off. */
@@ -36,10 +38,10 @@ function groupRows(layout, columns, group, { scope, groups }) {
   const name = groupName(layout, group, scope.range, t);
   if (layout.isFolded) return [recordRow(columns, group.totals, { ...group, label: name })];
 
-  const rows = group.rows.map((row) => printedRow(columns, row, scope));
+  const rows = group.rows.flatMap((row) => printedRows(columns, row, scope));
   if (!layout.group) return rows;
   // A subtotal of one row, or of the only group, would say the same thing twice.
-  if (rows.length > 1 && groups.length > 1) {
+  if (group.rows.length > 1 && groups.length > 1) {
     rows.push(totalRow(columns, t('pdf.subtotal', { group: name }), group.totals));
   }
   rows.push(...groupNotes(layout, group.totals));

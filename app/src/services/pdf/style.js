@@ -7,7 +7,7 @@ export const FONT_SIZES = { company: 15, title: 12, body: 9, small: 7.5 };
 export const LINE_HEIGHT = 1.3;
 export const GAP = 8;
 export const FOOTER_HEIGHT = 16;
-export const CELL = { paddingY: 1.25, paddingX: 2.5, rule: 0.75 };
+export const CELL = { paddingY: 1.25, paddingX: 2.25, rule: 0.75 };
 
 export const STYLE = markup`
   * { box-sizing: border-box; }
