@@ -42,7 +42,13 @@ describe('login', () => {
 
   it('takes a phone number however it is written', async () => {
     const { id } = await server.addUser({ identifier: '+91 98765 43210', password: PASSWORD });
-    for (const spelling of ['919876543210', '09876543210', '98765-43210']) {
+    for (const spelling of [
+      '919876543210',
+      '09876543210',
+      '98765-43210',
+      '(+91) 98765 43210',
+      '0091 98765 43210',
+    ]) {
       assert.equal((await server.signIn(spelling, PASSWORD)).user.id, id);
     }
     assert.equal((await server.login('9198765432', PASSWORD)).status, 401);
@@ -70,6 +76,46 @@ describe('login', () => {
     const stored = JSON.stringify(await server.sql('select * from accounts.users, accounts.token_pairs'));
     assert.match(stored, /\$argon2id\$/);
     for (const secret of [PASSWORD, signIn.token, signIn.refresh_token]) assert.ok(!stored.includes(secret));
+  });
+});
+
+describe('an account that release 1.0.0 stored under another spelling', () => {
+  async function storeAs(stored, password = PASSWORD) {
+    const identifier = await newUser(password);
+    await server.sql('update accounts.users set identifier = $1 where identifier = $2', [stored, identifier]);
+  }
+  const signsInAs = async (typed, password = PASSWORD) =>
+    (await server.signIn(typed, password)).user.identifier;
+
+  it('signs in under any spelling, and cannot be issued twice', async () => {
+    const plainSpellings = {
+      '00919000000001': '9000000001',
+      9109000000002: '+91 90000 00002',
+      '00447700900123': '+44 7700 900123',
+      'pasted@example.com\u200b': 'Pasted@example.com',
+      'd\u2019souza@example.com': "d'souza@example.com",
+    };
+    for (const [stored, plain] of Object.entries(plainSpellings)) {
+      await storeAs(stored);
+      assert.deepEqual([await signsInAs(stored), await signsInAs(plain)], [stored, stored]);
+      await assert.rejects(server.addUser({ identifier: plain, password: PASSWORD }), /already exists/);
+    }
+  });
+
+  it('stays apart from a second account with the same number', async () => {
+    await storeAs('9000000003');
+    await storeAs('00919000000003', 'another password');
+    assert.equal(await signsInAs('0091 90000 00003'), '9000000003');
+    assert.equal(await signsInAs('90000 00003', 'another password'), '00919000000003');
+
+    await server.db.write((trx) => removeUser(trx, '0091 90000 00003'));
+    assert.equal((await server.login('9000000003', 'another password')).status, 401);
+    assert.equal(await signsInAs('9000000003'), '9000000003');
+  });
+
+  it('is not mistaken for a foreign number that ends in the same digits', async () => {
+    await storeAs('19000000004');
+    assert.equal((await server.login('9000000004', PASSWORD)).status, 401);
   });
 });
 
@@ -106,9 +152,35 @@ describe('tokens', () => {
     const lost = await refreshed(first);
     const second = await refreshed(first);
     assert.notEqual(second.refresh_token, first.refresh_token);
-    assert.equal(await statusWith(await refreshed(second)), 200);
-    await assertEnded(first);
+    const third = await refreshed(second);
+    assert.deepEqual(
+      [await statusWith(first), await statusWith(lost), await statusWith(third)],
+      [401, 401, 200],
+    );
     await assertEnded(lost);
+    await assertEnded(third);
+  });
+
+  it('ends a sign-in whose copied token was used twice, when the phone refreshes or signs out', async () => {
+    const comebacks = [
+      async (phone) => assert.equal(await refreshStatus(phone), 401),
+      async (phone) => assert.equal((await server.logout(phone.token)).status, 204),
+    ];
+    for (const comeBack of comebacks) {
+      const phone = await newSignIn();
+      const tablet = await server.signIn(phone.user.identifier, PASSWORD);
+      const copy = await refreshed(await refreshed(phone));
+      assert.equal(await statusWith(copy), 200);
+      await comeBack(phone);
+      await assertEnded(copy);
+      assert.equal(await statusWith(tablet), 200);
+    }
+  });
+
+  it('signs nobody out however many replies are lost', async () => {
+    const signIn = await newSignIn();
+    for (let lost = 0; lost < 25; lost++) await refreshed(signIn);
+    assert.equal(await statusWith(await refreshed(await refreshed(signIn))), 200);
   });
 
   it('lets a client keep any reply of several refreshes sent at once', async () => {

@@ -44,6 +44,35 @@ describe('the database', () => {
     assert.deepEqual(await notes(), ['kept']);
   });
 
+  it('never reports success for a transaction in which a statement failed', async () => {
+    const careless = server.db.write(async (trx) => {
+      await insert(trx, 'lost');
+      await insert(trx, null).catch(() => {});
+    });
+    await assert.rejects(careless, /rolled back/);
+  });
+
+  it('runs no statement that was still queued when its transaction failed', async () => {
+    let inserts;
+    const failing = server.db.write((trx) => {
+      inserts = [null, 'b', 'c', 'd'].map((body) => insert(trx, body));
+      return Promise.all(inserts);
+    });
+    await assert.rejects(failing, /null value/);
+    await Promise.allSettled(inserts);
+    assert.deepEqual(await notes(), []);
+  });
+
+  it('runs no more of a read that was abandoned', async () => {
+    const caller = new AbortController();
+    const abandoned = server.db.read(async (trx) => {
+      caller.abort(new Error('hung up'));
+      await sql`select 1`.execute(trx);
+    }, caller.signal);
+    await assert.rejects(abandoned, /hung up/);
+    assert.deepEqual(await notes(), []);
+  });
+
   it('refuses a database that a newer release has migrated', async () => {
     await server.sql(`insert into migrations.kysely_migration values ('999_later', '2099-01-01T00:00:00Z')`);
     await assert.rejects(server.db.autocommit(migrate), /newer release/);
@@ -70,6 +99,33 @@ describe('a SQL script', () => {
   it('may carry its own BEGIN and COMMIT', async () => {
     await run(`BEGIN;\n${add("'a'")};\nCOMMIT;\n`);
     assert.deepEqual(await notes(), ['a']);
+  });
+
+  it('may write them in any of their forms', async () => {
+    const script = `begin /* the load */ work isolation level repeatable read, read write; commit and chain; end;
+      START TRANSACTION; ${add("'a'")}; savepoint s; ${add("'b'")}; rollback /* b */ to s; END -- done
+      TRANSACTION`;
+    assert.equal(await run(script), 4);
+    assert.deepEqual(await notes(), ['a']);
+  });
+
+  it('never takes a statement for part of a BEGIN or COMMIT that lacks its semicolon', async () => {
+    for (const marker of [
+      'BEGIN',
+      'begin transaction',
+      'START TRANSACTION',
+      'COMMIT',
+      'end -- of the load;',
+    ]) {
+      const script = `${add("'a'")};\r\n${marker}\r\n${add("'b'")};\r\nCOMMIT;`;
+      await assert.rejects(run(script), /Line 2: syntax error .* semicolon/, marker);
+    }
+    assert.deepEqual(await notes(), []);
+  });
+
+  it('saves nothing of a file that ends before its COMMIT', async () => {
+    await assert.rejects(run(`\nBEGIN;\n${add("'a'")};`), /Line 2: this BEGIN has no COMMIT/);
+    assert.deepEqual(await notes(), []);
   });
 
   it('saves nothing when a statement fails, even after a COMMIT, and names the line', async () => {

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import pg from 'pg';
 import { total } from '../books/exact.js';
 import { pluck, rowsOf, useOffice } from '../books/office.js';
-import { runSql } from '../support/database.js';
+import { connectDesktop, runSql } from '../support/database.js';
 import { startPostgres } from '../support/postgres.js';
 
 let cluster;
@@ -23,13 +22,6 @@ const office = useOffice(async () => {
 });
 after(() => cluster.stop());
 
-async function connectDesktop(t) {
-  const desktop = new pg.Client(databaseUrl);
-  await desktop.connect();
-  t.after(() => desktop.end());
-  return desktop;
-}
-
 const DATED = ['trips', 'fuel_entries', 'bills', 'invoices', 'vouchers', 'receipts'];
 const AMOUNTS = ['freight', 'amount', 'net', 'total', 'net', 'amount'];
 
@@ -47,7 +39,7 @@ async function companyWithRecords(count) {
 
 test('totals equal rows in every response while a desktop writes', async (t) => {
   const company = await companyWithRecords(12);
-  const desktop = await connectDesktop(t);
+  const desktop = await connectDesktop(t, databaseUrl);
   let isReading = true;
   const writing = (async () => {
     for (let turn = 0; isReading; turn++) {
@@ -93,7 +85,7 @@ test('totals equal rows in every response while a desktop writes', async (t) => 
 
 test('two desktops with open transactions do not wait for each other', async (t) => {
   const company = await companyWithRecords(2);
-  const desktops = [await connectDesktop(t), await connectDesktop(t)];
+  const desktops = [await connectDesktop(t, databaseUrl), await connectDesktop(t, databaseUrl)];
   for (const desktop of desktops) await desktop.query("begin; set local lock_timeout = '2s'");
   const { truck_id, party_id } = await company.add('trips');
   const [voucher] = (await company.get('/vouchers')).items;

@@ -38,7 +38,7 @@ it('grants the desktop every business table, any number of times', async () => {
   await assert.rejects(asDesktop('select from trips'), /permission denied/);
   assert.deepEqual([(await grant(DESKTOP)).code, (await grant(DESKTOP)).code], [0, 0]);
   const missing = await server.sql(
-    `select tablename, privilege from pg_tables, unnest(array['select', 'insert', 'update', 'delete']) privilege
+    `select tablename, privilege from pg_tables, unnest(array['select', 'insert', 'update', 'delete', 'truncate']) privilege
      where schemaname = 'public' and not has_table_privilege($1, schemaname || '.' || tablename, privilege)`,
     [DESKTOP],
   );

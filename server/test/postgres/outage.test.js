@@ -8,6 +8,7 @@ import { addTenant, PASSWORD } from '../support/tenants.js';
 import { until } from '../support/waiting.js';
 
 const APP_TIMEOUT_MS = 15_000;
+const NEEDS_SIGSTOP = { skip: process.platform === 'win32' };
 
 let postgres, server, tenant;
 before(async () => {
@@ -63,22 +64,27 @@ for (const mode of ['fast', 'immediate']) {
   });
 }
 
-it('answers 503 before the app gives up when connections go silent, then replaces them', async () => {
-  ({ token: tenant.token } = await server.signIn(tenant.identifier, PASSWORD));
-  const backends = await runSql(
-    postgres.url,
-    `select pid from pg_stat_activity where application_name = 'fleet-dashboard'`,
-  );
-  for (const { pid } of backends) process.kill(pid, 'SIGSTOP');
-  try {
-    const { status, body } = await company('/dashboard');
-    assert.deepEqual([status, body.code], [503, 'unavailable']);
-    const impatient = () => asTheApp(`/companies/${tenant.companyId}`, { signal: AbortSignal.timeout(1000) });
-    await until(async () => (await impatient().catch((timeout) => timeout)).status === 200);
-  } finally {
-    for (const { pid } of backends) process.kill(pid, 'SIGCONT');
-  }
-});
+it(
+  'answers 503 before the app gives up when connections go silent, then replaces them',
+  NEEDS_SIGSTOP,
+  async () => {
+    ({ token: tenant.token } = await server.signIn(tenant.identifier, PASSWORD));
+    const backends = await runSql(
+      postgres.url,
+      `select pid from pg_stat_activity where application_name = 'fleet-dashboard'`,
+    );
+    for (const { pid } of backends) process.kill(pid, 'SIGSTOP');
+    try {
+      const { status, body } = await company('/dashboard');
+      assert.deepEqual([status, body.code], [503, 'unavailable']);
+      const impatient = () =>
+        asTheApp(`/companies/${tenant.companyId}`, { signal: AbortSignal.timeout(1000) });
+      await until(async () => (await impatient().catch((timeout) => timeout)).status === 200);
+    } finally {
+      for (const { pid } of backends) process.kill(pid, 'SIGCONT');
+    }
+  },
+);
 
 it('names the cause, and not the password, when a command cannot connect', async () => {
   const DATABASE_URL = postgres.url.replace('postgres@', 'postgres:secret@');

@@ -12,6 +12,14 @@ export async function runSql(url, text, params) {
   }
 }
 
+/** A connection that lasts as long as the test `t`, for a desktop that keeps a transaction open. */
+export async function connectDesktop(t, url) {
+  const desktop = new pg.Client(url);
+  await desktop.connect();
+  t.after(() => desktop.end());
+  return desktop;
+}
+
 /** A new, empty database in the cluster at `clusterUrl`. */
 export async function createDatabase(clusterUrl) {
   const name = `fleet_test_${randomBytes(8).toString('hex')}`;

@@ -1,8 +1,8 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { appendFile, chown, mkdtemp, rm } from 'node:fs/promises';
+import { appendFile, chown, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { tmpdir } from 'node:os';
+import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -14,9 +14,9 @@ export async function postgresProgram(name) {
   return path.join(process.env.PG_BIN ?? (await output('pg_config', '--bindir')), name);
 }
 
-// PostgreSQL refuses to run as root.
+/** The user to run the cluster as, if not the current one: PostgreSQL refuses to run as root. */
 async function clusterOwner() {
-  if (process.getuid() !== 0) return { uid: process.getuid(), gid: process.getgid() };
+  if (userInfo().uid !== 0) return undefined;
   return {
     uid: Number(await output('id', '-u', 'postgres')),
     gid: Number(await output('id', '-g', 'postgres')),
@@ -35,11 +35,16 @@ async function freePort() {
 export async function startPostgres({ settings = {} } = {}) {
   const owner = await clusterOwner();
   const folder = await mkdtemp(path.join(tmpdir(), 'fleet-postgres-'));
-  await chown(folder, owner.uid, owner.gid);
+  if (owner) await chown(folder, owner.uid, owner.gid);
   const data = path.join(folder, 'data');
-  const asOwner = async (name, ...args) =>
-    run(await postgresProgram(name), ['-D', data, ...args], { ...owner, cwd: folder });
-  const control = (...args) => asOwner('pg_ctl', '--wait', '--log', path.join(folder, 'log'), ...args);
+  const log = path.join(folder, 'log');
+  async function asOwner(name, ...args) {
+    // No pipes: on Windows the cluster would inherit them from pg_ctl and hold them open.
+    const options = { ...owner, cwd: folder, stdio: 'ignore' };
+    const [code] = await once(spawn(await postgresProgram(name), ['-D', data, ...args], options), 'exit');
+    if (code !== 0) throw new Error(`${name} ${args.join(' ')} failed in ${folder}`);
+  }
+  const control = (...args) => asOwner('pg_ctl', '--wait', '--log', log, ...args);
 
   await asOwner(
     'initdb',
@@ -57,6 +62,7 @@ export async function startPostgres({ settings = {} } = {}) {
 
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    readLog: () => readFile(log, 'utf8'),
     /** `whileDown` runs between the stop and the start. Mode 'immediate' is a crash. */
     async restart({ mode = 'fast', whileDown } = {}) {
       await control('stop', '--mode', mode);

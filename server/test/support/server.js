@@ -40,6 +40,8 @@ export async function startServer({ now = '2027-01-06T06:30:00Z', databaseUrl, d
         for (const companyId of companies) await addMember(trx, { identifier, companyId, role });
         return user;
       }),
+    addMember: (identifier, companyId) =>
+      db.write((trx) => addMember(trx, { identifier, companyId, role: 'owner' })),
     removeMember: (identifier, companyId) => db.write((trx) => removeMember(trx, { identifier, companyId })),
     setSupport: (contact) => db.write((trx) => setSupportContact(trx, contact)),
     async close() {
