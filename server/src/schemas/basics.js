@@ -14,4 +14,3 @@ export const refusal = {
 
 /** A route's `response`: its own reply, and the one shape that every error takes. */
 export const replies = (ok, status = 200) => ({ [status]: ok, '4xx': refusal, '5xx': refusal });
-export { UUID_PATTERN };
