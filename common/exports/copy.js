@@ -21,7 +21,7 @@ export const exportCopy = {
   'export.note.cash':
     'The books hold no starting cash, so the balance counts only recorded cash and can be negative.',
   'export.note.unpaid-trips':
-    'To pay is hire less advance, before TDS and diesel. Payments against no trip are not taken off it.',
+    'To pay is hire less advance on the trips that have a hire, before TDS and diesel.',
   'export.note.diesel-recovery': 'A truck’s fuel counts for the owner that its latest trip names.',
 };
 

@@ -12,6 +12,7 @@ export const CELL_PADDING = 2 * CELL.paddingX;
 const LONGEST_WHOLE_WORD = 11;
 const BROKEN_WORD = 5;
 const LONGEST_UNWRAPPED_TEXT = 16;
+const WIDEST_COLUMN = 28;
 const SLACK = 0.05;
 
 // A column is made wide enough for all but this share of its rows.
@@ -40,7 +41,7 @@ function measure(column, rows) {
   return {
     least: least + SLACK,
     usual: Math.max(Math.min(usual, LONGEST_UNWRAPPED_TEXT), least) + SLACK,
-    full: Math.max(lineWidths[0] ?? 0, textWidth(column.title, true), least) + SLACK,
+    full: Math.max(Math.min(lineWidths[0] ?? 0, WIDEST_COLUMN), textWidth(column.title, true), least) + SLACK,
   };
 }
 

@@ -1,37 +1,22 @@
-import { balanceRows, distinctName, groupName, lacksPan } from '../../../../common/exports/rows';
-import { isZero } from '../../../../common/format';
+import { distinctName, groupName, lacksPan } from '../../../../common/exports/rows';
 import { t } from '../../i18n/translate';
-import { joinWithDots } from '../../utils/text';
-import { noteRow, printedFacts, recordRow, totalRow, underHeading } from './rows';
+import { belongingTo, betweenBalances, factsInLine, noteRow, recordRow, totalRow, unlessZero } from './rows';
 import { table } from './table';
 
-/** A group's name is its heading, and its own figures are a note, unless each group is one row. So is a mismatch. */
+/** What a spreadsheet repeats down a column, a PDF says once, in a heading or a note. */
 function printedColumns({ columns, group, lead, isFolded }) {
+  const isSaidOnce = (column) => column === group || column.ofGroup || column.key === 'mismatch';
   return columns
-    .filter((column) => isFolded || (column !== group && !column.ofGroup))
-    .filter((column) => column.key !== 'mismatch')
-    .map((column) => ({ ...column, showsZero: column.key === lead.key || column.key === 'balance' }));
+    .filter((column) => isFolded || !isSaidOnce(column))
+    .map((column) => ({ ...column, showsZero: column.key === lead.key }));
 }
 
-function printedRows(columns, row, { records_pans: recordsPans }) {
+function printedRows(columns, row, scope) {
   const shown = { ...row };
   if ('label' in row) shown.label = distinctName(row, t);
-  if (lacksPan(row, recordsPans)) shown.pan = t('export.noPan');
+  if (lacksPan(row, scope.records_pans)) shown.pan = t('export.noPan');
   const notes = row.mismatch ? [noteRow(t('pdf.mismatch', { voucher: row.voucher_no }))] : [];
   return [recordRow(columns, shown), ...notes];
-}
-
-/** Such as a party's money on account, which its subtotal does not take off. */
-function groupNotes({ groupFigures, lead }, totals) {
-  const saysNothingNew = ({ key }) =>
-    isZero(totals[key]) || (key === 'payable' && totals[key] === totals[lead.key]);
-  const facts = printedFacts(
-    groupFigures.filter((figure) => !saysNothingNew(figure)),
-    totals,
-  );
-  return facts.length > 0
-    ? [noteRow(joinWithDots(...facts.map(({ label, value }) => `${label} ${value}`)))]
-    : [];
 }
 
 function groupRows(layout, columns, group, { scope, groups }) {
@@ -40,21 +25,18 @@ function groupRows(layout, columns, group, { scope, groups }) {
 
   const rows = group.rows.flatMap((row) => printedRows(columns, row, scope));
   if (!layout.group) return rows;
-  // A subtotal of one row, or of the only group, would say the same thing twice.
-  if (group.rows.length > 1 && groups.length > 1) {
+
+  // Each row of a day or a month has its date, which is all that a heading would say.
+  const isPeriod = ['day', 'month'].includes(layout.group.field);
+  const repeatsTotal = isPeriod && groups.length === 1;
+  if (group.rows.length > 1 && !repeatsTotal) {
     rows.push(totalRow(columns, t('pdf.subtotal', { group: name }), group.totals));
   }
-  rows.push(...groupNotes(layout, group.totals));
-  // Each row of a day or a month has its date, which is all that a heading would say.
-  return ['day', 'month'].includes(layout.group.field) ? rows : underHeading(name, rows);
-}
+  // Such as a party's money on account, which its subtotal does not take off.
+  const note = factsInLine(unlessZero(layout.groupFigures, group.totals), group.totals);
+  if (note) rows.push(noteRow(t('pdf.notDeducted', { amounts: note })));
 
-function balanceRow(columns, { type, ...values }) {
-  const { cells } = recordRow(
-    columns.filter(({ key }) => key in values),
-    values,
-  );
-  return { cells: { ...cells, type: [type] }, style: 'total', isBold: true };
+  return isPeriod ? rows : [{ label: name, isBold: true }, ...belongingTo(name, rows)];
 }
 
 /** The rows of a list or a report, with their subtotals, balances and total. */
@@ -62,10 +44,6 @@ export function reportTable(layout, report) {
   const { scope, totals, groups } = report;
   const columns = printedColumns(layout);
   const rows = groups.flatMap((group) => groupRows(layout, columns, group, report));
-  rows.push(totalRow(columns, t('export.total'), totals));
-  if (!layout.hasBalance) return table(columns, rows);
-
-  const { opening, closing } = balanceRows(totals, scope.range, t);
-  const entries = groups.length > 0 ? rows : [];
-  return table(columns, [balanceRow(columns, opening), ...entries, balanceRow(columns, closing)]);
+  if (layout.hasBalance) return table(columns, betweenBalances(columns, rows, totals, scope.range));
+  return table(columns, [...rows, totalRow(columns, t('export.total'), totals)]);
 }

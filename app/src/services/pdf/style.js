@@ -7,6 +7,7 @@ export const FONT_SIZES = { company: 15, title: 12, body: 9, small: 7.5 };
 export const LINE_HEIGHT = 1.3;
 export const GAP = 8;
 export const FOOTER_HEIGHT = 16;
+export const DETAIL_INDENT = 12;
 export const CELL = { paddingY: 1.25, paddingX: 2.25, rule: 0.75 };
 
 export const STYLE = markup`
@@ -28,13 +29,15 @@ export const STYLE = markup`
   .block { padding-top: ${GAP}pt; }
   .facts div { flex: none; }
   .sum { margin-left: auto; }
+  .sum p { padding: 0 ${CELL.paddingX}pt; }
   .sum-line { justify-content: space-between; }
   table { width: 100%; table-layout: fixed; border-spacing: 0; }
   th, td, .sum-line { padding: ${CELL.paddingY}pt ${CELL.paddingX}pt; border-bottom: ${CELL.rule}pt solid ${palette.border}; }
   th, td { text-align: left; vertical-align: top; }
   th { vertical-align: bottom; }
   th, .total td, .sum-line.total { border-color: ${palette.text}; }
-  .heading, .total { font-weight: bold; }
+  .bold, .total { font-weight: bold; }
+  .detail td { padding-left: ${DETAIL_INDENT}pt; }
   .figure { text-align: right; }
   td.figure, td.date { white-space: nowrap; }
   .whole { display: inline-block; max-width: 100%; vertical-align: top; }

@@ -2,7 +2,7 @@ import { t } from '../../i18n/translate';
 import { CELL_PADDING, measureColumns } from './columnWidths';
 import { markup } from './markup';
 import { NIL } from './rows';
-import { CELL, GAP, LINE_HEIGHT } from './style';
+import { CELL, DETAIL_INDENT, GAP, LINE_HEIGHT } from './style';
 import { lineCount } from './textSize';
 
 const classOf = ({ kind, isFigure }) => (isFigure ? 'figure' : kind);
@@ -37,14 +37,17 @@ function drawRow({ label, cells = {}, style, isBold }, columns, { fontSize, widt
   if (span > 0) {
     const ems = widths.slice(0, span).reduce((total, width) => total + width);
     drawn.push(markup`<td colspan="${span}">${label.trim()}</td>`);
-    lines.push(lineCount(label, ems, isBold));
+    lines.push(lineCount(label, ems - DETAIL_INDENT / fontSize, isBold));
   }
   for (let index = span; index < columns.length; index += 1) {
     const text = cells[columns[index].key] ?? '';
     drawn.push(markup`<td class="${classOf(columns[index])}">${cellContent(text)}</td>`);
     lines.push(lineCount(text, widths[index], isBold));
   }
-  return { html: markup`<tr class="${style}">${drawn}</tr>`, height: rowHeight(lines, fontSize) };
+  return {
+    html: markup`<tr class="${style} ${isBold && 'bold'}">${drawn}</tr>`,
+    height: rowHeight(lines, fontSize),
+  };
 }
 
 /**
@@ -65,7 +68,7 @@ export function table(allColumns, rows) {
     return rows.map((row, index) => ({
       ...drawRow(row, columns, sizes),
       table: frame,
-      keepsWithNext: row.style === 'heading' || ['total', 'note'].includes(rows[index + 1]?.style),
+      keepsWithNext: rows[index + 1]?.keepsWithPrevious,
       continuation: row.continuation && { ...drawRow(row.continuation, columns, sizes), table: frame },
     }));
   }

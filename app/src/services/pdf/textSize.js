@@ -10,6 +10,9 @@ const WIDTHS = [
   [/[ -~–·]/, 0.57],
   [/[₹−]/, 0.64],
   [/[\p{Mn}\p{Cf}]/u, 0],
+  // Devanagari's vowel signs, and then the other letters of the scripts up to Odia.
+  [/[\u093e-\u094c]/, 0.32],
+  [/[\u0900-\u0b7f]/, 0.7],
   // Tamil to Malayalam, and symbols, Chinese and emoji.
   [/[\u0b80-\u0d7f\u2300-\u{1faff}]/u, 1.25],
 ];

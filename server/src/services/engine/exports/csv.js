@@ -17,5 +17,3 @@ export async function readCsv(source) {
   }
   return () => Buffer.concat(chunks);
 }
-
-export { openExport as exportCsv } from './index.js';
