@@ -32,7 +32,7 @@ describe('an import', () => {
     const dry = await company.put(next, { dryRun: true });
     assert.deepEqual(dry.counts, { trips: counted({ added: 1, changed: 1, removed: 1 }) });
     assert.deepEqual(await state(), before);
-    assert.deepEqual(await company.put(next), { ...dry, revision: 2 });
+    assert.deepEqual(await company.put(next), dry);
   });
 
   test('that fails while writing leaves nothing', async () => {
@@ -51,9 +51,9 @@ describe('an import', () => {
       csv(name, 'trips', challans(1, 20, { voucher_no: 'V' })),
     );
     const files = [...copies, csv('c.csv', 'vouchers', [{ voucher_no: 'V' }])];
-    const results = await Promise.all(files.map((file) => company.put(file)));
+    await Promise.all(files.map((file) => company.put(file)));
 
-    assert.deepEqual(results.map((result) => result.revision).sort(), [1, 2, 3, 4]);
+    assert.equal(await revisionOf(company), 4);
     const [voucherId] = await company.values('vouchers', 'id');
     assert.deepEqual(await company.values('trips', 'voucher_id'), Array(20).fill(voucherId));
   });
@@ -142,11 +142,11 @@ describe('a followed folder', () => {
     await company.put(file);
     await inFolder(bindFolder, company.id);
     assert.equal(await inFolder(findFolderCompany), company.id);
-    const seen = { name: 'a.csv', fingerprint: 'first', problem: null, imported: true };
+    const seen = { name: 'a.csv', fingerprint: 'first', problem: null };
     assert.deepEqual(await inFolder(listFolderFiles), [seen]);
 
     await company.remove('a.csv');
-    assert.deepEqual(await inFolder(listFolderFiles), [{ ...seen, imported: false }]);
+    assert.deepEqual(await inFolder(listFolderFiles), [seen]);
     await inFolder(bindFolder, (await newCompany()).id);
     assert.deepEqual(await inFolder(listFolderFiles), []);
   });

@@ -53,15 +53,10 @@ export async function bindFolder(trx, folder, companyId) {
 /** The files seen in a folder. `fingerprint` is of the last version imported, or null if none was. */
 export function listFolderFiles(trx, folder) {
   return trx
-    .selectFrom('sources.folder_files as seen')
-    .innerJoin('sources.folders as bound', 'bound.folder', 'seen.folder')
-    .leftJoin('sources.files as source', (join) =>
-      join.onRef('source.company_id', '=', 'bound.company_id').onRef('source.name', '=', 'seen.name'),
-    )
-    .select(['seen.name', 'seen.fingerprint', 'seen.problem'])
-    .select((expression) => expression('source.has_left', 'is', false).as('imported'))
-    .where('seen.folder', '=', folder)
-    .orderBy('seen.name')
+    .selectFrom('sources.folder_files')
+    .select(['name', 'fingerprint', 'problem'])
+    .where('folder', '=', folder)
+    .orderBy('name')
     .execute();
 }
 

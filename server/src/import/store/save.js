@@ -1,3 +1,4 @@
+import { companyExists } from '../../services/accounts/memberships.js';
 import { listSources } from '../../services/sources.js';
 import { ImportError, refuseToGuess } from '../errors.js';
 import { KINDS } from '../kinds.js';
@@ -20,7 +21,6 @@ const MAX_CLASHES = 3;
 
 /**
  * @typedef {object} Saved
- * @property {number} revision The company's, after this.
  * @property {Record<string, { added: number, changed: number, removed: number, unchanged: number }>} counts
  *   By kind, for the kinds that have any. `unchanged` counts only what the imported files hold.
  * @property {{ kind: string, field: string, number: string, rows: number }[]} unlinked The numbers in the
@@ -54,12 +54,8 @@ function refuseSharedNames(sources) {
 }
 
 async function refuseMissingCompany(trx, companyId, request) {
-  const company = await trx
-    .selectFrom('companies')
-    .select('id')
-    .where('id', '=', companyId)
-    .executeTakeFirst();
-  if (!company) throw refusal(namesIn(request)[0], 'The company has been deleted from the database.');
+  if (await companyExists(trx, companyId)) return;
+  throw refusal(namesIn(request)[0], 'The company has been deleted from the database.');
 }
 
 async function refuseUnknownSources(trx, companyId, names) {
@@ -95,10 +91,10 @@ async function trySaving(db, companyId, request, options) {
   await db.autocommit((trx) => refuseUnknownSources(trx, companyId, request.remove));
   try {
     const plan = await planImport(db, companyId, request, options);
-    const summary = { counts: countByKind(plan.changes), unlinked: plan.unlinked };
-    if (options.dryRun) return revision === (await currentRevision()) ? { revision, ...summary } : null;
-    const isSaved = await commitPlan(db, companyId, request, plan, { ...options, revision });
-    return isSaved ? { revision: revision + 1, ...summary } : null;
+    const isCurrent = options.dryRun
+      ? revision === (await currentRevision())
+      : await commitPlan(db, companyId, request, plan, { ...options, revision });
+    return isCurrent ? { counts: countByKind(plan.changes), unlinked: plan.unlinked } : null;
   } catch (error) {
     // The refusal may rest on a mixture of the states before and after that import.
     if (error instanceof ImportError && revision !== (await currentRevision())) return null;
