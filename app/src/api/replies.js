@@ -105,17 +105,3 @@ export async function fetchNextPage(resource, shown) {
   if (!continues(shown.body, next)) return fetchFresh(resource, { pages });
   return { body: appendPage(shown.body, next), fetchedAt: shown.fetchedAt };
 }
-
-// The largest export over a slow mobile link takes far longer than a screen's figures may.
-const CSV_TIMEOUT_MS = 300000;
-const BYTE_ORDER_MARK = '\ufeff';
-
-export async function fetchCsv(resource, options) {
-  const config = { ...options, params: { ...resource.params, format: 'csv' }, timeout: CSV_TIMEOUT_MS };
-  const response = await sendAuthorised(resource, (headers) =>
-    http.get(resource.path, { ...config, headers }),
-  );
-  if (!response.headers['content-type']?.startsWith('text/csv')) throw new RequestError('offline');
-  // Decoding a reply as text drops the mark on most platforms, and Excel needs it to read UTF-8.
-  return response.data.startsWith(BYTE_ORDER_MARK) ? response.data : BYTE_ORDER_MARK + response.data;
-}

@@ -26,11 +26,22 @@ export const resources = {
   dashboard: (companyId, range) => ofCompany(companyId, '/dashboard', 'trips_by_month', range),
   checks: (companyId, range) => ofCompany(companyId, '/checks', 'items', range),
   findings: (companyId, check, range) => ofCompany(companyId, `/checks/${check}`, 'items', range),
+  firstFindings: (companyId, check, range) =>
+    resources.findings(companyId, check, { ...range, page_size: 6 }),
+  reconciliation: (companyId, party, range) =>
+    ofCompany(companyId, '/reconciliation', 'outstanding', { ...range, party }),
   list: (companyId, name, params) => ofCompany(companyId, `/${name}`, 'items', params),
   listTotals: (companyId, name, params) => ofCompany(companyId, `/${name}/totals`, 'totals', params),
   find: (companyId, params) => ofCompany(companyId, '/find', 'items', params),
   choices: (companyId, name, params) => ofCompany(companyId, `/${name}`, 'items', params),
   report: (companyId, name, params) => ofCompany(companyId, `/reports/${name}`, 'groups', params),
+  // The smallest page, for a screen that shows only a report's totals.
+  reportTotals: (companyId, name, params) =>
+    resources.report(companyId, name, { ...params, rows: 'none', page_size: 1 }),
+  payee: (companyId, payee, range) =>
+    ofCompany(companyId, `/payees/${encodeURIComponent(payee)}`, 'items', range),
+  payeeStatement: (companyId, payee, range) =>
+    ofCompany(companyId, `/payees/${encodeURIComponent(payee)}/statement`, 'vouchers', range),
   record: (companyId, type, id) => ({
     companyId,
     path: `/${type}s/${encodeURIComponent(id)}`,

@@ -32,7 +32,7 @@ export default function OrganisationScreen() {
               }))}
             />
           </Card>
-          <SourcesCard />
+          <SourcesCard companyId={company.id} />
           <HelpCard support={profile.support} />
         </>
       )}

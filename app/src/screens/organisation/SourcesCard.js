@@ -30,8 +30,8 @@ function Source({ source }) {
   );
 }
 
-export default function SourcesCard() {
-  const sources = useSources();
+export default function SourcesCard({ companyId }) {
+  const sources = useSources(companyId);
   if (sources.length === 0) return null;
   return (
     <Card title={t('organisation.sources')}>
