@@ -2,49 +2,26 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { after, before, describe, it } from 'node:test';
+import { describe, it } from 'node:test';
 import { DEMO_ACCOUNT } from '../src/seed/demo.js';
-import { createFolder, launchServer, runCommand } from './support/command.js';
-import { createTestDatabase } from './support/database.js';
+import { launchServer } from './support/command.js';
+import { useOperator } from './support/operator.js';
 
 const COMPANY = 'c0000000-0000-4000-8000-00000000000a';
 const ADD_COMPANY = `insert into companies (id, name, address, phone, email)
   values ('${COMPANY}', 'श्री Roadways', 'Pune', '1', 'office@example.com');\r\n`;
 
-let scratch, database, env;
-before(async () => {
-  scratch = await createFolder();
-  database = await createTestDatabase();
-  env = { DATA_DIR: path.join(scratch.folder, 'data'), DATABASE_URL: database?.url };
-});
-after(async () => {
-  await database?.drop();
-  await scratch.remove();
-});
-
-const split = (line) => (Array.isArray(line) ? line : line.split(' '));
-
-async function succeeds(line, input) {
-  const { code, stdout, stderr } = await runCommand(split(line), env, input);
-  assert.deepEqual([code, stderr], [0, '']);
-  return stdout;
-}
-
-async function fails(line, cause, input) {
-  const { code, stdout, stderr } = await runCommand(split(line), env, input);
-  assert.deepEqual([code, stdout], [1, '']);
-  assert.match(stderr, /^error: .*\n$/);
-  assert.match(stderr, cause);
-}
+const operator = useOperator();
+const { succeeds, fails } = operator;
 
 async function sqlFile(content) {
-  const file = path.join(scratch.folder, 'records.sql');
+  const file = path.join(operator.folder, 'records.sql');
   await writeFile(file, content);
   return ['sql', file];
 }
 
 async function withServer(work) {
-  const server = await launchServer({ ...env, LOG_LEVEL: 'debug' });
+  const server = await launchServer({ ...operator.env, LOG_LEVEL: 'debug' });
   try {
     await work(server);
   } finally {
@@ -62,11 +39,14 @@ describe('fleet-dashboard', () => {
     await fails('migrat', /unknown command 'migrat'.*migrate/);
     await fails('user add 9876543210', /--name/);
     await fails('user add 12345 --name Owner', /email address or a phone number/);
-    await fails('member add 9876543210 acme --role owner', /"acme" is not a company id/);
+    await fails('serve --owner 9876543210', /--owner goes with a folder/);
+    await fails('serve . --owner 12345', /email address or a phone number/);
+    await fails('serve . --owner demo@example.com', /reserved/);
+    await fails('company set acme', /Say what to change/);
     await fails(`member add 9876543210 ${COMPANY} --role admin`, /owner or staff/);
     await fails('sql missing.sql', /Cannot read missing.sql/);
     await fails(await sqlFile(Buffer.from("select 'café'", 'latin1')), /not UTF-8/);
-    assert.equal(existsSync(env.DATA_DIR), false);
+    assert.equal(existsSync(operator.env.DATA_DIR), false);
   });
 
   it('migrates without loading the demo', async () => {
@@ -92,7 +72,11 @@ describe('fleet-dashboard', () => {
     await fails('user add short@example.com --name Short --password-stdin', /8 to 256 characters/, 'short\n');
     [, generated] = /Password: (\S+)/.exec(await succeeds('user add Clerk@Example.com --name Clerk'));
     await succeeds(`member add 9876543210 ${COMPANY.toUpperCase()} --role Owner`);
-    await fails(`member add 9876543210 ${COMPANY.replace('c', 'd')} --role owner`, /no company with id/);
+    await fails(`member add 9876543210 ${COMPANY.replace('c', 'd')} --role owner`, /no company "d0/);
+    await fails(
+      'member add 9876543210 acme --role owner',
+      new RegExp(`Choose from: श्री Roadways \\(${COMPANY}`),
+    );
     await fails('support set --email help --phone 1800123456', /"help" is not an email/);
     await succeeds('support set --email help@example.com --phone 1800-123-456');
     assert.match(
@@ -114,7 +98,11 @@ describe('fleet-dashboard', () => {
     const { stdout, stderr } = await withServer(async (server) => {
       const { token, refresh_token } = await server.signIn('9876543210', 'two words ');
       const { body } = await server.get(`/companies/${COMPANY}?q=private-search`, token);
-      assert.deepEqual(body.support, { email: 'help@example.com', phone: '1800-123-456' });
+      assert.deepEqual(body.support, {
+        email: 'help@example.com',
+        phone: '1800-123-456',
+        phones: ['1800123456'],
+      });
       await server.signIn('clerk@example.com', generated);
       await server.refresh(refresh_token);
       const broken = { method: 'POST', headers: { 'content-type': 'application/json' }, body: 'two words' };
@@ -129,9 +117,20 @@ describe('fleet-dashboard', () => {
     );
   });
 
+  it('adds companies, and refuses a name that two of them share', async () => {
+    const first = (await succeeds(['company', 'add', 'D’Souza Carriers'])).trim();
+    await succeeds(['member', 'add', 'clerk@example.com', "d'souza carriers", '--role', 'staff']);
+    const second = (await succeeds(['company', 'add', "D'Souza Carriers"])).trim();
+    const refusal = await fails(['company', 'set', "D'Souza Carriers", '--phone', '1'], /Several companies/);
+    assert.ok(refusal.includes(first) && refusal.includes(second));
+    await fails(['company', 'set', second, '--name', ' '], /must not be blank/);
+    await succeeds(['company', 'set', second, '--name', 'Goa Carriers']);
+    assert.match(await succeeds('company list'), new RegExp(`${second}  Goa Carriers`));
+  });
+
   it('changes passwords and removes members and accounts', async () => {
     await succeeds('user password 9876543210 --password-stdin', 'a new password');
-    await succeeds(`member remove 9876543210 ${COMPANY}`);
+    await succeeds(['member', 'remove', '9876543210', ' श्री  ROADWAYS']);
     await fails(`member remove 9876543210 ${COMPANY}`, /not a member/);
     await succeeds('user remove demo@example.com');
     await fails('user remove demo@example.com', /no account/);

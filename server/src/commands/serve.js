@@ -3,7 +3,6 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { todayIn } from '../../../common/dates.js';
-import { buildApp } from '../app.js';
 import { WEB_DIR } from '../release.js';
 import { DEMO_ACCOUNT, DEMO_SUPPORT, loadDemo } from '../seed/demo.js';
 import { getSupportContact, setSupportContact } from '../services/accounts/support.js';
@@ -56,6 +55,8 @@ async function serveUntilStopped(db, settings, { folders, owner }) {
   const bindings = await bindFolders(db, folders);
   const webDir = existsSync(path.join(WEB_DIR, 'index.html')) ? WEB_DIR : undefined;
   const log = { level: logLevel, stream: process.stderr };
+  // Loaded on demand, so that other commands do not wait for the HTTP libraries.
+  const { buildApp } = await import('../app.js');
   const app = await buildApp({ db, timeZone, trustProxy, webDir, log });
   const address = await listen(app, settings);
 
