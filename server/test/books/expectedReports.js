@@ -160,10 +160,11 @@ export const EXPECTED_REPORTS = {
     return report(byName(trips, 'party_id', 'party_name'), haulage, records('trip'));
   },
 
-  outstanding(books, { q, party }) {
+  outstanding(books, { q, party, bucket }) {
     const debts = matching(books.invoices, { q, party }, ['party_name', 'invoice_no'])
       .map((invoice) => ({ ...invoice, ...debt(invoice) }))
-      .filter((invoice) => exact(invoice.outstanding) > 0n);
+      .filter((invoice) => exact(invoice.outstanding) > 0n)
+      .filter((invoice) => bucket !== 'overdue' || invoice.days_overdue > 0);
     const parties = byName(
       sorted(debts, (row) => [row.due_date, row.date]),
       'party_id',
