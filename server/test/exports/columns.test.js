@@ -196,6 +196,28 @@ const EXPORTS = [
     lines: ['Truck,Trips,Net weight,Freight,Fuel,Fuel %', 'MH 12 AB 1234,1,24.000,12000.00,7200.00,60.0'],
     behind: TRIPS_BEHIND,
   },
+  {
+    path: 'reports/unpaid-trips',
+    lines: [
+      'Owner,Date,Truck,Challan,Destination,Net weight,Hire,Advance,To pay,Paid against no trip',
+      'Patil Transport,2027-01-02,MH 12 AB 1234,0012,Pune,24.000,10500.00,2000.00,8500.00,20000.00',
+    ],
+    folded: [
+      'Owner,Trips,Net weight,Advance,Hire,To pay,Trips without hire,Paid against no trip',
+      'Patil Transport,1,24.000,2000.00,10500.00,8500.00,0,20000.00',
+    ],
+  },
+  {
+    path: 'reports/diesel-recovery',
+    lines: ['Owner,Opening,Given,Deducted,Not yet deducted', 'Patil Transport,0.00,7200.00,5000.00,2200.00'],
+    behind: [
+      'Month,Date,Type,Particulars,Reference,Given,Deducted,Balance',
+      ',2027-01-01,Opening balance,,,,,0.00',
+      'January 2027,2027-01-03,Fuel,Highway Fuels,MH 12 AB 1234,7200.00,0.00,7200.00',
+      'January 2027,2027-01-06,Voucher,Patil Transport,PV-212,0.00,5000.00,2200.00',
+      ',2027-01-31,Closing balance,,,,,2200.00',
+    ],
+  },
 ];
 
 describe('the columns of each export', () => {

@@ -26,7 +26,8 @@ function cellOf(column, record, group) {
   if (kind === 'texts')
     return record[key].map((text, index, all) => (index < all.length - 1 ? `${text},` : text));
   const showsZero = column.showsZero || key === 'balance';
-  if (isFigure && !showsZero && isZero(column.value(record, group))) return NIL;
+  const value = column.value(record, group);
+  if (isFigure && (value === null || (isZero(value) && !showsZero))) return NIL;
   const text = formatField(column, record, { ...IN_PRINT, group });
   const staysWhole = isFigure || kind === 'date' || column.field === 'reg_no';
   return staysWhole && text ? [text] : text;
