@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { toCalendarDate, toIsoDate } from '../../../common/dates.js';
 import { billCustomers } from './books/billing.js';
 import { createChance } from './books/chance.js';
-import { createFleet } from './books/fleet.js';
+import { createFleet, sellTrucks } from './books/fleet.js';
 import { COMPANY_PROFILES } from './books/names.js';
 import { payOwners } from './books/payments.js';
 import { driveTrips, spreadTrips } from './books/trips.js';
@@ -14,6 +14,7 @@ export { COMPANY_PROFILES };
 
 const MONTHS = 14;
 const WEEK = 7;
+const WEEKS_SINCE_TRUCKS_WERE_SOLD = 10;
 
 async function resetCompany(trx, id, profile) {
   await trx
@@ -42,6 +43,7 @@ export async function seedCompany(trx, { id, profile, trips, today, seed = 1, on
   const fleet = createFleet(books, trips);
 
   for (let weeksBack = Math.ceil(days.length / WEEK) - 1; weeksBack >= 0; weeksBack--) {
+    if (weeksBack === WEEKS_SINCE_TRUCKS_WERE_SOLD) sellTrucks(fleet);
     const next = days.length - weeksBack * WEEK;
     const week = days.slice(Math.max(0, next - WEEK), next);
     const driven = week.flatMap((day) => driveTrips(books, fleet, day, tripsOn[day]));

@@ -3,6 +3,7 @@ import { BRANDS, CARRIERS, PUMPS, REGISTRARS, SERIES, TOWNS, TRADES } from './na
 
 const TRIPS_PER_TRUCK = 300;
 const TRIPS_PER_PARTY = 2500;
+const TRUCKS_PER_SALE = 30;
 
 const times = (count, make) => Array.from({ length: count }, (_, i) => make(i));
 const cycle = (items, i) => items[i % items.length];
@@ -24,6 +25,7 @@ const createOwner = (i, shift) => ({
   name: firmName(i, CARRIERS, shift),
   tds: cycle([1, 2, 1, 0], i),
   pan: i % 8 === 4 ? null : inventPan(i),
+  agreesHireFirst: i % 8 !== 6,
 });
 
 function createTrucks({ add, newId, between, pick }, count) {
@@ -75,4 +77,9 @@ export function createFleet(books, trips) {
   }));
   const trucks = createTrucks(books, Math.max(14, Math.ceil(trips / TRIPS_PER_TRUCK)));
   return { trucks, parties, newcomer, contracts };
+}
+
+/** A few hired trucks pass to the owner of the next truck, so that their diesel has two owners. */
+export function sellTrucks({ trucks }) {
+  for (let i = 1; i + 1 < trucks.length; i += TRUCKS_PER_SALE) trucks[i].owner = trucks[i + 1].owner;
 }

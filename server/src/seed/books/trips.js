@@ -42,8 +42,8 @@ export function driveTrips(books, { trucks, contracts }, date, count) {
     const load = BigInt(between(3600, 5600) * 5);
     const freight = priceOf(load, contract.rate);
     const hire = roundDown(percentOf(freight, 85), 100);
-    // Now and then the hire is settled only when the owner is paid.
-    const hasHire = truck.owner && nextNumber('hired trip') % 7 !== 0;
+    // With a few owners, and now and then with the rest, the hire is settled only when it is paid.
+    const hasHire = truck.owner?.agreesHireFirst && nextNumber('hired trip') % 7 !== 0;
     const row = add('trips', {
       id: newId(),
       date,

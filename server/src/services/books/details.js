@@ -54,8 +54,7 @@ export async function readInvoice(input) {
 }
 
 export async function readVoucher(input) {
-  const percent = sql`trim_scale(round(100 * tds / nullif(gross, 0), 2)) as tds_percent`;
-  const voucher = await readRecord('voucher', input, percent);
+  const voucher = await readRecord('voucher', input, recordFields('voucher', ['tds_percent']));
   const source = sql`trips record where company_id = ${voucher.company_id} and voucher_id = ${voucher.id}`;
   const paid = await readTrips(input.trx, source, {
     figures: sql`coalesce(sum(net_wt), 0.000) as net_wt, coalesce(sum(freight), 0.00) as freight,
