@@ -48,13 +48,13 @@ const zones = [
 export default defineConfig([
   globalIgnores(['web', 'app/dist', 'app/.expo', '.data']),
   js.configs.recommended,
-  { ignores: ['app/**'], languageOptions: { globals: globals.node } },
+  // In the app, Expo's configuration brings the import plugin.
+  { ignores: ['app/**'], plugins: { import: importPlugin }, languageOptions: { globals: globals.node } },
   // Browser tests and benchmarks pass functions to the page, where these globals exist.
   { files: ['e2e/**', 'bench/app.js'], languageOptions: { globals: globals.browser } },
   { files: ['app/**/*.js'], extends: [expo], languageOptions: { globals: globals.node } },
   { files: ['app/**/__tests__/**', 'app/test/**'], languageOptions: { globals: globals.jest } },
   {
-    plugins: { import: importPlugin },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
