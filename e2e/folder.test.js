@@ -53,7 +53,7 @@ test('an office starts on its folder, and the figures follow an edited, a broken
   const [, identifier, password] = /Sign in as (.+)\nPassword: (\S+)/.exec(server.output.stdout);
   await page.goto(server.url);
   await phone.signIn({ identifier, password });
-  await phone.see('Konkan Roadways');
+  await phone.control('Konkan Roadways, switch company').waitFor();
   await phone.see('₹30,000');
   await phone.see(/books saved /);
 
