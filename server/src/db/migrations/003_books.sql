@@ -100,6 +100,9 @@ where concat(invoice_no, customer_name, contact) ~ '[^ -~]';
 update trips set destination = destination, material = material, challan_no = challan_no, slip_no = slip_no
 where concat(destination, material, challan_no, slip_no) ~ '[^ -~]';
 
+-- These come back below, with the columns that let totals and the books check read an index alone.
+drop index trips_by_date, trips_by_truck, trips_summed;
+
 -- compact_text holds the searched columns. A document's are each between line breaks, its own numbers first.
 -- Whatever is in search_text is in it too, so one trigram index serves exact and loose searches.
 
@@ -141,6 +144,10 @@ alter table trips
       || fleet_compact(destination) || E'\n'
       || fleet_compact(material) || E'\n'
   ) stored;
+
+create index trips_by_date on trips (company_id, date, entry_no, id) include (bill_id);
+create index trips_by_truck on trips (company_id, truck_id, date, net_wt) include (freight);
+create index trips_summed on trips (company_id, date) include (freight, net_wt, gross_wt, tare_wt, advance);
 
 create index trips_by_text on trips using gin (compact_text gin_trgm_ops);
 create index bills_by_text on bills using gin (compact_text gin_trgm_ops);

@@ -6,7 +6,7 @@ async function readRecord(type, { trx, companyId, params }, ...extras) {
   const isRecord = sql`id = ${params.id} and company_id = ${companyId}`;
   const { rows } = await sql`
     select ${sql.join([recordFields(type), ...extras])},
-      coalesce((select mismatches from (${mismatchedRecords(type, isRecord)}) found), '[]') as mismatches
+      coalesce((select mismatches from (${mismatchedRecords(type, companyId, isRecord)}) found), '[]') as mismatches
     from ${tableOf(type)} record where ${isRecord}`.execute(trx);
   return rows[0];
 }

@@ -6,7 +6,7 @@ import { RECORDS, tableOf } from './records.js';
 const EARLIEST_LIKELY_DATE = '2000-01-01';
 
 const doesNotAddUp = (type) => (request) =>
-  sql`select ${sql.lit(type)} as type, * from (${mismatchedRecords(type, request.scope)}) mismatched`;
+  sql`select ${sql.lit(type)} as type, * from (${mismatchedRecords(type, request.companyId, request.scope)}) mismatched`;
 
 // Two equal payments for different trips are ordinary, unless they have the same number too.
 const repeatedVoucher = ({ owned, scope }) => sql`

@@ -31,11 +31,13 @@ const RULES = {
 
 export const CHECKED_TYPES = Object.keys(RULES);
 
-// No foreign key keeps another company's trip off a bill, so the company is compared here.
+// No foreign key keeps another company's trip off a bill. Unlike <>, two ranges can use an index.
+const isForeignTrip = (companyId) => sql`exists (
+  select from trips where id = part.trip_id and (company_id < ${companyId} or company_id > ${companyId}))`;
+
 const PARTS = {
-  bill: sql`join bill_trips part on part.bill_id = record.id
-    join trips on trips.id = part.trip_id and trips.company_id = record.company_id`,
-  invoice: sql`join invoice_lines part on part.invoice_id = record.id`,
+  bill: (companyId) => sql`bill_trips part on part.bill_id = record.id and not ${isForeignTrip(companyId)}`,
+  invoice: () => sql`invoice_lines part on part.invoice_id = record.id`,
 };
 
 const isRoundedOff = (field, expected) => `${field} = trunc(${field}) and abs(${field} - (${expected})) < 1`;
@@ -53,17 +55,17 @@ export const INVOICE_ROUND_OFF = sql.raw(
   `case when ${isRoundedOff('total', INVOICE_TOTAL)} then total - (${INVOICE_TOTAL}) else 0.00 end`,
 );
 
-function withParts(type, where) {
+function withParts(type, companyId, where) {
   const table = tableOf(type);
   if (!PARTS[type]) return table;
   return sql`${table} left join (
     select record.id, sum(part.amount) as parts
-    from (select id, company_id from ${table} where ${where}) record ${PARTS[type]}
+    from (select id from ${table} where ${where}) record join ${PARTS[type](companyId)}
     where part.amount <> 0 group by record.id) sums using (id)`;
 }
 
-/** A query for the `id`, `date`, `entry_no` and `mismatches` of the records in `where` that break a rule. */
-export function mismatchedRecords(type, where) {
+/** A query for the `id`, `date`, `entry_no` and `mismatches` of a company's records in `where` that break a rule. */
+export function mismatchedRecords(type, companyId, where) {
   const rules = RULES[type];
   const results = rules.map(
     (rule) => `('${rule.field}', ${rule.field}, ${rule.expected}, ${isBroken(rule)})`,
@@ -74,6 +76,6 @@ export function mismatchedRecords(type, where) {
         'expected', expected::text, 'difference', (recorded - expected)::text))
       from (values ${sql.raw(results.join(', '))}) results (field, recorded, expected, is_broken)
       where is_broken) as mismatches
-    from ${withParts(type, where)}
+    from ${withParts(type, companyId, where)}
     where ${where} and (${sql.raw(rules.map(isBroken).join(' or '))})`;
 }
