@@ -25,6 +25,9 @@ const repeatedVoucher = ({ owned, scope }) => sql`
   select 'voucher' as type, id, date, entry_no, payee_key, net, trips_paid
   from compared where fewest_trips = 0 or (number <> '' and with_number > 1)`;
 
+// A trip's search_text has them folded already, after its destination.
+const MATERIAL_CHALLAN_AND_SLIP = sql`(string_to_array(search_text, E'\\n'))[2:4]`;
+
 // An index alone finds the few loads that a truck carried twice in a day. Only their text is compared.
 const repeatedTrip = ({ owned, scope }) => sql`
   select 'trip' as type, id, date, entry_no, truck_id, net_wt, folded, copies
@@ -33,10 +36,9 @@ const repeatedTrip = ({ owned, scope }) => sql`
     group by truck_id, date, net_wt having count(*) > 1) loads,
   lateral (
     select id, entry_no, folded, count(*) over (partition by folded) as copies
-    from trips, lateral (
-      select array[fleet_fold(challan_no), fleet_fold(slip_no), fleet_fold(material)] as folded) texts
+    from trips, lateral (select ${MATERIAL_CHALLAN_AND_SLIP} as folded) texts
     where ${owned} and truck_id = loads.truck_id and date = loads.date and net_wt = loads.net_wt
-      and fleet_fold(challan_no || slip_no) <> '') alike
+      and (folded[2] <> '' or folded[3] <> '')) alike
   where copies > 1`;
 
 const largeCash = ({ scope }) => sql`
