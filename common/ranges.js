@@ -1,7 +1,10 @@
+import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { toCalendarDate, toIsoDate } from './dates.js';
+import { isIsoDate, toCalendarDate, toIsoDate } from './dates.js';
 import { MAX_RANGE_YEARS } from './limits.js';
 
 // TDS returns are filed for quarters of the tax year, whatever year a company keeps its books by.
@@ -22,8 +25,14 @@ const quarterRange = (today, back) =>
 
 const yearRange = (today, startMonth, back) => periodRange(today, { months: 12, startMonth, back });
 
+const daysAfter = (day, days) => toIsoDate(addDays(toCalendarDate(day), days));
+
+const dayRange = (day) => ({ from: day, to: day });
+
 export function presetRanges(today, fyStartMonth) {
   return {
+    today: dayRange(today),
+    yesterday: dayRange(daysAfter(today, -1)),
     thisMonth: monthRange(today),
     lastMonth: monthRange(today, 1),
     thisQuarter: quarterRange(today),
@@ -31,6 +40,24 @@ export function presetRanges(today, fyStartMonth) {
     thisYear: yearRange(today, fyStartMonth),
     lastYear: yearRange(today, fyStartMonth, 1),
   };
+}
+
+/** How many calendar months a range is made of, or 0 if it starts or ends within a month. */
+export function wholeMonthsIn({ from, to }) {
+  if (monthRange(from).from !== from || monthRange(to).to !== to) return 0;
+  return differenceInCalendarMonths(toCalendarDate(to), toCalendarDate(from)) + 1;
+}
+
+/** The range of the same length just after `range` (step 1) or just before it (step -1). Months stay whole. */
+export function steppedRange(range, step) {
+  const { from, to } = range;
+  const months = wholeMonthsIn(range);
+  if (months > 0) {
+    const back = -step * months;
+    return { from: monthRange(from, back).from, to: monthRange(to, back).to };
+  }
+  const days = differenceInCalendarDays(toCalendarDate(to), toCalendarDate(from)) + 1;
+  return { from: daysAfter(from, step * days), to: daysAfter(to, step * days) };
 }
 
 /** The longest allowed run of whole years that ends with `year`. */
@@ -41,9 +68,13 @@ export const longestRangeEnding = (year) => ({
 
 const asDigits = (isoDate) => Number(isoDate.replaceAll('-', ''));
 
+// As YYYYMMDD numbers, the same day one year on is 10,000 more, leap year or not.
+export const isWithinYears = ({ from, to }, years) => asDigits(to) - asDigits(from) < years * 10000;
+
 /** The API's error code for a range of two valid dates, or null when the range is allowed. */
 export function rangeProblem(from, to) {
   if (from > to) return 'invalid_range';
-  // As YYYYMMDD numbers, the same day one year on is 10,000 more, leap year or not.
-  return asDigits(to) - asDigits(from) >= MAX_RANGE_YEARS * 10000 ? 'range_too_long' : null;
+  return isWithinYears({ from, to }, MAX_RANGE_YEARS) ? null : 'range_too_long';
 }
+
+export const isAllowedRange = ({ from, to }) => isIsoDate(from) && isIsoDate(to) && !rangeProblem(from, to);

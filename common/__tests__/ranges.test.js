@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isIsoDate, todayIn } from '../dates.js';
-import { presetRanges, rangeProblem } from '../ranges.js';
+import { presetRanges, rangeProblem, steppedRange } from '../ranges.js';
 
 for (const zone of ['Asia/Kolkata', 'America/Los_Angeles', 'Pacific/Auckland', 'America/Santiago']) {
   test(`presets on a device in ${zone}`, () => {
     process.env.TZ = zone;
     assert.deepEqual(presetRanges('2027-01-06', 4), {
+      today: { from: '2027-01-06', to: '2027-01-06' },
+      yesterday: { from: '2027-01-05', to: '2027-01-05' },
       thisMonth: { from: '2027-01-01', to: '2027-01-31' },
       lastMonth: { from: '2026-12-01', to: '2026-12-31' },
       thisQuarter: { from: '2027-01-01', to: '2027-03-31' },
@@ -16,6 +18,23 @@ for (const zone of ['Asia/Kolkata', 'America/Los_Angeles', 'Pacific/Auckland', '
     });
     assert.deepEqual(presetRanges('2027-01-06', 1).thisYear, { from: '2027-01-01', to: '2027-12-31' });
     assert.deepEqual(presetRanges('2028-03-31', 4).lastMonth, { from: '2028-02-01', to: '2028-02-29' });
+  });
+
+  test(`a period steps by its own length on a device in ${zone}`, () => {
+    process.env.TZ = zone;
+    const neighbours = [
+      ['2026-12-31', '2026-12-31', '2027-01-01', '2027-01-01'],
+      ['2026-11-30', '2026-12-09', '2026-12-10', '2026-12-19'],
+      ['2026-08-31', '2026-09-05', '2026-09-06', '2026-09-11'],
+      ['2028-01-01', '2028-01-31', '2028-02-01', '2028-02-29'],
+      ['2027-02-01', '2027-02-28', '2027-03-01', '2027-03-31'],
+      ['2026-10-01', '2026-12-31', '2027-01-01', '2027-03-31'],
+      ['2026-04-01', '2027-03-31', '2027-04-01', '2028-03-31'],
+    ];
+    for (const [from, to, nextFrom, nextTo] of neighbours) {
+      assert.deepEqual(steppedRange({ from, to }, 1), { from: nextFrom, to: nextTo });
+      assert.deepEqual(steppedRange({ from: nextFrom, to: nextTo }, -1), { from, to });
+    }
   });
 }
 

@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import { isIsoDate } from '../../../common/dates';
-import { presetRanges, rangeProblem } from '../../../common/ranges';
+import { isAllowedRange, presetRanges } from '../../../common/ranges';
 import { useCompany } from './useCompany';
 import { oneOf, useRouteParams } from './useRouteParams';
 
@@ -19,8 +18,7 @@ export function usePeriod(defaultPreset = 'thisMonth') {
   return useMemo(() => {
     const presets = presetRanges(today, yearStart);
     const choose = (choice) => setParams({ period: choice.preset, from: choice.from, to: choice.to });
-    const isCustom = isIsoDate(from) && isIsoDate(to) && !rangeProblem(from, to);
-    if (isCustom) return { range: { from, to }, presets, choose };
+    if (isAllowedRange({ from, to })) return { range: { from, to }, presets, choose };
     const preset = oneOf(Object.keys(presets), period, defaultPreset);
     return { preset, range: presets[preset], presets, choose };
   }, [defaultPreset, from, period, setParams, to, today, yearStart]);

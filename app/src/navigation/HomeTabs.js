@@ -9,7 +9,7 @@ import { screenLayout, tabBackBehavior } from './presentation';
 import { TABS } from './screens';
 
 const Tabs = createBottomTabNavigator();
-const BAR_HEIGHT = 56;
+const BAR_HEIGHT = 54;
 
 export default function HomeTabs() {
   const { bottom } = useSafeAreaInsets();
@@ -34,7 +34,7 @@ export default function HomeTabs() {
           component={component}
           options={{
             title: t(`tab.${name}`),
-            tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} />,
+            tabBarIcon: ({ color }) => <Icon name={icon} size={20} color={color} />,
           }}
         />
       ))}

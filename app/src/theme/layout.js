@@ -1,12 +1,31 @@
 import { palette } from './palette';
 
-export const space = { gutter: 16, card: 14, wide: 12, gap: 8, tight: 4 };
+export const space = { gutter: 12, card: 12, wide: 12, gap: 8, close: 6, tight: 4 };
 export const TOUCH_SIZE = 44;
 export const COLUMN_WIDTH = 480;
-export const BORDER_WIDTH = 1.5;
-export const radius = { control: 12, card: 14, totals: 18 };
+export const BORDER_WIDTH = 1;
+export const radius = { chip: 10, control: 12, card: 14, totals: 16 };
+/** How tall controls are drawn. Their targets are still TOUCH_SIZE. */
+export const drawnHeight = { control: 40, segments: 36, chip: 34 };
 
-const outline = { borderWidth: BORDER_WIDTH, borderColor: palette.border, backgroundColor: palette.card };
+/** For a row of targets that are drawn `height` tall: lets them reach into the gaps above and below. */
+export const overhang = (height) => ({ marginVertical: (height - TOUCH_SIZE) / 2 });
+
+/** The outline of such a target, which lies behind its content. Browsers have no `hitSlop`. */
+export const drawnBehind = (height) => ({
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  top: (TOUCH_SIZE - height) / 2,
+  bottom: (TOUCH_SIZE - height) / 2,
+  pointerEvents: 'none',
+});
+
+export const outline = {
+  borderWidth: BORDER_WIDTH,
+  borderColor: palette.border,
+  backgroundColor: palette.card,
+};
 
 export const layout = {
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },

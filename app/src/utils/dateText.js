@@ -1,6 +1,6 @@
 import { toIsoDate } from '../../../common/dates';
 import { formatDate, shortMonthName } from '../../../common/format';
-import { monthRange } from '../../../common/ranges';
+import { isWithinYears, wholeMonthsIn } from '../../../common/ranges';
 import { t } from '../i18n/translate';
 
 function clockTime(moment) {
@@ -22,10 +22,38 @@ export function recentMoment(timestamp) {
 export const rangeText = ({ from, to }) =>
   from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
 
-/** "Dec 2026" for a range that is exactly one month, otherwise null. */
-export function wholeMonthText({ from, to }) {
-  const month = monthRange(from);
-  return month.from === from && month.to === to ? `${shortMonthName(from)} ${from.slice(0, 4)}` : null;
+const yearOf = (date) => date.slice(0, 4);
+const dayOf = (date) => String(Number(date.slice(8)));
+const dayAndMonth = (date) => `${dayOf(date)} ${shortMonthName(date)}`;
+const monthAndYear = (date) => `${shortMonthName(date)} ${yearOf(date)}`;
+
+/** A record's date, without the year when the `range` that it is listed for leaves only one. */
+export function dateWithin(date, range) {
+  const yearIsKnown = range?.from <= date && date <= range.to && isWithinYears(range, 1);
+  return yearIsKnown ? dayAndMonth(date) : formatDate(date);
+}
+
+/** "1 – 6 Dec 2026". With `withYear: false` it reads "1 – 6 Dec", unless it runs into another year. */
+export function shortRangeText({ from, to }, { withYear = true } = {}) {
+  if (yearOf(from) !== yearOf(to)) return rangeText({ from, to });
+  const end = withYear ? formatDate(to) : dayAndMonth(to);
+  if (from === to) return end;
+  const isOneMonth = from.slice(0, 7) === to.slice(0, 7);
+  return `${isOneMonth ? dayOf(from) : dayAndMonth(from)} – ${end}`;
+}
+
+/** The shortest name of a range: "Dec 2026", "Oct – Dec 2026", "FY 2026-27" or its days. */
+export function periodName(range, yearStartMonth) {
+  const { from, to } = range;
+  const months = wholeMonthsIn(range);
+  const isOneYear = yearOf(from) === yearOf(to);
+  if (months === 0) return shortRangeText(range);
+  if (months === 1) return monthAndYear(from);
+  if (months === 12 && Number(from.slice(5, 7)) === yearStartMonth) {
+    const years = isOneYear ? yearOf(from) : `${yearOf(from)}-${yearOf(to).slice(2)}`;
+    return t('range.financialYear', { years });
+  }
+  return `${isOneYear ? shortMonthName(from) : monthAndYear(from)} – ${monthAndYear(to)}`;
 }
 
 /** The range that figures cover or, without one, the day that they stand at. */

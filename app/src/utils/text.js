@@ -20,3 +20,5 @@ export const factsOf = (fields, row, options) =>
 /** Chip options whose labels are the copy under `prefix`. The blank value means no filter. */
 export const optionsOf = (prefix, values) =>
   values.map((value) => ({ value, label: t(`${prefix}.${value || 'all'}`) }));
+
+export const nameOrBlank = (name) => name.trim() || t('row.blank');

@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { isIsoDate } from '../../../../common/dates';
+import { MAX_RANGE_YEARS } from '../../../../common/limits';
 import { rangeProblem } from '../../../../common/ranges';
 import { t } from '../../i18n/translate';
 import { layout } from '../../theme/layout';
 import { rangeText } from '../../utils/dateText';
+import { optionsOf } from '../../utils/text';
 import ActionButton from './ActionButton';
 import AppText from '../layout/AppText';
 import Callout from '../states/Callout';
@@ -18,6 +20,8 @@ export default function RangeSheet({ period, onClose }) {
   const [tried, setTried] = useState(false);
   const problem =
     isIsoDate(draft.from) && isIsoDate(draft.to) ? rangeProblem(draft.from, draft.to) : 'incomplete';
+  const presets = Object.keys(period.presets);
+  const isShown = ({ from, to }) => from === period.range.from && to === period.range.to;
 
   function choose(choice) {
     onClose();
@@ -27,9 +31,10 @@ export default function RangeSheet({ period, onClose }) {
   return (
     <Sheet title={t('range.title')} onClose={onClose}>
       <Chips
+        wraps
         label={t('range.presets')}
-        options={Object.keys(period.presets).map((value) => ({ value, label: t(`range.${value}`) }))}
-        value={period.preset}
+        options={optionsOf('range', presets)}
+        value={presets.find((preset) => isShown(period.presets[preset]))}
         onChange={(preset) => choose({ preset })}
       />
       <Card title={t('range.custom')}>
@@ -43,9 +48,10 @@ export default function RangeSheet({ period, onClose }) {
             />
           </View>
         ))}
-        {/* A picker may write dates month first, by the device's locale. */}
+        {/* A phone's picker may write dates month first, by the device's locale. */}
         {!problem && <AppText variant="small">{rangeText(draft)}</AppText>}
         {tried && problem && <Callout tone="red" message={t(`range.${problem}`)} />}
+        <AppText variant="small">{t('range.limit', { years: MAX_RANGE_YEARS })}</AppText>
         <ActionButton label={t('range.apply')} onPress={() => (problem ? setTried(true) : choose(draft))} />
       </Card>
     </Sheet>

@@ -1,54 +1,39 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../../../common/limits';
+import { useTypedSearch } from '../../hooks/useTypedSearch';
 import { t } from '../../i18n/translate';
-import { layout, space, TOUCH_SIZE } from '../../theme/layout';
+import { drawnBehind, drawnHeight, layout, outline, radius, space, TOUCH_SIZE } from '../../theme/layout';
 import { palette } from '../../theme/palette';
-import { type } from '../../theme/type';
+import { textWidth, type } from '../../theme/type';
 import Icon from '../layout/Icon';
 import IconButton from './IconButton';
 
-const PAUSE_MS = 250;
+// A hint of up to this many letters fits beside the period.
+const SHORT_HINT = 8;
 
-/** What is typed stays here until typing pauses, so that a keystroke redraws only this box. */
-export default function SearchBox({ search, hint }) {
-  const { q, set: setSearch } = search;
-  const [text, setText] = useState(q);
-  const [sent, setSent] = useState(q);
-  const [previousQ, setPreviousQ] = useState(q);
+/** `hint` says what the search looks in. The box widens with its text, until it has a row to itself. */
+export default function SearchBox({ search, hint, isNarrow, autoFocus }) {
+  const [text, setText] = useTypedSearch(search);
   const [focused, setFocused] = useState(false);
-
-  // A search that did not come from this box, as after the browser's Back, replaces the text.
-  if (q !== previousQ) {
-    setPreviousQ(q);
-    setSent(q);
-    if (q !== sent) setText(q);
-  }
-
-  useEffect(() => {
-    const typed = text.trim();
-    if (typed === sent) return undefined;
-    const send = () => {
-      setSent(typed);
-      setSearch(typed);
-    };
-    const timer = setTimeout(send, typed ? PAUSE_MS : 0);
-    return () => clearTimeout(timer);
-  }, [sent, setSearch, text]);
+  const placeholder = isNarrow && hint.length > SHORT_HINT ? t('search.placeholder') : hint;
+  const wantedWidth = textWidth(type.body, text || t('search.placeholder')) + TOUCH_SIZE;
 
   return (
-    <View style={[styles.box, focused && styles.focused]}>
-      <Icon name="search" size={16} />
+    <View style={[styles.box, { flexBasis: wantedWidth }]}>
+      <View style={[styles.outline, focused && styles.focused]} />
+      {text === '' && <Icon name="search" size={16} />}
       <TextInput
         role="searchbox"
         aria-label={t('search.label', { hint })}
-        placeholder={hint}
+        placeholder={placeholder}
         placeholderTextColor={palette.muted}
         value={text}
         onChangeText={setText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         maxLength={MAX_SEARCH_LENGTH}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
@@ -68,14 +53,15 @@ export default function SearchBox({ search, hint }) {
 }
 
 const styles = StyleSheet.create({
-  box: {
-    ...layout.control,
-    ...layout.row,
-    gap: 6,
-    flexGrow: 100,
-    flexBasis: 160,
-    paddingLeft: space.gap + 2,
-  },
+  box: { ...layout.row, gap: 0, flexGrow: 100, flexShrink: 1, paddingLeft: space.wide },
+  outline: { ...outline, ...drawnBehind(drawnHeight.control), borderRadius: radius.control },
   focused: { borderColor: palette.accent },
-  input: { ...type.body, ...layout.bareInput, minHeight: TOUCH_SIZE },
+  // A browser would paint the outline over a field that is not positioned.
+  input: {
+    ...type.body,
+    ...layout.bareInput,
+    position: 'relative',
+    minHeight: TOUCH_SIZE,
+    paddingLeft: space.tight,
+  },
 });

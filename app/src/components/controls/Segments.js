@@ -1,7 +1,7 @@
 import SegmentedControl from '@react-native-segmented-control/segmented-control';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio, Platform, StyleSheet } from 'react-native';
 import { useContentWidth } from '../../hooks/useContentWidth';
-import { radius, space, TOUCH_SIZE } from '../../theme/layout';
+import { drawnHeight, radius, space, TOUCH_SIZE } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { fittedSize, SMALLEST_TEXT, type } from '../../theme/type';
 
@@ -31,7 +31,12 @@ export default function Segments({ options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  control: { height: TOUCH_SIZE, borderRadius: radius.control },
+  control: {
+    // Elsewhere the segments' targets overhang the track, which iOS's own control cannot do.
+    height: Platform.OS === 'ios' ? TOUCH_SIZE : drawnHeight.segments,
+    overflow: 'visible',
+    borderRadius: radius.control,
+  },
   segment: { height: TOUCH_SIZE },
   slider: { borderRadius: radius.control - 2 },
 });

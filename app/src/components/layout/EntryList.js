@@ -83,9 +83,8 @@ export default function EntryList({ query, entries, header, footer, onScroll }) 
 const styles = StyleSheet.create({
   header: {
     paddingHorizontal: space.gutter,
-    paddingTop: space.gap,
-    paddingBottom: space.tight,
-    gap: space.tight,
+    paddingVertical: space.gap,
+    gap: space.gap,
   },
-  footer: { paddingHorizontal: space.gutter, paddingVertical: space.wide, gap: space.wide },
+  footer: { paddingHorizontal: space.gutter, paddingVertical: space.gap, gap: space.gap },
 });

@@ -1,4 +1,4 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n/translate';
 import { layout, radius, space } from '../../theme/layout';
@@ -17,7 +17,7 @@ export default function Sheet({ title, onClose, children }) {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.screen}>
+      <KeyboardAvoidingView behavior="padding" style={styles.screen}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
         <View style={styles.sheet}>
           <View style={styles.heading}>
@@ -26,11 +26,14 @@ export default function Sheet({ title, onClose, children }) {
             </AppText>
             <IconButton icon="x" label={t('action.close')} color={palette.text} onPress={onClose} />
           </View>
-          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: space.gutter + bottom }]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: space.gutter + bottom }]}
+          >
             {children}
           </ScrollView>
         </View>
-      </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

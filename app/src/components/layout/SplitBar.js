@@ -20,6 +20,6 @@ export default function SplitBar({ parts }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 2, height: 9, borderRadius: 5, overflow: 'hidden' },
+  bar: { flexDirection: 'row', gap: 2, height: 6, borderRadius: 3, overflow: 'hidden' },
   part: { flexBasis: 0, minWidth: 3 },
 });

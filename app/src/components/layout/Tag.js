@@ -2,14 +2,14 @@ import { StyleSheet } from 'react-native';
 import { tones } from '../../theme/palette';
 import AppText from './AppText';
 
-export default function Tag({ label, tone = 'plain' }) {
+export default function Tag({ label, tone = 'plain', style }) {
   return (
-    <AppText variant="tag" style={[styles.tag, tones[tone]]}>
+    <AppText variant="tag" style={[styles.tag, tones[tone], style]}>
       {label}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: 7, paddingVertical: 2, borderRadius: 9, overflow: 'hidden', flexShrink: 1 },
+  tag: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: 9, overflow: 'hidden', flexShrink: 1 },
 });

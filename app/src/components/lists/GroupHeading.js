@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../theme/layout';
-import AppText from '../layout/AppText';
+import { layout } from '../../theme/layout';
+import { nameOrBlank } from '../../utils/text';
 import IconButton from '../controls/IconButton';
+import AppText from '../layout/AppText';
 
 /** A group's name and subtotal, with an optional `note` under them and icon `actions` between. */
-export default function GroupHeading({ label, figure, note, actions = [] }) {
+export default function GroupHeading({ label, figure, note, actions = [], testID = 'group', style }) {
   return (
-    <View testID="group" style={styles.heading}>
+    <View testID={testID} style={[styles.heading, style]}>
       <View style={layout.spread}>
         <View style={styles.name}>
           <AppText variant="strong" role="heading" aria-level={2} style={layout.shrink}>
-            {label}
+            {nameOrBlank(label)}
           </AppText>
           {actions.map((action) => (
             <IconButton key={action.icon} size={17} {...action} />
@@ -26,6 +27,6 @@ export default function GroupHeading({ label, figure, note, actions = [] }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: space.wide, paddingBottom: space.gap, paddingHorizontal: 2, gap: 2 },
+  heading: { paddingHorizontal: 2, gap: 2 },
   name: { flexDirection: 'row', alignItems: 'center', flexShrink: 1 },
 });

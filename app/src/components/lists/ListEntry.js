@@ -5,19 +5,31 @@ import { palette } from '../../theme/palette';
 import GroupHeading from './GroupHeading';
 import RecordRow from './RecordRow';
 
+function ExpandableRow({ entryKey, onExpand, ...row }) {
+  const toggle = () => onExpand(row.expanded ? null : entryKey);
+  return <RecordRow onPress={row.facts && toggle} {...row} />;
+}
+
+// A row is plain data, so it is drawn again only when it reads differently, and not on every refresh.
+const readsTheSame = (before, after) =>
+  before.onPress === after.onPress && JSON.stringify(before) === JSON.stringify(after);
+
+const MemoisedRow = memo(ExpandableRow, readsTheSame);
+
 /** One of the entries that `toEntries` makes. `onExpand` gets the key of the row to expand, or null. */
 function ListEntry({ entry, outdated, expanded, onExpand }) {
   return (
     <View style={[styles.entry, entry.apart && styles.apart, outdated && styles.outdated]}>
       {entry.heading ? (
-        <GroupHeading {...entry.heading} />
+        <GroupHeading {...entry.heading} style={styles.heading} />
       ) : (
-        <RecordRow
-          {...entry.row}
+        <MemoisedRow
+          {...entry.toRow(entry.item)}
+          entryKey={entry.key}
           first={entry.first}
           last={entry.last}
           expanded={expanded}
-          onExpand={(open) => onExpand(open ? entry.key : null)}
+          onExpand={onExpand}
         />
       )}
     </View>
@@ -28,6 +40,7 @@ export default memo(ListEntry);
 
 const styles = StyleSheet.create({
   entry: { paddingHorizontal: space.gutter, backgroundColor: palette.page },
-  apart: { paddingTop: space.gap },
+  heading: { paddingTop: space.tight, paddingBottom: space.close },
+  apart: { paddingBottom: space.gap },
   outdated: { ...layout.dimmed, pointerEvents: 'none' },
 });

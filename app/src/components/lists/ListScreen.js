@@ -5,7 +5,7 @@ import { toEntries } from './entries';
 import EmptyCard from '../states/EmptyCard';
 import ExportButton from '../controls/ExportButton';
 import DataScreen from '../layout/DataScreen';
-import SearchBar from '../controls/SearchBar';
+import SearchRow from '../controls/SearchRow';
 import TotalsCard from '../layout/TotalsCard';
 
 /**
@@ -41,7 +41,7 @@ export default function ListScreen({
     >
       {switcher}
       {card && <TotalsCard {...card} outdated={outdated} />}
-      <SearchBar search={search} hint={hint} period={period} />
+      <SearchRow search={search} hint={hint} period={period} />
       {children}
       {body && !outdated && rowsOf(body).length === 0 && (
         <EmptyCard

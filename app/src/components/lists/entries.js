@@ -1,17 +1,31 @@
+import { rowKey } from '../../api/pages';
+
 /**
- * Flattens sections of `{ key, heading, rows }` into a list's entries. Each row is what RecordRow
- * takes, with a `key` that is unique in its section.
+ * One card of a list.
+ * @typedef {object} Section
+ * @property {string} key
+ * @property {object} [heading] What GroupHeading takes
+ * @property {object[]} rows Records or summary lines as the API sent them, or Rows with a `key`
+ * @property {(item: object) => import('./RecordRow').Row} [toRow] Called only for the rows in view
  */
+
+const asItIs = ({ key, ...row }) => row;
+
+/** @param {Section[]} sections */
 export function toEntries(sections) {
-  return sections.flatMap(({ key, heading, rows }, position) => [
-    ...(heading ? [{ key, heading }] : []),
-    ...rows.map(({ key: rowKey, ...row }, index) => ({
-      key: `${key}/${rowKey}`,
-      row,
-      first: index === 0,
-      // Without a heading between them, two sections' cards would touch.
-      apart: index === 0 && position > 0 && !heading,
-      last: index === rows.length - 1,
-    })),
-  ]);
+  return sections.flatMap(({ key, heading, rows, toRow = asItIs }, position) => {
+    const isLastSection = position === sections.length - 1;
+    const entries = rows.map((item, index) => {
+      const last = index === rows.length - 1;
+      return {
+        key: `${key}/${rowKey(item)}`,
+        item,
+        toRow,
+        first: index === 0,
+        last,
+        apart: last && !isLastSection,
+      };
+    });
+    return heading ? [{ key, heading }, ...entries] : entries;
+  });
 }

@@ -17,7 +17,7 @@ const billedTripRow = (trip) => ({
   ...linkedRow('trip', trip),
   title: joinWithDots(trip.reg_no, trip.destination),
   figure: formatField('amount', trip),
-  lines: [joinWithDots(formatField('date', trip), labelled('challan_no', trip)), atRate('quantity', trip)],
+  details: [joinWithDots(formatField('date', trip), labelled('challan_no', trip)), atRate('quantity', trip)],
 });
 
 const sections = ({ trips, trip_totals: totals }) => [

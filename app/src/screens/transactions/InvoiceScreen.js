@@ -18,7 +18,7 @@ const lineRow = (line, index) => ({
   key: index,
   title: line.description,
   figure: formatField('amount', line),
-  lines: [joinWithDots(labelled('hsn', line), atRate('quantity', line))],
+  details: [joinWithDots(labelled('hsn', line), atRate('quantity', line))],
   note: labelled('gst_rate', line),
 });
 

@@ -14,7 +14,7 @@ const oneSection = (describe) => (body) => [{ key: 'all', rows: body.items.map(d
 
 function weighedTripRow(trip) {
   const row = tripRow(trip);
-  return { ...row, lines: [...row.lines, weighment(trip)] };
+  return { ...row, details: [...row.details, weighment(trip)] };
 }
 
 const LISTS = {

@@ -19,7 +19,7 @@ export const tripRow = (trip) => ({
   title: joinWithDots(trip.reg_no, trip.destination),
   figure: formatField('freight', trip),
   note: labelledUnlessZero('advance', trip),
-  lines: [
+  details: [
     joinWithDots(formatField('date', trip), trip.party_name),
     joinWithDots(trip.material, atRate('net_wt', trip)),
     joinWithDots(labelled('challan_no', trip), labelled('slip_no', trip)),
@@ -31,7 +31,7 @@ export const billRow = (bill) => ({
   title: bill.party_name,
   figure: formatField('net', bill),
   note: labelled('gross', bill),
-  lines: [
+  details: [
     joinWithDots(bill.bill_no, formatField('date', bill)),
     joinWithDots(atRate('quantity', bill), labelledUnlessZero('deductions', bill)),
   ],
@@ -46,5 +46,5 @@ export const invoiceRow = (invoice) => ({
   tags: [nonBilledTag(invoice)],
   figure: formatField('total', invoice),
   note: labelledUnlessZero('paid', invoice),
-  lines: [joinWithDots(invoice.invoice_no, formatField('date', invoice)), invoice.contact],
+  details: [joinWithDots(invoice.invoice_no, formatField('date', invoice)), invoice.contact],
 });

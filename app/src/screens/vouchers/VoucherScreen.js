@@ -25,7 +25,10 @@ const paidTripRow = (trip) => ({
   ...linkedRow('trip', trip),
   title: joinWithDots(trip.reg_no, trip.destination),
   figure: formatField('freight', trip),
-  lines: [formatField('date', trip), joinWithDots(labelled('challan_no', trip), formatField('net_wt', trip))],
+  details: [
+    formatField('date', trip),
+    joinWithDots(labelled('challan_no', trip), formatField('net_wt', trip)),
+  ],
   note: labelled('advance', trip),
 });
 
@@ -34,7 +37,7 @@ const tripTotalsRow = (totals) => ({
   title: t('voucher.freight'),
   figure: formatField('freight', totals),
   note: labelled(column('advance', { title: t('voucher.advances') }), totals),
-  lines: [t('voucher.information')],
+  details: [t('voucher.information')],
 });
 
 const sections = ({ trips, trip_totals: totals }) => [

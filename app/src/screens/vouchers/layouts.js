@@ -47,7 +47,7 @@ export const voucherRow = (voucher) => ({
     voucher.mismatch && { label: t('voucher.checkNet'), tone: 'amber' },
   ],
   figure: formatField('net', voucher),
-  lines: [
+  details: [
     joinWithDots(voucher.voucher_no, formatField('date', voucher), trucksText(voucher.trucks)),
     joinWithDots(labelledUnlessZero('tds', voucher), labelledUnlessZero('diesel_deduction', voucher)) ||
       t('voucher.noDeductions'),
@@ -63,5 +63,8 @@ export const summaryRow = (line, opens) => ({
   tags: [line.partial && { label: t('voucher.partial', { range: rangeText(line) }), tone: 'amber' }],
   figure: labelled('tds', line),
   note: labelled('diesel_deduction', line),
-  lines: [plural('count.vouchers', line.count), joinWithDots(labelled('gross', line), labelled('net', line))],
+  details: [
+    plural('count.vouchers', line.count),
+    joinWithDots(labelled('gross', line), labelled('net', line)),
+  ],
 });

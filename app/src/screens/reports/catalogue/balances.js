@@ -29,13 +29,13 @@ const LEDGER_ROWS = {
     ...linkedRow('invoice', invoice),
     title: t('record.invoice', { number: invoice.invoice_no }),
     figure: formatMoney(invoice.debit),
-    lines: [formatField('date', invoice)],
+    details: [formatField('date', invoice)],
   }),
   receipt: (receipt) => ({
     title: receiptTitle(receipt),
     figure: formatDeduction(receipt.credit),
     figureColour: receiptColour(receipt),
-    lines: [joinWithDots(formatField('date', receipt), formatField('mode', receipt))],
+    details: [joinWithDots(formatField('date', receipt), formatField('mode', receipt))],
     facts: receiptFacts(receipt),
   }),
 };
@@ -48,7 +48,7 @@ export const account = {
   row: (line) => ({
     title: line.label,
     figure: formatField('closing', line),
-    lines: [labelled('opening', line), joinWithDots(labelled('debit', line), labelled('credit', line))],
+    details: [labelled('opening', line), joinWithDots(labelled('debit', line), labelled('credit', line))],
   }),
   drill: {
     search: 'invoiceNumber',
@@ -72,19 +72,19 @@ const CASH_ROWS = {
     title: receipt.party_name,
     figure: formatMoney(receipt.cash_in),
     figureColour: receiptColour(receipt),
-    lines: [formatField('type', receipt)],
+    details: [formatField('type', receipt)],
     facts: receiptFacts(receipt),
   }),
   voucher: (voucher) => ({
     ...linkedRow('voucher', voucher),
     title: voucher.payee,
     figure: formatDeduction(voucher.cash_out),
-    lines: [t('record.voucher', { number: voucher.voucher_no })],
+    details: [t('record.voucher', { number: voucher.voucher_no })],
   }),
   fuel: (entry) => ({
     title: entry.pump,
     figure: formatDeduction(entry.cash_out),
-    lines: [joinWithDots(formatField('type', entry), entry.reg_no)],
+    details: [joinWithDots(formatField('type', entry), entry.reg_no)],
     facts: fuelFacts(entry),
   }),
 };

@@ -63,7 +63,7 @@ export const outstanding = {
     title: invoice.invoice_no,
     tags: [nonBilledTag(invoice)],
     figure: formatField('outstanding', invoice),
-    lines: [
+    details: [
       t('report.due', { date: formatField('due_date', invoice) }),
       !isZero(invoice.paid) &&
         t('report.paidOf', { paid: formatField('paid', invoice), total: formatField('total', invoice) }),

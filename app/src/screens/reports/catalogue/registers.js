@@ -48,7 +48,7 @@ export const diesel = {
     title: line.label,
     figure: formatField('amount', line),
     note: formatField('litres', line),
-    lines: [
+    details: [
       plural('count.entries', line.entries),
       joinWithDots(labelledUnlessZero('credit_amount', line), labelledUnlessZero('cash_amount', line)),
     ],
@@ -62,7 +62,7 @@ export const diesel = {
       tags: [{ label: formatField('mode', entry) }],
       figure: formatField('amount', entry),
       note: formatField('litres', entry),
-      lines: [joinWithDots(entry.reg_no, entry.pump)],
+      details: [joinWithDots(entry.reg_no, entry.pump)],
       facts: fuelFacts(entry),
     }),
   },

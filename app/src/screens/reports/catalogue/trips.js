@@ -17,7 +17,7 @@ const shareOf = (line, totals) =>
 const freightLine = (line, totals) => ({
   title: line.label,
   figure: formatField('freight', line),
-  lines: [tripCount(line)],
+  details: [tripCount(line)],
   note: line.net_wt && formatField('net_wt', line),
   share: shareOf(line, totals),
 });
@@ -44,7 +44,7 @@ export const destination = {
   totals: destinationTotals,
   row: (line, totals) => ({
     ...freightLine(line, totals),
-    lines: [tripCount(line), labelled('avg_rate', line), rateSpread(line)],
+    details: [tripCount(line), labelled('avg_rate', line), rateSpread(line)],
   }),
   drill: tripsBehind(destinationTotals),
 };
@@ -79,7 +79,7 @@ export const loadingSlip = {
     ...linkedRow('trip', trip),
     title: joinWithDots(trip.slip_no.trim() || t('report.noSlip'), trip.reg_no),
     figure: formatField('net_wt', trip),
-    lines: [
+    details: [
       joinWithDots(formatField('date', trip), trip.party_name),
       joinWithDots(trip.destination, trip.material, labelled('challan_no', trip)),
       weighment(trip),
@@ -100,7 +100,7 @@ export const pendingChallan = {
   row: (trip) => {
     const row = tripRow(trip);
     // The heading already names the party.
-    return { ...row, lines: [formatField('date', trip), ...row.lines.slice(1)] };
+    return { ...row, details: [formatField('date', trip), ...row.details.slice(1)] };
   },
   heading: freightHeading,
 };
