@@ -100,7 +100,7 @@ test('an address left from another company offers the switch, and shows nothing 
   await phone.tap('Back');
   await phone.switchTo('B Roadways');
   await phone.openReport('Cash Report');
-  await phone.control('Date range, 1 Dec 2026 – 31 Dec 2026').waitFor();
+  await phone.seeRange('1 Dec 2026 – 31 Dec 2026');
 
   await goTo(phone, address);
   await phone.see('This address belongs to A Roadways');

@@ -83,7 +83,7 @@ test('search, range and scroll position survive a visit to a detail', async () =
   await phone.settle();
   await eventually(async () => assert.equal(await phone.list().evaluate((node) => node.scrollTop), 6000));
   assert.equal(await phone.page.getByRole('searchbox').inputValue(), 'patil');
-  await phone.see(/^1 Jan 2027 – 31 Mar 2027/);
+  await phone.seeRange('1 Jan 2027 – 31 Mar 2027');
 });
 
 test('an empty range and an unmatched search say which they are, and offer a wider range', async () => {
@@ -101,7 +101,7 @@ test('an empty range and an unmatched search say which they are, and offer a wid
   await phone.search('%');
   await phone.see('No match for “%”');
   await phone.tap('Show three financial years');
-  await phone.see(/^1 Apr 2024 – 31 Mar 2027 · Updated/);
+  await phone.seeRange('1 Apr 2024 – 31 Mar 2027');
   await phone.seeNo(/^Show .* financial/);
   await phone.search(' mh12ab1234 ');
   await phone.seeRows(/MH 12 AB 1234/);

@@ -105,7 +105,7 @@ test('Month end: find the trips not yet billed', async () => {
   });
   await phone.seeTotals({ 'Freight not billed · 2 trips': '₹17,500' });
   await phone.seeGroups(/Konkan Cement 1 trip · ₹7,500/, /Shree Logistics 1 trip · ₹10,000/);
-  await phone.see(/^As of 6 Jan 2027/);
+  await phone.see(/As of 6 Jan 2027/);
   await phone.tapRow('4471');
   await phone.see('Not billed yet');
 });

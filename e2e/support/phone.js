@@ -109,6 +109,7 @@ export function phoneOn(page) {
 
     openReport: (title) => phone.tap('Reports', new RegExp(`^${title} `)),
     pickRange: (preset) => phone.tap(/^Date range, /, preset),
+    seeRange: (range) => control(`Date range, ${range}`).waitFor(),
     switchTo: (company) => phone.tap(/, switch company$/, company),
 
     async enterDates(from, to) {

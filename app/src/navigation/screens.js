@@ -1,6 +1,6 @@
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import OrganisationScreen from '../screens/organisation/OrganisationScreen';
-import { catalogue } from '../screens/reports/catalogue';
+import { MENU_REPORTS } from '../screens/reports/menu';
 import ReportMenuScreen from '../screens/reports/ReportMenuScreen';
 import ReportScreen from '../screens/reports/ReportScreen';
 import BillScreen from '../screens/transactions/BillScreen';
@@ -31,5 +31,5 @@ export const STACKED_SCREENS = [
   { name: 'voucher', path: `vouchers/${ID}`, component: VoucherScreen },
   { name: 'list', path: nameAmong(['trips', 'bills', 'invoices']), component: RecordListScreen },
   { name: 'vouchers', path: 'vouchers', component: VoucherListScreen },
-  { name: 'report', path: `reports/${nameAmong(Object.keys(catalogue))}`, component: ReportScreen },
+  { name: 'report', path: `reports/${nameAmong(MENU_REPORTS)}`, component: ReportScreen },
 ];

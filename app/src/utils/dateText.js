@@ -1,5 +1,5 @@
 import { toIsoDate } from '../../../common/dates';
-import { formatDate, shortMonthName } from '../../../common/format';
+import { formatDate, formatRange, shortMonthName } from '../../../common/format';
 import { isWithinYears, wholeMonthsIn } from '../../../common/ranges';
 import { t } from '../i18n/translate';
 
@@ -19,8 +19,7 @@ export function recentMoment(timestamp) {
   return toIsoDate(moment) === toIsoDate(new Date()) ? clockTime(moment) : fullMoment(timestamp);
 }
 
-export const rangeText = ({ from, to }) =>
-  from === to ? formatDate(from) : `${formatDate(from)} – ${formatDate(to)}`;
+export const rangeText = formatRange;
 
 const yearOf = (date) => date.slice(0, 4);
 const dayOf = (date) => String(Number(date.slice(8)));
@@ -55,7 +54,3 @@ export function periodName(range, yearStartMonth) {
   }
   return `${isOneYear ? shortMonthName(from) : monthAndYear(from)} – ${monthAndYear(to)}`;
 }
-
-/** The range that figures cover or, without one, the day that they stand at. */
-export const coverageText = (range, body) =>
-  range ? rangeText(range) : body && t('range.asOf', { date: formatDate(body.as_of) });

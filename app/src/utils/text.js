@@ -1,24 +1,38 @@
-import { column, formatField } from '../../../common/books/columns';
+import { column, DASH, formatField } from '../../../common/books/columns';
 import { isZero } from '../../../common/format';
+import { foldText } from '../../../common/text';
 import { t } from '../i18n/translate';
 
 /** The parts that have a value, as "A · B". */
-export const joinWithDots = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinWithDots = (...parts) => parts.filter((part) => part && part.trim()).join(' · ');
+
+export const nameOrBlank = (name) => (foldText(name) ? name : t('export.blank'));
+
+export const fieldTitle = (field) => t(column(field).titleKey);
+
+export const fieldText = (field, row, options) => formatField(field, row, { ...options, t });
 
 /** "Challan 4471", or nothing when the field is blank. */
-export function labelled(field, row, options) {
-  const value = formatField(field, row, options);
-  return value && `${column(field).title} ${value}`;
+export function labelled(field, row) {
+  const value = fieldText(field, row).trim();
+  return value && `${fieldTitle(field)} ${value}`;
 }
 
-export const labelledUnlessZero = (field, row) => !isZero(column(field).value(row)) && labelled(field, row);
+/** Whether a figure says anything: in the books, zero means that it was not recorded. */
+export const isRecorded = (field, row) => !isZero(column(field).value(row));
 
-/** Fields as the `{ label, value }` pairs that cards and papers show. */
-export const factsOf = (fields, row, options) =>
-  fields.map((field) => ({ label: column(field).title, value: formatField(field, row, options) || '—' }));
+export const unlessZero = (field, row) => isRecorded(field, row) && fieldText(field, row);
+
+export const labelledUnlessZero = (field, row) => isRecorded(field, row) && labelled(field, row);
+
+/** A field as the `{ label, value }` pair that cards show. */
+export const factOf = (field, row, options) => ({
+  label: fieldTitle(field),
+  value: fieldText(field, row, options) || DASH,
+});
+
+export const factsOf = (fields, row, options) => fields.map((field) => factOf(field, row, options));
 
 /** Chip options whose labels are the copy under `prefix`. The blank value means no filter. */
 export const optionsOf = (prefix, values) =>
   values.map((value) => ({ value, label: t(`${prefix}.${value || 'all'}`) }));
-
-export const nameOrBlank = (name) => name.trim() || t('row.blank');

@@ -1,18 +1,19 @@
-import { column, formatField } from '../../../common/books/columns';
-import { plural } from '../i18n/translate';
-import { joinWithDots, factsOf } from './text';
+import { plural, t } from '../i18n/translate';
+import { fieldText, joinWithDots } from './text';
 
-/**
- * Makes the function that turns a reply's totals into a totals card, for the screen and the PDF.
- * `counts` is the `[field, noun]` that follows the lead figure's label.
- */
-export const totalsCard =
-  ({ lead, counts, figures = [], extra }) =>
-  (totals, options) => ({
-    lead: {
-      label: joinWithDots(column(lead).title, counts && plural(`count.${counts[1]}`, totals[counts[0]])),
-      value: formatField(lead, totals, options),
-    },
-    figures: factsOf(figures, totals, options),
-    ...extra?.(totals, options),
-  });
+const isCount = ({ kind }) => kind === 'count';
+
+/** "24 trips", from totals or a summary line. Blank for a report that counts nothing. */
+export function countText(layout, totals) {
+  const count = layout.figures.find(isCount);
+  return count ? plural(`count.${layout.types[0]}s`, count.value(totals)) : '';
+}
+
+/** A layout's figures besides its lead and its count. */
+export const lesserFigures = (layout) =>
+  layout.figures.filter((figure) => figure.key !== layout.lead.key && !isCount(figure));
+
+/** The large figure of a totals card. */
+export function leadFigure(layout, totals, label = t(`report.${layout.name}.lead`)) {
+  return { label: joinWithDots(label, countText(layout, totals)), value: fieldText(layout.lead, totals) };
+}

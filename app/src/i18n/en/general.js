@@ -54,11 +54,6 @@ export const general = {
   'search.bills': 'Number or party',
   'search.invoices': 'No., name, contact',
   'search.vouchers': 'No., payee, truck',
-  'search.party': 'Party',
-  'search.invoiceNumber': 'Invoice number',
-  'search.cash': 'Party, payee, pump',
-  'search.destination': 'Destination',
-  'search.diesel': 'Truck or pump',
-  'search.outstanding': 'Party or invoice number',
-  'search.truck': 'Truck',
+  'search.ledger': 'Invoice number',
+  'search.fuels': 'Truck or pump',
 };

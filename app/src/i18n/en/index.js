@@ -1,3 +1,4 @@
+import { declaredCopy } from '../../../../common/copy';
 import { account } from './account';
 import { dashboard } from './dashboard';
 import { general } from './general';
@@ -8,6 +9,7 @@ import { states } from './states';
 import { vouchers } from './vouchers';
 
 export const en = {
+  ...declaredCopy,
   ...account,
   ...dashboard,
   ...general,

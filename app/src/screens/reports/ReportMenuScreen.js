@@ -10,7 +10,7 @@ import { textParams, useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
-import { catalogue } from './catalogue';
+import { iconOf, MENU_REPORTS } from './menu';
 
 /** The period of the report that was last opened from this menu, for the next report to start with. */
 function useLastPeriod(navigation) {
@@ -38,9 +38,9 @@ export default function ReportMenuScreen({ navigation }) {
     <View style={layout.fill}>
       <ScreenHeader />
       <ScrollView contentContainerStyle={styles.menu}>
-        {Object.entries(catalogue).map(([name, { icon }]) => (
+        {MENU_REPORTS.map((name) => (
           <Tappable key={name} onPress={open(['report', { name, ...period }])} style={styles.item}>
-            <Icon name={icon} size={20} color={palette.accentText} />
+            <Icon name={iconOf(name)} size={20} color={palette.accentText} />
             <View style={layout.fill}>
               <AppText variant="strong">{t(`report.${name}`)}</AppText>
               <AppText variant="small">{t(`report.${name}.answers`)}</AppText>

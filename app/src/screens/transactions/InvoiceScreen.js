@@ -1,23 +1,21 @@
-import { column, formatField } from '../../../../common/books/columns';
 import Card from '../../components/layout/Card';
-import DetailScreen from '../../components/layout/DetailScreen';
+import RecordScreen from '../records/RecordScreen';
 import Facts from '../../components/layout/Facts';
 import { t } from '../../i18n/translate';
 import { invoicePdf } from './invoicePdf';
 import { invoiceSum } from '../../utils/sums';
-import { joinWithDots, factsOf, labelled } from '../../utils/text';
-import { totalsCard } from '../../utils/totals';
-import { atRate } from './rows';
+import { factOf, factsOf, fieldText, joinWithDots, labelled } from '../../utils/text';
+import { atRate } from '../records/rows';
 
-const headline = totalsCard({
-  lead: 'total',
-  figures: ['paid', column('outstanding', { title: t('invoice.balanceDue') })],
+const headline = (invoice) => ({
+  lead: factOf('total', invoice),
+  figures: [factOf('paid', invoice), { ...factOf('outstanding', invoice), label: t('invoice.balanceDue') }],
 });
 
 const lineRow = (line, index) => ({
   key: index,
   title: line.description,
-  figure: formatField('amount', line),
+  figure: fieldText('amount', line),
   details: [joinWithDots(labelled('hsn', line), atRate('quantity', line))],
   note: labelled('gst_rate', line),
 });
@@ -38,14 +36,14 @@ const sum = (invoice) => (
 
 export default function InvoiceScreen({ route }) {
   return (
-    <DetailScreen
+    <RecordScreen
       type="invoice"
       id={route.params.id}
       number={(invoice) => invoice.invoice_no}
       headline={headline}
       sections={sections}
       footer={sum}
-      paper={invoicePdf}
+      buildPdf={invoicePdf}
       shareLabel={t('invoice.savePdf')}
     >
       {(invoice) => (
@@ -53,6 +51,6 @@ export default function InvoiceScreen({ route }) {
           <Facts facts={factsOf(['customer_name', 'contact', 'date', 'due_date', 'status'], invoice)} />
         </Card>
       )}
-    </DetailScreen>
+    </RecordScreen>
   );
 }

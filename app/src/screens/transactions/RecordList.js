@@ -1,16 +1,9 @@
-import { resources } from '../../api/resources';
 import Chips from '../../components/controls/Chips';
 import ListScreen from '../../components/lists/ListScreen';
-import { useCompany } from '../../hooks/useCompany';
-import { usePeriod } from '../../hooks/usePeriod';
-import { oneOf, useRouteParams } from '../../hooks/useRouteParams';
-import { useScreenResource } from '../../hooks/useScreenResource';
-import { useSearch } from '../../hooks/useSearch';
+import { useListing } from '../../hooks/useListing';
 import { t } from '../../i18n/translate';
 import { optionsOf } from '../../utils/text';
-import { billRow, invoiceRow, tripRow, weighment } from './rows';
-
-const oneSection = (describe) => (body) => [{ key: 'all', rows: body.items.map(describe) }];
+import { billRow, invoiceRow, tripRow, weighment } from '../records/rows';
 
 function weighedTripRow(trip) {
   const row = tripRow(trip);
@@ -18,37 +11,28 @@ function weighedTripRow(trip) {
 }
 
 const LISTS = {
-  trips: { sections: oneSection(weighedTripRow), statuses: ['', 'no_voucher'] },
-  bills: { sections: oneSection(billRow) },
-  invoices: { sections: oneSection(invoiceRow), statuses: ['billed', 'non_billed', ''] },
+  trips: { toRow: weighedTripRow, statuses: ['', 'no_voucher'] },
+  bills: { toRow: billRow },
+  invoices: { toRow: invoiceRow, statuses: ['billed', 'non_billed', ''] },
 };
 
 export default function RecordList({ name, title, switcher }) {
-  const { company } = useCompany();
-  const search = useSearch();
-  const period = usePeriod();
-  const [params, setParams] = useRouteParams();
-  const { sections, statuses } = LISTS[name];
-  const status = oneOf(statuses ?? [], params.status);
-  const setStatus = (value) => setParams({ status: value });
-  const query = useScreenResource(resources.list(company.id, name, { ...period.range, q: search.q, status }));
+  const list = useListing(name);
+  const { toRow, statuses } = LISTS[name];
   return (
     <ListScreen
-      query={query}
+      listing={list}
       title={title}
       switcher={switcher}
-      search={search}
       hint={t(`search.${name}`)}
-      period={period}
-      clearFilter={status && (() => setStatus(''))}
-      sections={sections}
+      sections={({ items }) => [{ key: name, rows: items, toRow }]}
     >
       {statuses && (
         <Chips
-          label={t('filter.title')}
-          options={optionsOf('status', statuses)}
-          value={status}
-          onChange={setStatus}
+          label={t('parameter.status')}
+          options={optionsOf('parameter.status', statuses)}
+          value={list.params.status ?? ''}
+          onChange={(status) => list.setParams({ status })}
         />
       )}
     </ListScreen>

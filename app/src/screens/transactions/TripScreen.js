@@ -1,13 +1,15 @@
 import Card from '../../components/layout/Card';
-import DetailScreen from '../../components/layout/DetailScreen';
+import RecordScreen from '../records/RecordScreen';
 import Facts from '../../components/layout/Facts';
 import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
-import { factsOf } from '../../utils/text';
-import { totalsCard } from '../../utils/totals';
-import { recordLink } from './rows';
+import { factOf, factsOf } from '../../utils/text';
+import { recordLink } from '../records/rows';
 
-const headline = totalsCard({ lead: 'freight', figures: ['date', 'reg_no', 'advance'] });
+const headline = (trip) => ({
+  lead: factOf('freight', trip),
+  figures: factsOf(['date', 'reg_no', 'advance'], trip),
+});
 
 export default function TripScreen({ route }) {
   const open = useOpen();
@@ -17,7 +19,7 @@ export default function TripScreen({ route }) {
     onPress: open(trip[type] && recordLink(type, trip[type].id)),
   });
   return (
-    <DetailScreen type="trip" id={route.params.id} number={(trip) => trip.challan_no} headline={headline}>
+    <RecordScreen type="trip" id={route.params.id} number={(trip) => trip.challan_no} headline={headline}>
       {(trip) => (
         <>
           <Card>
@@ -36,6 +38,6 @@ export default function TripScreen({ route }) {
           </Card>
         </>
       )}
-    </DetailScreen>
+    </RecordScreen>
   );
 }

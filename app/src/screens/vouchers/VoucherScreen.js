@@ -1,21 +1,20 @@
-import { column, formatField } from '../../../../common/books/columns';
 import { formatMoney } from '../../../../common/format';
 import Card from '../../components/layout/Card';
-import DetailScreen from '../../components/layout/DetailScreen';
+import RecordScreen from '../records/RecordScreen';
 import Facts from '../../components/layout/Facts';
 import SplitBar from '../../components/layout/SplitBar';
 import { t } from '../../i18n/translate';
 import { advicePdf } from './advicePdf';
 import { palette } from '../../theme/palette';
 import { voucherSum } from '../../utils/sums';
-import { joinWithDots, factsOf, labelled } from '../../utils/text';
-import { linkedRow } from '../transactions/rows';
+import { factsOf, fieldText, joinWithDots, labelled, nameOrBlank } from '../../utils/text';
+import { linkedRow } from '../records/rows';
 
 const PART_COLOURS = { net: palette.green, tds: palette.dark, diesel_deduction: palette.accent };
 
 const headline = (voucher) => ({
   lead: {
-    label: t('voucher.paidTo', { payee: voucher.payee.trim() || t('row.blank') }),
+    label: t('voucher.paidTo', { payee: nameOrBlank(voucher.payee) }),
     value: formatMoney(voucher.net),
   },
   figures: factsOf(['date', 'mode'], voucher),
@@ -24,19 +23,16 @@ const headline = (voucher) => ({
 const paidTripRow = (trip) => ({
   ...linkedRow('trip', trip),
   title: joinWithDots(trip.reg_no, trip.destination),
-  figure: formatField('freight', trip),
-  details: [
-    formatField('date', trip),
-    joinWithDots(labelled('challan_no', trip), formatField('net_wt', trip)),
-  ],
+  figure: fieldText('freight', trip),
+  details: [fieldText('date', trip), joinWithDots(labelled('challan_no', trip), fieldText('net_wt', trip))],
   note: labelled('advance', trip),
 });
 
 const tripTotalsRow = (totals) => ({
   key: 'totals',
   title: t('voucher.freight'),
-  figure: formatField('freight', totals),
-  note: labelled(column('advance', { title: t('voucher.advances') }), totals),
+  figure: fieldText('freight', totals),
+  note: t('voucher.advances', { amount: fieldText('advance', totals) }),
   details: [t('voucher.information')],
 });
 
@@ -45,7 +41,7 @@ const sections = ({ trips, trip_totals: totals }) => [
     key: 'trips',
     heading: {
       label: t('voucher.trips', { count: totals.count }),
-      figure: trips.length ? formatField('net_wt', totals) : '',
+      figure: trips.length ? fieldText('net_wt', totals) : '',
     },
     rows: trips.length
       ? [...trips.map(paidTripRow), tripTotalsRow(totals)]
@@ -55,13 +51,13 @@ const sections = ({ trips, trip_totals: totals }) => [
 
 export default function VoucherScreen({ route }) {
   return (
-    <DetailScreen
+    <RecordScreen
       type="voucher"
       id={route.params.id}
       number={(voucher) => voucher.voucher_no}
       headline={headline}
       sections={sections}
-      paper={advicePdf}
+      buildPdf={advicePdf}
       shareLabel={t('voucher.shareAdvice')}
     >
       {(voucher) => (
@@ -75,6 +71,6 @@ export default function VoucherScreen({ route }) {
           <Facts facts={voucherSum(voucher).map((line) => ({ ...line, colour: PART_COLOURS[line.field] }))} />
         </Card>
       )}
-    </DetailScreen>
+    </RecordScreen>
   );
 }

@@ -1,57 +1,26 @@
-import { column, formatField } from '../../../../common/books/columns';
 import { formatMoney, isZero, unsigned } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
 import { rangeText } from '../../utils/dateText';
-import { directionOf } from '../../utils/mismatchText';
-import { joinWithDots, labelled, labelledUnlessZero } from '../../utils/text';
-import { totalsCard } from '../../utils/totals';
-import { linkedRow } from '../transactions/rows';
-
-const TRUCKS_NAMED = 2;
-
-function trucksText(trucks) {
-  const named = trucks.slice(0, TRUCKS_NAMED).join(', ');
-  return trucks.length > TRUCKS_NAMED
-    ? t('voucher.moreTrucks', { named, count: trucks.length - TRUCKS_NAMED })
-    : named;
-}
+import { directionOf } from '../records/mismatchText';
+import { factsOf, joinWithDots, labelled } from '../../utils/text';
+import { leadFigure } from '../../utils/totals';
 
 /** Says why gross less the deductions is not the net on the card. */
-function mismatchNote({ mismatch_count: count, difference }, options) {
+function mismatchNote({ mismatch_count: count, difference }) {
   if (count === 0) return '';
   const effect = isZero(difference)
     ? t('voucher.cancelOut')
     : t('voucher.netDiffers', {
-        difference: formatMoney(unsigned(difference), options),
+        difference: formatMoney(unsigned(difference)),
         direction: directionOf(difference),
       });
   return `\n${plural('voucher.mismatches', count)} ${effect}`;
 }
 
-export const voucherTotals = totalsCard({
-  lead: column('net', { title: t('sum.netPaid') }),
-  counts: ['count', 'vouchers'],
-  figures: ['gross', 'tds', 'diesel_deduction'],
-  extra: (totals, options) => ({
-    note:
-      joinWithDots(labelled('bank_net', totals, options), labelled('cash_net', totals, options)) +
-      mismatchNote(totals, options),
-  }),
-});
-
-export const voucherRow = (voucher) => ({
-  ...linkedRow('voucher', voucher),
-  title: voucher.payee,
-  tags: [
-    voucher.mode === 'cash' && { label: formatField('mode', voucher) },
-    voucher.mismatch && { label: t('voucher.checkNet'), tone: 'amber' },
-  ],
-  figure: formatField('net', voucher),
-  details: [
-    joinWithDots(voucher.voucher_no, formatField('date', voucher), trucksText(voucher.trucks)),
-    joinWithDots(labelledUnlessZero('tds', voucher), labelledUnlessZero('diesel_deduction', voucher)) ||
-      t('voucher.noDeductions'),
-  ],
+export const voucherCard = (layout, totals) => ({
+  lead: leadFigure(layout, totals, t('sum.netPaid')),
+  figures: factsOf(['gross', 'tds', 'diesel_deduction'], totals),
+  note: joinWithDots(labelled('bank_net', totals), labelled('cash_net', totals)) + mismatchNote(totals),
 });
 
 /** A summary line leads with TDS, which is what the summaries are drawn up for. */

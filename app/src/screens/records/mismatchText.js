@@ -1,6 +1,6 @@
-import { column } from '../../../common/books/columns';
-import { formatValue, isNegative, unsigned } from '../../../common/format';
-import { t } from '../i18n/translate';
+import { column } from '../../../../common/books/columns';
+import { formatValue, isNegative, unsigned } from '../../../../common/format';
+import { t } from '../../i18n/translate';
 
 export const directionOf = (difference) => t(isNegative(difference) ? 'mismatch.under' : 'mismatch.over');
 

@@ -3,21 +3,21 @@ import { resources } from '../../api/resources';
 import { useCompany } from '../../hooks/useCompany';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
-import { toEntries } from '../lists/entries';
-import { mismatchText } from '../../utils/mismatchText';
-import Callout from '../states/Callout';
-import DataScreen from './DataScreen';
-import PdfButtons from '../controls/PdfButtons';
-import TotalsCard from './TotalsCard';
+import { toEntries } from '../../components/lists/entries';
+import { mismatchText } from './mismatchText';
+import Callout from '../../components/states/Callout';
+import DataScreen from '../../components/layout/DataScreen';
+import PdfButtons from '../../components/controls/PdfButtons';
+import TotalsCard from '../../components/layout/TotalsCard';
 
 /** Any record's screen. Each function takes the record; `children` gives its cards. */
-export default function DetailScreen({
+export default function RecordScreen({
   type,
   id,
   number,
   headline,
   sections,
-  paper,
+  buildPdf,
   shareLabel,
   footer,
   children,
@@ -34,7 +34,7 @@ export default function DetailScreen({
       runningTotal={card && `${card.lead.value} · ${card.lead.label}`}
       entries={entries}
       footer={record && footer?.(record)}
-      dock={record && paper && <PdfButtons query={query} paper={paper} shareLabel={shareLabel} />}
+      dock={record && buildPdf && <PdfButtons query={query} buildPdf={buildPdf} shareLabel={shareLabel} />}
     >
       {record && (
         <>

@@ -1,0 +1,10 @@
+import { t } from '../../i18n/translate';
+import { tripRow } from '../records/rows';
+import Report from './Report';
+
+// The heading or the title already names the party.
+const unbilledTripRow = (trip) => tripRow({ ...trip, party_name: '' });
+
+export default function PendingChallanReport({ report }) {
+  return <Report report={report} row={unbilledTripRow} allClear={t('report.allBilled')} />;
+}
