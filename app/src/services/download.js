@@ -1,7 +1,7 @@
+import { EXPORT_FORMATS } from '../../../common/exports/formats';
 import { http, replyError } from '../api/http';
 import { sendAuthorised } from '../api/replies';
-import { EXPORT_FORMATS } from '../../../common/exports/formats';
-import { receiveFile } from './files';
+import { receiveFile, takeText } from './files';
 
 function parseJson(text) {
   try {
@@ -24,7 +24,7 @@ export function downloadExport(resource, format, { signal, onProgress }) {
     // A Wi-Fi sign-in page also answers 200.
     const isExport =
       reply.status === 200 && reply.headers['content-type']?.startsWith(EXPORT_FORMATS[format].contentType);
-    if (!isExport) throw replyError(reply.status, parseJson(await reply.file.text()));
+    if (!isExport) throw replyError(reply.status, parseJson(await takeText(reply.file)));
     return { file: reply.file, fileName: fileNameIn(reply.headers['content-disposition']) };
   });
 }

@@ -55,6 +55,13 @@ export async function receiveFile(url, { headers, signal, onProgress }) {
   }
 }
 
+/** The text of a received file that is not to be kept. */
+export async function takeText(file) {
+  const text = await file.text();
+  file.delete();
+  return text;
+}
+
 export async function shareFile({ file, fileName }, type) {
   const named = exportedFile(fileName);
   await file.move(named, { overwrite: true });

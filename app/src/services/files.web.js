@@ -24,6 +24,8 @@ export async function receiveFile(url, { headers, signal, onProgress }) {
   return { status: response.status, headers: response.headers, file: response.data };
 }
 
+export const takeText = (file) => file.text();
+
 export async function shareFile({ file, fileName }) {
   await deleteExports();
   downloadUrl = URL.createObjectURL(file);

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { inEnglish } from '../../../../../common/exports/copy.js';
 import { balanceRows, groupName } from '../../../../../common/exports/rows.js';
 
@@ -9,8 +10,16 @@ export function groupCells(layout, group, range) {
   return layout.columns.map((column) => column.value(group.totals, named));
 }
 
-/** An export's rows in batches, each row as the values of the layout's columns. CSV and workbook both hold these. */
-export async function* readCells({ layout, scope, opened, signal }) {
+// The database reads the next batch while this one is used.
+async function forEachBatch(batches, use) {
+  let current = await batches.next();
+  while (!current.done) {
+    [current] = await Promise.all([batches.next(), setImmediate(current.value).then(use)]);
+  }
+}
+
+/** Hands `take` an export's rows in batches, each row as the values of the layout's columns. */
+export async function readCells({ layout, scope, opened }, take) {
   const { columns } = layout;
   const balances = layout.hasBalance && balanceRows(opened.totals, scope.range, inEnglish);
   let lastGroupKey;
@@ -22,10 +31,7 @@ export async function* readCells({ layout, scope, opened, signal }) {
     return columns.map((column) => (column.ofGroup && !startsGroup ? null : column.value(row, group)));
   }
 
-  if (balances) yield [columns.map(({ key }) => balances.opening[key])];
-  for await (const batch of opened.batches(BATCH_ROWS)) {
-    signal.throwIfAborted();
-    yield batch.map(toCells);
-  }
-  if (balances) yield [columns.map(({ key }) => balances.closing[key])];
+  if (balances) take([columns.map(({ key }) => balances.opening[key])]);
+  await forEachBatch(opened.batches(BATCH_ROWS), (batch) => take(batch.map(toCells)));
+  if (balances) take([columns.map(({ key }) => balances.closing[key])]);
 }

@@ -11,9 +11,9 @@ const guarded = (column, cell) => (!column.isFigure && FORMULA_START.test(cell) 
 export async function readCsv(source) {
   const { columns } = source.layout;
   const chunks = [Buffer.from(stringify([columns.map(({ title }) => title)], { ...EXCEL, bom: true }))];
-  for await (const rows of readCells(source)) {
+  await readCells(source, (rows) => {
     const safeRows = rows.map((cells) => cells.map((cell, index) => guarded(columns[index], cell)));
     chunks.push(Buffer.from(stringify(safeRows, EXCEL)));
-  }
+  });
   return () => Buffer.concat(chunks);
 }

@@ -7,11 +7,11 @@ import { lacksPan, totalledColumns } from '../../../../../common/exports/rows.js
 import { formatDate } from '../../../../../common/format.js';
 import { layoutOf } from '../../../../../common/reports/layout.js';
 import { groupCells, readCells } from './cells.js';
+import { holdRows } from './heldRows.js';
 import { startSheet } from './worksheet.js';
 
 // Between runs of this many rows, other requests are served and the compressor catches up.
 const ROWS_AT_A_TIME = 50;
-const SAMPLE_ROWS = 1000;
 
 function headingRows({ scope, now, timeZone }) {
   const { title, facts, notes } = headingOf(scope, inEnglish);
@@ -32,8 +32,7 @@ function totalCells(columns, totals) {
   return cells;
 }
 
-/** Writes `batches` of rows and then the totals. Each batch is dropped once it is written. */
-async function writeSheet(workbook, name, { columns, figures }, batches, source) {
+async function writeSheet(workbook, name, { columns, figures }, rows, source) {
   const { totals } = source.opened;
   const totalRow = totalCells(columns, totals);
   const otherFigures = figures.filter(({ key }) => !columns.some((column) => column.key === key));
@@ -41,15 +40,15 @@ async function writeSheet(workbook, name, { columns, figures }, batches, source)
   const sheet = startSheet(workbook, name, {
     heading: headingRows(source),
     columns,
-    sample: [...batches.slice(0, 2).flat().slice(0, SAMPLE_ROWS), totalRow, ...otherRows],
-    rowCount: batches.reduce((count, rows) => count + rows.length, 0),
+    sample: [rows.longest, totalRow, ...otherRows],
+    rowCount: rows.count(),
   });
 
-  while (batches.length > 0) {
-    for (const [index, cells] of batches.shift().entries()) {
-      sheet.addRow(cells);
-      if (index % ROWS_AT_A_TIME === 0) await setImmediate();
-    }
+  let written = 0;
+  for (const cells of rows.release()) {
+    sheet.addRow(cells);
+    written += 1;
+    if (written % ROWS_AT_A_TIME === 0) await setImmediate();
     source.signal.throwIfAborted();
   }
 
@@ -62,7 +61,7 @@ async function writeSheet(workbook, name, { columns, figures }, batches, source)
   sheet.finish();
 }
 
-async function writeWorkbook(source, batches) {
+async function writeWorkbook(source, rows) {
   const { layout, scope, opened, now } = source;
   // Loaded on demand, since it would slow the start of every command.
   const { default: ExcelJS } = await import('exceljs');
@@ -75,11 +74,12 @@ async function writeWorkbook(source, batches) {
     created: now,
   });
 
-  await writeSheet(workbook, layout.title, layout, batches, source);
+  await writeSheet(workbook, layout.title, layout, rows, source);
   if (layout.group && !layout.isFolded) {
     const folded = layoutOf(scope.name, { ...scope.params, rows: 'none' });
-    const subtotals = opened.groups.map((group) => groupCells(folded, group, scope.range));
-    await writeSheet(workbook, 'Subtotals', folded, [subtotals], source);
+    const subtotals = holdRows();
+    subtotals.add(opened.groups.map((group) => groupCells(folded, group, scope.range)));
+    await writeSheet(workbook, 'Subtotals', folded, subtotals, source);
   }
   await workbook.commit();
   return content;
@@ -97,8 +97,7 @@ function markMissingPans(column, scope) {
 /** Reads an export's rows, and gives the function that writes them as an Excel workbook. */
 export async function readWorkbook(source) {
   const columns = source.layout.columns.map((column) => markMissingPans(column, source.scope));
-  const batches = [];
-  for await (const rows of readCells({ ...source, layout: { ...source.layout, columns } }))
-    batches.push(rows);
-  return () => writeWorkbook(source, batches);
+  const rows = holdRows();
+  await readCells({ ...source, layout: { ...source.layout, columns } }, rows.add);
+  return () => writeWorkbook(source, rows);
 }

@@ -38,7 +38,7 @@ export function toWorkbookCell({ kind, isFigure }, value) {
   if (text === '') return { value: null, format: 'General' };
   // The library reads a Date in UTC, which is also how this text is parsed.
   if (kind === 'date' && text >= EARLIEST_DATE) return { value: new Date(text), format: 'd mmm yyyy' };
-  if (isFigure && kind !== 'text' && text.replace(/\D/g, '').length <= EXACT_DIGITS) {
+  if (isFigure && text.replace(/\D/g, '').length <= EXACT_DIGITS) {
     return { value: Number(text), format: numberFormat(kind, text) };
   }
   return textCell(text);

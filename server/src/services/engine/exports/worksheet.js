@@ -1,3 +1,4 @@
+import { lengthOf } from './heldRows.js';
 import { toWorkbookCell } from './workbookCells.js';
 
 const TEXT = { kind: 'text' };
@@ -24,7 +25,7 @@ const MARGIN = 5;
 const A4 = 9;
 
 function widthOf(values) {
-  const longest = Math.max(...values.map((value) => String(value ?? '').length));
+  const longest = Math.max(...values.map(lengthOf));
   return Math.min(Math.max(longest + MARGIN, NARROWEST_COLUMN), WIDEST_COLUMN);
 }
 
