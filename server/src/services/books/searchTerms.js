@@ -28,7 +28,7 @@ const contains = (text, part) => sql`strpos(${text}, ${part}) > 0`;
 const compactColumn = (position) => sql`split_part(compact_text, E'\\n', ${sql.lit(position + 1)})`;
 
 // The planner would try the trigram index for any LIKE, even one with no trigram, and then read all of it.
-const hasTrigram = (compact) => /[a-z0-9]{3}/.test(compact);
+const hasTrigram = (compact) => compact.length >= 3;
 
 // Compact text holds none of LIKE's special characters, which are all punctuation.
 const compactTextLike = (compact) => sql`compact_text like ${`%${compact}%`}`;
@@ -93,5 +93,5 @@ export function isOwnNumber(type, text) {
   const columns = type === 'trip' ? [compactColumn(1), compactColumn(2)] : [compactColumn(1)];
   const isEqual = sql`${number} in (${sql.join(columns)})`;
   // Between its line breaks, even a number of one digit has trigrams.
-  return /[a-z0-9]/.test(number) ? sql`(${compactTextLike(`\n${number}\n`)} and ${isEqual})` : isEqual;
+  return sql`(${compactTextLike(`\n${number}\n`)} and ${isEqual})`;
 }
