@@ -55,9 +55,11 @@ export function phoneOn(page) {
 
   let lastTap = { x: 0, y: 0, at: 0 };
   async function press(locator) {
-    await locator.click({ trial: true });
-    const box = await locator.boundingBox();
-    const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
+    const [x, y] = await locator.evaluate((node) => {
+      node.scrollIntoViewIfNeeded();
+      const box = node.getBoundingClientRect();
+      return [box.x + box.width / 2, box.y + box.height / 2];
+    });
     const isSameSpot = Math.hypot(x - lastTap.x, y - lastTap.y) <= DOUBLE_TAP.pixels;
     if (isSameSpot) await pause(Math.max(0, lastTap.at + DOUBLE_TAP.ms - Date.now()));
     await locator.click();
