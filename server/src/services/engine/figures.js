@@ -5,7 +5,7 @@ import { sql } from 'kysely';
  * Then `total` reduces cells to a line, a group or the top totals, so those three cannot disagree.
  * @callback Figure
  * @param {string} name What the view calls it
- * @returns {{cells: Object<string, import('./view.js').Sql>, total: string, isCount?: boolean}}
+ * @returns {{cells?: Object<string, import('./view.js').Sql>, total: string, isCount?: boolean}}
  */
 
 const aggregate = (call, condition) => sql.raw(condition ? `${call} filter (where ${condition})` : call);
@@ -27,20 +27,8 @@ export const count = (condition) => (name) => ({
   isCount: true,
 });
 
-export const lowest = (value, condition) => (name) => ({
-  cells: { [name]: aggregate(`min(${value})`, condition) },
-  total: `min(${name})`,
-});
-
-export const highest = (value, condition) => (name) => ({
-  cells: { [name]: aggregate(`max(${value})`, condition) },
-  total: `max(${name})`,
-});
-
-/** A figure worked out from the cells of the view's other figures, and of any `helpers`, which are not shown. */
-export const derived =
-  (total, helpers = {}) =>
-  () => ({ cells: cellsOf(helpers), total });
+/** A figure worked out from the cells of the view's other figures, and any `cells` of its own. */
+export const derived = (total, cells) => () => ({ cells, total });
 
 /** What is left of the money figure `whole` after `part`; cheaper than a second sum over the records. */
 export const remainder = (whole, part) =>
@@ -52,8 +40,3 @@ export const notApplicable = derived('null::numeric');
 /** SQL for a rounded quotient, null at a zero divisor. The wide scale keeps it from being rounded twice. */
 export const quotient = (dividend, divisor, decimals) =>
   `round(round(${dividend}, 24) / nullif(${divisor}, 0), ${decimals})`;
-
-/** The cells of all the figures, by name. */
-export function cellsOf(figures) {
-  return Object.assign({}, ...Object.entries(figures).map(([name, figure]) => figure(name).cells));
-}

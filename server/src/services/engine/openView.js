@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { readOverview } from './overview.js';
 
 const byKey = (entries) => new Map(entries.map((entry) => [entry.key, entry]));
@@ -43,6 +44,25 @@ function findRows(trx, view, overview, groups, slice) {
   return view.line ? readLines(view, overview) : findRecords(trx, view, overview, slice);
 }
 
+/** Yields `rows` as `fill` completes them. The database reads each batch while the caller works on the one before. */
+async function* fillInBatches(rows, size, fill) {
+  let batch = await fill(rows.splice(0, size));
+  while (rows.length > 0) {
+    const next = fill(rows.splice(0, size));
+    const settled = Promise.allSettled([next]);
+    try {
+      // Lets the query leave before the caller takes up the thread.
+      await setImmediate();
+      yield batch;
+    } finally {
+      // A caller that gives up must not end the transaction under a running query.
+      await settled;
+    }
+    batch = await next;
+  }
+  if (batch.length > 0) yield batch;
+}
+
 /**
  * Opens a slice of a view: its `totals`, `rowCount` and `groupCount`, and the `groups` that the slice touches.
  * `batches(size)` then yields the slice's rows as `{ row, group }`, so that an export never holds all its records
@@ -54,14 +74,12 @@ export async function openView(trx, view, slice) {
   const overview = await readOverview(trx, view, slice);
   const groups = await readGroups(view, overview);
   const groupsByKey = byKey(groups);
-  const hasRecords = !view.isFolded && !view.line;
+  const fill = view.isFolded || view.line ? async (rows) => rows : view.fillRecords;
 
   async function* batches(size) {
     const rows = await findRows(trx, view, overview, groups, slice);
-    while (rows.length > 0) {
-      const batch = rows.splice(0, size);
-      const complete = hasRecords ? await view.fillRecords(batch) : batch;
-      yield complete.map(({ group_key: key, ...row }) => ({ row, group: groupsByKey.get(key) }));
+    for await (const batch of fillInBatches(rows, size, fill)) {
+      yield batch.map((row) => ({ row, group: groupsByKey.get(row.group_key) }));
     }
   }
 

@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { cellsOf } from './figures.js';
 
 // One statement reads a view's records, once:
 //   cells   the figures of each combination of a group's column and a line's column
@@ -39,9 +38,12 @@ function ordering(grouping, sort) {
   return sql`${value} ${sql.raw(descending ? 'desc' : 'asc')} nulls last, label_order, key`;
 }
 
-function cellsQuery({ from, where, figures, group, line, rowCount = 'count(*)' }) {
-  const columns = [...new Set([group.column, line?.column].filter(Boolean))].map((name) => sql.ref(name));
-  const sums = Object.entries(cellsOf(figures)).map(([name, cell]) => sql`${cell} as ${sql.ref(name)}`);
+function cellsQuery({ from, where, figures, group, line, splitBy, rowCount = 'count(*)' }) {
+  const columns = [...new Set([group.column, line?.column, splitBy].filter(Boolean))].map((name) =>
+    sql.ref(name),
+  );
+  const cells = Object.entries(figures).flatMap(([name, figure]) => Object.entries(figure(name).cells ?? {}));
+  const sums = cells.map(([name, cell]) => sql`${cell} as ${sql.ref(name)}`);
   return sql`select ${sql.join([...columns, ...sums])}, ${sql.raw(rowCount)} as row_count
     from ${from} where ${where}
     ${columns.length > 0 ? sql`group by ${sql.join(columns)}` : sql``}`;

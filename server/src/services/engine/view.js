@@ -15,6 +15,7 @@
  * @property {(view: View, groups: Group[], slice: Slice) => Sql} [findRecords] The query for a slice of those
  *   groups' records, in order and in brief. Each has a `group_key`.
  * @property {(records: object[]) => Promise<object[]>} [fillRecords] Completes some of those records
+ * @property {string} [splitBy] A further column that cells are split by, for figures that total only some cells
  * @property {string} [rowCount] SQL that counts a cell's records, when `from` has already summed some together
  * @property {{change: string, balances: string[]}} [carried] For a running balance: the figures that start each
  *   group where the earlier groups left off, and the figure by which a group changes them

@@ -8,11 +8,11 @@ import { count, measure, money } from '../../engine/figures.js';
 export const TRIP_FIGURES = { trips: count(), net_wt: measure('net_wt'), freight: money('freight') };
 
 /** The view of the trips that make up the `line` with `key`, or nothing for a malformed key. */
-export async function tripsBehind(request, { line, key, figures }) {
+export async function tripsBehind(request, { line, key, ...view }) {
   if (!line.isKey(key)) return undefined;
   return recordView('trip', {
+    ...view,
     where: allOf(request.scope, sql`${sql.ref(line.column)} = ${key}`, await request.search?.trip()),
-    figures,
     group: byMonth,
     subject: () => readLabel(request, line, key),
   });
