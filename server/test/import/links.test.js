@@ -156,6 +156,12 @@ describe('a bill number that nothing holds', () => {
     assert.deepEqual(await linkedDates(company, 'trips', 'bill_id', 'bills'), ['2026-12-10']);
   });
 
+  test('makes none if it is 0, as an export writes for a trip that is not billed', async () => {
+    const company = await newCompany();
+    const { counts, unlinked } = await company.put(billed({ bill_no: '0', voucher_no: '000' }));
+    assert.deepEqual([counts, unlinked], [{ trips: counted({ added: 1 }) }, []]);
+  });
+
   test('does not bring back a bill that was cancelled', async () => {
     const company = await newCompany();
     await company.put(csv('b.csv', 'bills', [{ bill_no: 'B-7', cancelled: true }]));

@@ -8,9 +8,14 @@ import { makeUpBills } from './madeUpBills.js';
 async function linkEntries(entries, index, find) {
   const links = new Map();
   if (index.groups.length === 0) return links;
+  // Thousands of records may share a number such as "Cash", so each day's is looked for only once.
+  const targets = new Map();
   for await (const batch of inBatches(entries)) {
     for (const entry of batch) {
-      const target = find(entry.row, index);
+      const { row } = entry;
+      const key = [row.date, index.keyOf(row), row[index.field]].join('\n');
+      if (!targets.has(key)) targets.set(key, find(row, index));
+      const target = targets.get(key);
       if (target) links.set(entry, target);
     }
   }

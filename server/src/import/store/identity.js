@@ -14,11 +14,13 @@ const KNOWN_BY = {
 
 /**
  * One spelling for "PV-012", "pv 12" and "PV12", since a spreadsheet drops leading zeros when it saves
- * a copy. Groups of digits stay apart, so 1/23 is not 12/3. It is empty for a blank number.
+ * a copy. Groups of digits stay apart, so 1/23 is not 12/3. It is empty for no number, which exports and
+ * formulas also write as 0.
  */
 export function numberKey(number) {
-  const parts = foldText(number).match(/[\p{L}\p{M}]+|[1-9]\d*|0(?!\d)/gu);
-  return parts ? parts.join(' ') : '';
+  const parts = foldText(number).match(/[\p{L}\p{M}]+|[1-9]\d*|0(?!\d)/gu) ?? [];
+  const key = parts.join(' ');
+  return key === '0' ? '' : key;
 }
 
 function comparable(kind, row, field) {

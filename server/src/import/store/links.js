@@ -14,7 +14,7 @@ export function indexByNumber(entries, field, { perParty = false } = {}) {
     perParty ? `${numberKey(row[field])}\n${foldText(row.party)}` : numberKey(row[field]);
   const numbered = entries.filter((entry) => numberKey(entry.row[field]) !== '');
   const groups = groupBy(numbered, (entry) => keyOf(entry.row));
-  return { field, groups: [...groups.values()], namedBy: (row) => groups.get(keyOf(row)) ?? [] };
+  return { field, keyOf, groups: [...groups.values()], namedBy: (row) => groups.get(keyOf(row)) ?? [] };
 }
 
 /** The entries nearest to a date, in their order. */

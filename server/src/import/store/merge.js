@@ -25,11 +25,12 @@ function pairRows(sheet, positions, entries) {
   }
   for (const likenessOf of LIKENESSES) {
     const unpaired = entries.filter((entry) => entry.holders.at(-1) !== sheet);
-    const byLikeness = groupBy(unpaired, (entry) => likenessOf(sheet.kind, entry.row));
+    // Reversed, because taking from the end of a long list is quick.
+    const byLikeness = groupBy(unpaired.reverse(), (entry) => likenessOf(sheet.kind, entry.row));
     for (const position of positions) {
       if (sheet.entries[position]) continue;
       const alike = byLikeness.get(likenessOf(sheet.kind, sheet.rows[position])) ?? [];
-      const found = alike.findIndex((entry) => canPair(sheet, position, entry));
+      const found = alike.findLastIndex((entry) => canPair(sheet, position, entry));
       if (found >= 0) pair(sheet, position, alike.splice(found, 1)[0]);
     }
   }
