@@ -19,15 +19,38 @@ export function isClashWithDesktop(error) {
 
 const hasSameKey = ({ key }) => sql`(${columnList(key, 'stored')}) = (${columnList(key, 'given')})`;
 
-async function insertRecords(trx, companyId, table, records) {
+function insertStatement(companyId, table, records) {
   const columns = columnList(allColumns(table));
   const into = sql`insert into ${sql.table(table.name)}`;
   const rows = asRows(table, records);
+  if (table.hasCompany) {
+    return sql`${into} (company_id, ${columns}) select ${companyId}::uuid, ${columns} from ${rows}`;
+  }
   // A desktop may already have put an imported trip on the very bill that a sheet comes to name.
-  const statement = table.hasCompany
-    ? sql`${into} (company_id, ${columns}) select ${companyId}::uuid, ${columns} from ${rows}`
-    : sql`${into} (${columns}) select ${columns} from ${rows} on conflict do nothing`;
-  await statement.execute(trx);
+  return sql`${into} (${columns}) select ${columns} from ${rows} on conflict do nothing`;
+}
+
+function claimStatement(companyId, table, keys) {
+  return sql`
+    insert into sources.records (company_id, table_name, key)
+    select ${companyId}::uuid, ${table.name}::text, string_to_table(${keys.join(',')}, ',')`;
+}
+
+async function* additions(companyId, { table, added, newKeys }, onWritten) {
+  for await (const records of inBatches(added)) {
+    yield insertStatement(companyId, table, records);
+    onWritten(records.length);
+  }
+  // An index takes keys much faster in their order.
+  for await (const keys of inBatches(newKeys.toSorted())) yield claimStatement(companyId, table, keys);
+}
+
+/** Runs statements in turn, and builds each while the database works on the one before. */
+async function executeAll(trx, statements) {
+  let next = await statements.next();
+  while (!next.done) {
+    [next] = await Promise.all([statements.next(), next.value.execute(trx)]);
+  }
 }
 
 async function updateRecords(trx, table, records) {
@@ -56,39 +79,38 @@ async function deleteRecords(trx, companyId, table, keys) {
   );
 }
 
-async function claimKeys(trx, companyId, table, keys) {
-  await sql`
-    insert into sources.records (company_id, table_name, key)
-    select ${companyId}::uuid, ${table.name}::text, unnest(${keys}::text[])`.execute(trx);
-}
-
 const countWrites = ({ added, changed, moved, oldKeys }) =>
   added.length + changed.length + moved.length + oldKeys.length;
+
+async function analyzeTables(trx, changes) {
+  const outdated = changes.filter((each) => countWrites(each) > each.before * ANALYZE_FROM_SHARE);
+  if (outdated.length === 0) return;
+  const tables = [...outdated.map(({ table }) => table.name), 'sources.records'];
+  await sql`analyze (skip_locked) ${sql.join(tables.map(sql.table))}`.execute(trx);
+}
 
 /** @param {import('./compare.js').Changes[]} changes */
 export async function writeChanges(trx, companyId, changes, onProgress) {
   const total = changes.reduce((sum, tableChanges) => sum + countWrites(tableChanges), 0);
   let done = 0;
-  async function writeAll(items, write) {
-    for await (const batch of inBatches(items)) {
-      await write(batch);
-      done += batch.length;
-      onProgress({ step: 'writing', done, total });
+  function onWritten(count) {
+    done += count;
+    onProgress({ step: 'writing', done, total });
+  }
+
+  for (const tableChanges of changes) {
+    const { table, changed, moved } = tableChanges;
+    await executeAll(trx, additions(companyId, tableChanges, onWritten));
+    for await (const records of inBatches([...changed, ...moved])) {
+      await updateRecords(trx, table, records);
+      onWritten(records.length);
     }
   }
-
-  for (const { table, added, changed, moved, newKeys } of changes) {
-    await writeAll(added, (records) => insertRecords(trx, companyId, table, records));
-    await writeAll([...changed, ...moved], (records) => updateRecords(trx, table, records));
-    for await (const keys of inBatches(newKeys)) await claimKeys(trx, companyId, table, keys);
-  }
   for (const { table, oldKeys } of changes.toReversed()) {
-    await writeAll(oldKeys, (keys) => deleteRecords(trx, companyId, table, keys));
+    for await (const keys of inBatches(oldKeys)) {
+      await deleteRecords(trx, companyId, table, keys);
+      onWritten(keys.length);
+    }
   }
-
-  const outdated = changes.filter((each) => countWrites(each) > each.before * ANALYZE_FROM_SHARE);
-  if (total >= ANALYZE_FROM_RECORDS && outdated.length > 0) {
-    const tables = [...outdated.map(({ table }) => table.name), 'sources.records'];
-    await sql`analyze (skip_locked) ${sql.join(tables.map(sql.table))}`.execute(trx);
-  }
+  if (total >= ANALYZE_FROM_RECORDS) await analyzeTables(trx, changes);
 }
