@@ -228,6 +228,8 @@ test('each report searches its own columns loosely', async () => {
     ['outstanding', 'inv104 rk', 'invoice_no', 'INV-104'],
     ['outstanding', '7000', 'invoice_no', 'INV-104'],
     ['transport-summary', '9090 mh31', 'label', 'MH/31/FC/9090'],
+    ['unpaid-trips', 'omsai mumbai', 'slip_no', 'S-1'],
+    ['diesel-recovery', 'carriers omsai', 'label', 'Om Sai Carriers'],
   ];
   for (const [report, q, field, value] of searches) {
     await assertFoundOnlyLoosely(company, `/reports/${report}`, q, field, [value]);

@@ -169,5 +169,21 @@ create index receipts_by_date on receipts (company_id, date);
 create index trips_by_owner on trips (company_id, owner_key, date) where owner_key is not null;
 create index vouchers_with_pan on vouchers (company_id, payee_key, date, entry_no) where payee_pan is not null;
 
--- Searches are planned from the statistics of the new columns.
-analyze trucks, parties, bills, invoices, vouchers, trips;
+-- Searches are planned from the statistics of the new columns. New tables are left without any:
+-- known to be empty, they would be scanned for every foreign key that a first large load checks.
+do $$
+begin
+  if exists (select from trips) then
+    analyze trips;
+  end if;
+  if exists (select from bills) then
+    analyze bills;
+  end if;
+  if exists (select from invoices) then
+    analyze invoices;
+  end if;
+  if exists (select from vouchers) then
+    analyze vouchers;
+  end if;
+end
+$$;

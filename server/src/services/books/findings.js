@@ -5,8 +5,9 @@ import { RECORDS, tableOf } from './records.js';
 
 const EARLIEST_LIKELY_DATE = '2000-01-01';
 
-const doesNotAddUp = (type) => (request) =>
-  sql`select ${sql.lit(type)} as type, * from (${mismatchedRecords(type, request.companyId, request.scope)}) mismatched`;
+const doesNotAddUp = (type) => (request) => sql`
+  select ${sql.lit(type)} as type, *
+  from (${mismatchedRecords(type, request.companyId, request.scope)}) mismatched`;
 
 // Two equal payments for different trips are ordinary, unless they have the same number too.
 const repeatedVoucher = ({ owned, scope }) => sql`
@@ -43,7 +44,8 @@ const repeatedTrip = ({ owned, scope }) => sql`
 
 const largeCash = ({ scope }) => sql`
   select 'voucher' as type, * from (
-    select id, date, entry_no, payee_key, sum(net) over payee_day as day_total, count(*) over payee_day as day_vouchers
+    select id, date, entry_no, payee_key,
+      sum(net) over payee_day as day_total, count(*) over payee_day as day_vouchers
     from vouchers where ${scope} and mode = 'cash'
     window payee_day as (partition by payee_key, date)) payments
   where day_total > ${CASH_PAYMENT_LIMIT}::numeric`;

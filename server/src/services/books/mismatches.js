@@ -31,13 +31,17 @@ const RULES = {
 
 export const CHECKED_TYPES = Object.keys(RULES);
 
-// No foreign key keeps another company's trip off a bill. Unlike <>, two ranges can use an index.
-const isForeignTrip = (companyId) => sql`exists (
-  select from trips where id = part.trip_id and (company_id < ${companyId} or company_id > ${companyId}))`;
+// No foreign key keeps another company's trip off a bill. Finding the few such trips once is quicker
+// than asking after each billed trip, and two ranges can use an index where <> cannot.
+const foreignTrips = (companyId, where) => sql`array(
+  select trip_id from bill_trips
+  where bill_id in (select id from bills where ${where})
+    and trip_id in (select id from trips where company_id < ${companyId} or company_id > ${companyId}))`;
 
 const PARTS = {
-  bill: (companyId) => sql`bill_trips part on part.bill_id = record.id and not ${isForeignTrip(companyId)}`,
-  invoice: () => sql`invoice_lines part on part.invoice_id = record.id`,
+  bill: (companyId, where) =>
+    sql`bill_trips where bill_id = bills.id and trip_id <> all(${foreignTrips(companyId, where)})`,
+  invoice: () => sql`invoice_lines where invoice_id = invoices.id`,
 };
 
 const isRoundedOff = (field, expected) => `${field} = trunc(${field}) and abs(${field} - (${expected})) < 1`;
@@ -58,10 +62,8 @@ export const INVOICE_ROUND_OFF = sql.raw(
 function withParts(type, companyId, where) {
   const table = tableOf(type);
   if (!PARTS[type]) return table;
-  return sql`${table} left join (
-    select record.id, sum(part.amount) as parts
-    from (select id from ${table} where ${where}) record join ${PARTS[type](companyId)}
-    where part.amount <> 0 group by record.id) sums using (id)`;
+  const parts = PARTS[type](companyId, where);
+  return sql`${table}, lateral (select sum(amount) as parts from ${parts} and amount <> 0) sums`;
 }
 
 /** A query for the `id`, `date`, `entry_no` and `mismatches` of a company's records in `where` that break a rule. */
