@@ -162,6 +162,12 @@ describe('a bill number that nothing holds', () => {
     assert.deepEqual([counts, unlinked], [{ trips: counted({ added: 1 }) }, []]);
   });
 
+  test('is refused if its trips add up to more than a bill can hold', async () => {
+    const company = await newCompany();
+    const freight = '99999999999999';
+    await assert.rejects(company.put(billed({ freight }, { freight })), /With a\.csv, the trips of a bill/);
+  });
+
   test('does not bring back a bill that was cancelled', async () => {
     const company = await newCompany();
     await company.put(csv('b.csv', 'bills', [{ bill_no: 'B-7', cancelled: true }]));

@@ -54,6 +54,6 @@ export function makeUpBills(companyId, trips, heldBills) {
   return groups.flatMap(splitByDate).map((billedTrips) => {
     const row = billOf(billedTrips.map((trip) => trip.row));
     const holders = [...new Set(billedTrips.flatMap((trip) => trip.holders))];
-    return { id: takeId(row), row, holders, trips: billedTrips };
+    return { id: takeId(row), row, holders, isMadeUp: true, trips: billedTrips };
   });
 }

@@ -7,15 +7,14 @@ import { mergeSources } from './merge.js';
 import { readNames } from './names.js';
 import { settleOlderVersions } from './olderVersions.js';
 import { buildRecords } from './records.js';
+import { namesIn } from './request.js';
 import { readSheets, readSources } from './sources.js';
-
-/** The names of the sources that a request imports or takes out. */
-export const namesIn = ({ put, remove, left }) => [...put.map((source) => source.name), ...remove, ...left];
 
 async function withSheets(db, companyId, sources) {
   const whole = [];
-  for (const source of sources)
+  for (const source of sources) {
     whole.push({ ...source, sheets: await readSheets(db, companyId, source.name) });
+  }
   return whole;
 }
 
@@ -52,13 +51,11 @@ async function sourcesAfter(db, companyId, request, { replace, keep }) {
 /** How many records each source holds. Made-up bills are no file's rows, and are left out. */
 function countRecords(sources, books) {
   const counts = new Map(sources.map((source) => [source, 0]));
-  for (const entry of Object.values(books.entries).flat()) {
-    if (entry.trips) continue;
-    let counted;
-    for (const sheet of entry.holders) {
-      if (sheet.source === counted || !countsIn(sheet, entry)) continue;
-      counted = sheet.source;
-      counts.set(counted, counts.get(counted) + 1);
+  const entries = Object.values(books.entries).flat();
+  for (const entry of entries.filter(({ isMadeUp }) => !isMadeUp)) {
+    const sheets = entry.holders.filter((sheet) => countsIn(sheet, entry));
+    for (const source of new Set(sheets.map((sheet) => sheet.source))) {
+      counts.set(source, counts.get(source) + 1);
     }
   }
   return counts;

@@ -6,8 +6,8 @@ const NAMING_FIELDS = ['truck', 'challan_no', 'invoice_no', 'party', 'payee', 'd
 const AMOUNT_FIELDS = ['freight', 'net', 'total', 'amount'];
 
 /** An ImportError that says which source it is about. */
-export function refusal(sourceName, message) {
-  return Object.assign(new ImportError(message), { source: sourceName });
+export function refusal(sourceName, message, options) {
+  return Object.assign(new ImportError(message, options), { source: sourceName });
 }
 
 /** Asks a question, so that a refusal to answer it says which source it is about. */

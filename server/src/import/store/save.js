@@ -1,11 +1,17 @@
-import { companyExists } from '../../services/accounts/memberships.js';
-import { listSources } from '../../services/sources.js';
+import { setTimeout as pause } from 'node:timers/promises';
 import { ImportError, refuseToGuess } from '../errors.js';
 import { KINDS } from '../kinds.js';
 import { clearProblem } from './folders.js';
-import { namesIn, planImport } from './plan.js';
-import { refusal } from './refusals.js';
+import { planImport } from './plan.js';
 import { refuseRepeatedInvoices } from './repeatedInvoices.js';
+import {
+  desktopIsBusy,
+  namesIn,
+  refuseMissingCompany,
+  refuseSharedNames,
+  refuseUnknownSources,
+  sumTooLarge,
+} from './request.js';
 import {
   advanceRevision,
   deleteSource,
@@ -15,9 +21,10 @@ import {
   replaceSource,
   updateSource,
 } from './sources.js';
-import { isClashWithDesktop, writeChanges } from './write.js';
+import { isClashWithDesktop, isSumTooLarge, writeChanges } from './write.js';
 
-const MAX_CLASHES = 3;
+const MAX_CLASHES = 7;
+const FIRST_PAUSE_MS = 100;
 
 /**
  * @typedef {object} Saved
@@ -44,26 +51,6 @@ function askingOnce(ask) {
     if (!answers.has(question.message)) answers.set(question.message, await ask(question));
     return answers.get(question.message);
   };
-}
-
-function refuseSharedNames(sources) {
-  const names = sources.map((source) => source.name);
-  const shared = names.find((name, index) => names.indexOf(name) !== index);
-  if (shared === undefined) return;
-  throw refusal(shared, `Two of the files are named ${shared}. Import one of them by itself, with --name.`);
-}
-
-async function refuseMissingCompany(trx, companyId, request) {
-  if (await companyExists(trx, companyId)) return;
-  throw refusal(namesIn(request)[0], 'The company has been deleted from the database.');
-}
-
-async function refuseUnknownSources(trx, companyId, names) {
-  const known = (await listSources(trx, companyId)).map((source) => source.name);
-  const unknown = names.find((name) => !known.includes(name));
-  if (unknown === undefined) return;
-  const choices = known.length > 0 ? `Its sources are: ${known.join(', ')}.` : 'It has none.';
-  throw refusal(unknown, `The company has no source named "${unknown}". ${choices}`);
 }
 
 /** Writes a plan, unless another import has finished since `revision`. It gives whether it did. */
@@ -96,15 +83,32 @@ async function trySaving(db, companyId, request, options) {
       : await commitPlan(db, companyId, request, plan, { ...options, revision });
     return isCurrent ? { counts: countByKind(plan.changes), unlinked: plan.unlinked } : null;
   } catch (error) {
-    // The refusal may rest on a mixture of the states before and after that import.
+    if (isSumTooLarge(error)) throw sumTooLarge(request);
+    // A refusal may rest on a mixture of the states before and after another import.
     if (error instanceof ImportError && revision !== (await currentRevision())) return null;
     throw error;
   }
 }
 
+async function keepTrying(db, companyId, request, options) {
+  let clashes = 0;
+  let saved = null;
+  while (!saved) {
+    try {
+      saved = await trySaving(db, companyId, request, options);
+    } catch (error) {
+      if (!isClashWithDesktop(error)) throw error;
+      if (clashes === MAX_CLASHES) throw desktopIsBusy(request);
+      await pause(FIRST_PAUSE_MS * 2 ** clashes);
+      clashes += 1;
+    }
+  }
+  return saved;
+}
+
 /**
  * Imports files and removes sources, all or nothing. No transaction is open while it compares or asks.
- * A refusal is an `ImportError` whose `source` is the name of the source that it is about.
+ * A refusal is an `ImportError` whose `source` names the source that it is about, if it is about one.
  *
  * @param {object} db
  * @param {string} companyId
@@ -127,16 +131,6 @@ export async function saveSources(db, companyId, { put = [], remove = [], left =
   const options = { ...settings, ask: askingOnce(ask), onProgress };
   refuseSharedNames(put);
   for (const source of put) await refuseRepeatedInvoices(source);
-
-  let clashes = 0;
-  for (;;) {
-    try {
-      // Records' ids are made from the company's, so it must have one spelling.
-      const saved = await trySaving(db, companyId.toLowerCase(), { put, remove, left }, options);
-      if (saved) return saved;
-    } catch (error) {
-      clashes += 1;
-      if (!isClashWithDesktop(error) || clashes > MAX_CLASHES) throw error;
-    }
-  }
+  // Records' ids are made from the company's, so it must have one spelling.
+  return keepTrying(db, companyId.toLowerCase(), { put, remove, left }, options);
 }

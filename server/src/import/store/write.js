@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { BUSINESS_TABLES } from '../../db/tables.js';
 import { canBeReferredTo, findUsedByDesktop } from './desktopReferences.js';
 import { inBatches } from './lists.js';
 import { allColumns, asRows, columnList, keysAsRows } from './tables.js';
@@ -7,14 +8,26 @@ import { allColumns, asRows, columnList, keysAsRows } from './tables.js';
 const ANALYZE_FROM_RECORDS = 100;
 const ANALYZE_FROM_SHARE = 0.1;
 
+const NUMBER_OUT_OF_RANGE = '22003';
 const FOREIGN_KEY_VIOLATION = '23503';
 const DEADLOCK = '40P01';
+const LOCK_NOT_AVAILABLE = '55P03';
 
 class NewReference extends Error {}
 
 /** Whether writing failed because of what a desktop did after the changes were worked out. */
 export function isClashWithDesktop(error) {
-  return error instanceof NewReference || [FOREIGN_KEY_VIOLATION, DEADLOCK].includes(error.code);
+  const codes = [FOREIGN_KEY_VIOLATION, DEADLOCK, LOCK_NOT_AVAILABLE];
+  return error instanceof NewReference || codes.includes(error.code);
+}
+
+/** Each cell fits its column, but a sum of them may not. */
+export const isSumTooLarge = (error) => error.code === NUMBER_OUT_OF_RANGE;
+
+// Waiting for a table that a desktop is truncating, while holding another, could make the desktop the
+// loser of a deadlock. This is the lock that any write takes, so ordinary writers do not wait for it.
+async function lockTables(trx) {
+  await sql`lock table ${sql.join(BUSINESS_TABLES.map(sql.table))} in row exclusive mode nowait`.execute(trx);
 }
 
 const hasSameKey = ({ key }) => sql`(${columnList(key, 'stored')}) = (${columnList(key, 'given')})`;
@@ -98,6 +111,7 @@ export async function writeChanges(trx, companyId, changes, onProgress) {
     onProgress({ step: 'writing', done, total });
   }
 
+  await lockTables(trx);
   for (const tableChanges of changes) {
     const { table, changed, moved } = tableChanges;
     await executeAll(trx, additions(companyId, tableChanges, onWritten));
