@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { isZero } from '../../../../common/format.js';
+import { lacksPan } from '../../../../common/exports/rows.js';
 import { quotient } from '../engine/figures.js';
 import { keysOf } from './groupings.js';
 
@@ -36,6 +36,6 @@ export async function readPans(request, payees) {
   const isExpected = await recordsPans(request);
   return payees.map(({ key, totals }) => {
     const pan = pans.get(key);
-    return { key, pan, pan_missing: pan === null && isExpected && !isZero(totals.tds) };
+    return { key, pan, pan_missing: lacksPan({ pan, tds: totals.tds }, isExpected) };
   });
 }

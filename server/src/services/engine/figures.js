@@ -19,8 +19,8 @@ export const money = (value, condition) => added(aggregate(`sum(${value})`, cond
 
 export const measure = (value, condition) => added(aggregate(`sum(${value})`, condition), '0.000');
 
-/** Money that `query` finds for each cell in another table. */
-export const moneyFrom = (query) => added(sql`(${query})`, '0.00');
+/** Money that `lookUp` finds for each cell, from outside the view's own rows. */
+export const moneyFrom = (lookUp) => added(lookUp, '0.00');
 
 export const count = (condition) => (name) => ({
   ...added(aggregate('count(*)', condition), '0')(name),

@@ -39,9 +39,8 @@ function ordering(grouping, sort) {
 }
 
 function cellsQuery({ from, where, figures, group, line, splitBy, rowCount = 'count(*)' }) {
-  const columns = [...new Set([group.column, line?.column, splitBy].filter(Boolean))].map((name) =>
-    sql.ref(name),
-  );
+  const names = new Set([group.column, line?.column, splitBy].filter(Boolean));
+  const columns = [...names].map((name) => sql.ref(name));
   const cells = Object.entries(figures).flatMap(([name, figure]) => Object.entries(figure(name).cells ?? {}));
   const sums = cells.map(([name, cell]) => sql`${cell} as ${sql.ref(name)}`);
   return sql`select ${sql.join([...columns, ...sums])}, ${sql.raw(rowCount)} as row_count

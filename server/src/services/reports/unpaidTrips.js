@@ -19,20 +19,26 @@ const figures = {
  * It follows the owner and not the rows, so that a search cannot hide it.
  */
 async function readUnlinkedPayments({ trx, owned }, unpaidTrips, owners) {
-  const { rows } = await sql`select key,
-      (select coalesce(sum(gross), 0.00) from vouchers
-        where ${owned} and payee_key = owner.key and date >= owner.oldest
-          and (select true from trips where ${owned} and voucher_id = vouchers.id limit 1) is null) as paid_unlinked
-    from (select payee_key as key, min(date) as oldest from ${unpaidTrips}
-      where ${owned} and payee_key = any(${keysOf(owners)}) group by 1) owner`.execute(trx);
+  const { rows } = await sql`with
+      owners as (
+        select payee_key as key, min(date) as oldest from ${unpaidTrips}
+        where payee_key = any(${keysOf(owners)}) group by payee_key),
+      payments as (
+        select key, id, gross from owners, lateral (
+          select id, gross from vouchers where ${owned} and payee_key = key and date >= oldest offset 0) since),
+      linked as (
+        select voucher_id from trips where ${owned} and voucher_id = any(array(select id from payments)))
+    select key, coalesce(sum(gross) filter (where id not in (select voucher_id from linked)), 0.00) as paid_unlinked
+    from owners left join payments using (key) group by key`.execute(trx);
   return rows.map(({ key, ...totals }) => ({ key, totals }));
 }
 
 export async function view(request) {
-  const { scope, search, query } = request;
+  const { owned, scope, search, query } = request;
   const trucks = await readHiredTrucks(request, query.payee ?? query.group);
+  const trips = withTruckOwners('trips', allOf(owned, sql`voucher_id is null`), trucks);
   const from = sql`(select *, coalesce(owner_key, truck_owner) as payee_key, nullif(hire, 0) - advance as to_pay
-    from ${withTruckOwners('trips', trucks)} trips where voucher_id is null) unpaid`;
+    from ${trips} trips) unpaid`;
   return recordView('trip', {
     from,
     where: allOf(scope, sql`payee_key is not null`, await search?.unpaidTrip(sql`payee_key`)),

@@ -8,15 +8,26 @@ import { allOf } from '../../books/request.js';
 // A hired truck is fuelled before its first trip. Any longer ago, it may have been the company's own.
 const DAYS_BEFORE_FIRST_TRIP = sql.lit(30);
 
-/** The trips that name an owner, among those that meet `where`. */
-function namingTrips(owned, where) {
-  // Without the offset, the planner expects every truck to meet every payee, and sorts where it should hash.
+/**
+ * Joins two queries in one pass over each, keeping the unmatched rows of both. A full join is never planned as a
+ * nested loop, which takes minutes on books that have no statistics yet. The offset keeps it a full join.
+ */
+function joinedInOnePass(left, right, column) {
+  return sql`(select * from (${left}) one full join (${right}) other using (${sql.ref(column)}) offset 0)`;
+}
+
+/** The trips that name an owner, of every truck or of those that meet `ofTrucks`. */
+function namingTrips(owned, ofTrucks) {
+  const trips = sql`select * from trips
+    where ${allOf(owned, ofTrucks)} and (voucher_id is not null or owner_key is not null)`;
+  const payees = sql`select id as voucher_id, payee_key from vouchers where ${owned}`;
+  const withPayees = ofTrucks
+    ? sql`(select *, (select payee_key from vouchers where id = voucher_id) from (${trips}) trips offset 0)`
+    : joinedInOnePass(trips, payees, 'voucher_id');
   return sql`(select * from (
       select truck_id, date, entry_no, id, coalesce(nullif(payee_key, fleet_key('')), owner_key) as owner
-      from trips left join (select id as voucher_id, payee_key from vouchers where ${owned}) paid using (voucher_id)
-      where ${allOf(owned, where)} and (voucher_id is not null or owner_key is not null)
-      offset 0) trips
-    where owner is not null) naming`;
+      from ${withPayees} trips) trips
+    where truck_id is not null and owner is not null) naming`;
 }
 
 function trucksEverNaming(owned, payee) {
@@ -65,11 +76,16 @@ export async function readHiredTrucks({ trx, owned }, payee) {
   );
 }
 
-/** The rows of `table` for those trucks, each with the `truck_owner` on its date, which is null for the company. */
-export function withTruckOwners(table, hiredTrucks) {
+/**
+ * Those trucks' rows of `table` that meet `where`, each with the `truck_owner` on its date, which is null for the
+ * company. A truck without such rows gives one of nulls.
+ */
+export function withTruckOwners(table, where, hiredTrucks) {
+  const truckIds = hiredTrucks.map((truck) => truck.truck_id);
+  const records = sql`select * from ${sql.table(table)} where ${where} and truck_id = any(${truckIds}::uuid[])`;
+  const turns = sql`select * from json_to_recordset(${JSON.stringify(hiredTrucks)}::text::json)
+    as hired (truck_id uuid, starts date[], owners uuid[])`;
   // width_bucket gives the position of the last start that is not after the date.
-  return sql`(select record.*, owners[width_bucket(record.date, starts)] as truck_owner
-    from ${sql.table(table)} record
-      join json_to_recordset(${JSON.stringify(hiredTrucks)}::text::json)
-        as hired (truck_id uuid, starts date[], owners uuid[]) using (truck_id))`;
+  return sql`(select *, owners[width_bucket(date, starts)] as truck_owner
+    from ${joinedInOnePass(records, turns, 'truck_id')} records)`;
 }
