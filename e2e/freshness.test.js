@@ -28,10 +28,11 @@ test('the app opens offline with its cached figures, dated when they are not tod
 
 test('a 5xx shows the retry card above the cached figures', async () => {
   const { phone } = await openWithTrip();
-  await phone.page.route(API, (route) => route.fulfill({ status: 502, body: 'Bad gateway' }), { times: 1 });
+  await phone.page.route(API, (route) => route.fulfill({ status: 502, body: 'Bad gateway' }));
   await phone.tap('Refresh');
   await phone.see('The server had a problem. Try again in a moment.');
   await phone.seeTotals({ 'Trip income': '₹10,000' });
+  await phone.page.unroute(API);
   await phone.tap('Retry');
   await phone.seeNo('Could not load the latest figures');
 });
@@ -111,7 +112,7 @@ test('at the month’s end in India, an open app moves to the new month', async 
   await phone.seeTotals({ 'Trip income': '₹10,000' });
   stage.server.setNow('2027-01-31T18:31:00Z');
   await phone.page.clock.fastForward('03:00');
-  await phone.see(/^1 Feb 2027 – 28 Feb 2027/);
+  await phone.see('February 2027');
   await phone.seeTotals({ 'Trip income': '₹7,500' });
 });
 
@@ -134,7 +135,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     const { phone } = await openWithTrip({ date: '2027-01-01' }, { timezoneId });
     await phone.tap('Custom');
     await phone.enterDates('2027-01-01', '2027-01-01');
-    await phone.see(/^1 Jan 2027 · Updated/);
+    await phone.see('Compared with 31 Dec 2026');
     await phone.seeTotals({ Trips: '1' });
     await phone.tap('Transactions');
     await phone.seeRows(/ 1 Jan 2027 /);
@@ -150,7 +151,7 @@ test('the financial year follows the company, and a bad range never reaches the 
   await phone.tap('Financial year');
   await phone.see(/^1 Apr 2026 – 31 Mar 2027/);
   await phone.switchTo('B Roadways');
-  await phone.see(/^1 Jan 2027 – 31 Dec 2027 · Updated/);
+  await phone.see('1 Jan 2027 – 31 Dec 2027');
 
   const asked = [];
   phone.page.on('request', (request) => asked.push(request.url()));
@@ -160,7 +161,7 @@ test('the financial year follows the company, and a bad range never reaches the 
   await phone.enterDates('2027-01-07', '2027-01-06');
   await phone.see('The start date must not be later than the end date');
   await phone.enterDates('2024-04-01', '2027-03-31');
-  await phone.see(/^1 Apr 2024 – 31 Mar 2027 · Updated/);
+  await phone.see('1 Apr 2024 – 31 Mar 2027');
   assert.deepEqual(
     asked.filter((url) => /2027-04-01|2027-01-07/.test(url)),
     [],

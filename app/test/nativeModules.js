@@ -21,8 +21,9 @@ jest.mock('expo-secure-store', () => {
   const secrets = new Map();
   return {
     secrets,
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'after first unlock, on this device only',
     getItemAsync: async (key) => secrets.get(key) ?? null,
-    setItemAsync: async (key, value) => secrets.set(key, value),
+    setItemAsync: jest.fn(async (key, value) => secrets.set(key, value)),
     deleteItemAsync: async (key) => secrets.delete(key),
   };
 });
@@ -30,6 +31,7 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-print', () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn() }));
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
 jest.mock('@react-native-community/datetimepicker', () => ({

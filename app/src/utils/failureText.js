@@ -1,4 +1,5 @@
 import { t } from '../i18n/translate';
+import { recentMoment } from './dateText';
 
 const CODES_WITH_OWN_COPY = new Set([
   'offline',
@@ -13,3 +14,7 @@ export function failureText(error) {
   if (error.name !== 'RequestError') return t('failure.unexpected');
   return CODES_WITH_OWN_COPY.has(error.code) ? t(`failure.${error.code}`) : error.message;
 }
+
+/** In a few words, that part of a screen failed, and the time of what it still shows, if anything. */
+export const staleText = (fetchedAt) =>
+  fetchedAt ? t('state.notRefreshed', { time: recentMoment(fetchedAt) }) : t('state.notLoaded');

@@ -3,6 +3,9 @@ import { longestRangeEnding, monthRange } from '../../../../common/ranges';
 import { useCompany } from '../../hooks/useCompany';
 import { t } from '../../i18n/translate';
 import { rangeText } from '../../utils/dateText';
+import ActionButton from '../controls/ActionButton';
+import AppText from '../layout/AppText';
+import Card from '../layout/Card';
 import StateCard from './StateCard';
 
 /** This financial year if that widens the range, else the longest range allowed, until nothing is wider. */
@@ -26,26 +29,24 @@ export function NoRecordsCard() {
   );
 }
 
-export const endsBefore = (period, latestDate) =>
-  Boolean(period && latestDate) && latestDate < period.range.from;
-
-/** For books that end before the period: says when, and leads to that month. */
-export function LatestRecordCard({ latestDate, period }) {
-  return (
-    <StateCard
-      icon="calendar"
-      title={t('empty.range')}
-      hint={t('empty.latest', { date: formatDate(latestDate) })}
-      actions={[latestMonth(period, latestDate)]}
-    />
-  );
-}
+const endsBefore = (period, latestDate) => Boolean(period && latestDate) && latestDate < period.range.from;
 
 function latestMonth(period, latestDate) {
   return {
     label: t('empty.show.month', { month: formatMonth(latestDate) }),
     onPress: () => period.choose(monthRange(latestDate)),
   };
+}
+
+/** For books that end before the period: says when, and leads to that month. Otherwise it is nothing. */
+export function LatestRecordCard({ latestDate, period }) {
+  if (!endsBefore(period, latestDate)) return null;
+  return (
+    <Card>
+      <AppText>{t('empty.latest', { date: formatDate(latestDate) })}</AppText>
+      <ActionButton {...latestMonth(period, latestDate)} />
+    </Card>
+  );
 }
 
 /** Tells apart no records at all, no match for a search or filter, and none in this range. */

@@ -6,6 +6,8 @@ export const states = {
   'state.failed': 'Could not load the latest figures',
   'state.deleted': 'This record has been deleted',
   'state.deletedHint': 'It is not in this company’s books. Go back to see what is.',
+  'state.notLoaded': 'Could not load',
+  'state.notRefreshed': 'Not refreshed since {time}',
   'state.showingFrom': 'Showing data from {time}',
   'offline.banner': 'No connection — showing data from {time}',
   'offline.refresh': 'Connect to the internet to refresh',

@@ -1,0 +1,78 @@
+export const booksCheck = {
+  'checks.title': 'Books check',
+  'checks.toLookAt': 'To look at',
+  'checks.passed': 'Checks passed',
+  'checks.passedOf': '{passed} of {all}',
+  'checks.foundNothing.one': '1 check found nothing',
+  'checks.foundNothing.other': '{count} checks found nothing',
+  'checks.showAll': 'Show all {count}',
+  'checks.anyDate': 'This check covers all dates.',
+
+  'check.does_not_add_up': 'Does not add up',
+  'check.does_not_add_up.advice':
+    'A recorded figure differs from what its parts come to. Correct whichever was typed wrong.',
+  'check.does_not_add_up.passed': 'Every trip, bill, invoice and voucher adds up.',
+  'check.repeated_voucher': 'Possibly paid twice',
+  'check.repeated_voucher.advice':
+    'These share a payee, day and amount. Delete a voucher that was entered twice, or recover money that went out twice.',
+  'check.repeated_voucher.passed': 'No voucher looks like a copy of another.',
+  'check.repeated_trip': 'Trips possibly entered twice',
+  'check.repeated_trip.advice':
+    'These share a day, truck, load, challan and slip. Delete the copy, or correct its numbers.',
+  'check.repeated_trip.passed': 'No trip looks like a copy of another.',
+  'check.large_cash': 'Over {cashLimit} in cash in a day',
+  'check.large_cash.advice':
+    'That is the income-tax limit on cash paid to one payee for hiring goods vehicles. Correct the mode if it went by bank, or else tell your accountant. The lower limit for other expenses is not checked.',
+  'check.large_cash.passed':
+    'No payee got over {cashLimit} in cash in a day, the income-tax limit for hiring goods vehicles. The lower limit for other expenses is not checked.',
+  'check.bill_link': 'Trip and bill disagree',
+  'check.bill_link.advice':
+    'Such a trip may be billed twice, or not at all. Put it on one bill, and mark it with that bill.',
+  'check.bill_link.passed': 'Every billed trip is on its own bill, and on no other.',
+  'check.odd_date': 'Unlikely dates',
+  'check.odd_date.advice':
+    'A record with a mistyped date is missing from its real month. Correct the date unless it is meant.',
+  'check.odd_date.passed': 'No record is dated after today or before 2000.',
+  'check.twin_truck': 'One truck under two numbers',
+  'check.twin_truck.advice':
+    'Its trips and diesel are split between them. Move them to one spelling, and delete the other.',
+  'check.twin_truck.passed': 'No truck is listed under two spellings of its number.',
+  'check.paid_without_receipt': 'Marked paid without a receipt',
+  'check.paid_without_receipt.advice':
+    'This is often TDS kept back by the customer, and makes Account and Outstanding differ. Enter the missing receipt, or correct the invoice’s paid amount.',
+  'check.paid_without_receipt.passed': 'Where the books record receipts, they cover all that is marked paid.',
+
+  'finding.type.trip': 'Trip',
+  'finding.type.bill': 'Bill',
+  'finding.type.invoice': 'Invoice',
+  'finding.type.voucher': 'Voucher',
+  'finding.type.fuel': 'Fuel entry',
+  'finding.type.receipt': 'Receipt',
+  'finding.over': '{field} {difference} over',
+  'finding.under': '{field} {difference} under',
+  'finding.tripsMake': 'Its trips make {amount}',
+  'finding.linesMake': 'Its lines make {amount}',
+  'finding.twoKindsOfGst': 'IGST beside CGST or SGST',
+  'finding.paysNoTrip': 'Pays no trip',
+  'finding.paysTrips.one': 'Pays 1 trip',
+  'finding.paysTrips.other': 'Pays {count} trips',
+  'finding.copies': 'Entered {count} times',
+  'finding.cashThatDay': '{amount} that day',
+  'finding.markedBilled': 'Marked with bill {bill}',
+  'finding.markedUnbilled': 'Marked unbilled',
+  'finding.listedOn': 'listed on {bills}',
+  'finding.listedOnNone': 'listed on no bill',
+  'finding.tooEarly': 'Before 2000',
+  'finding.inFuture': 'After today',
+  'finding.alsoWritten': 'Also written {others}',
+  'finding.paidAndReceived': 'Marked paid {paid} · receipts {received}',
+
+  'difference.title': 'Outstanding differs from this balance',
+  'difference.closing': 'Closing balance',
+  'difference.invoiced_later': 'Invoiced after these dates',
+  'difference.received_later': 'Received after these dates',
+  'difference.not_set_off': 'Received, but marked on no invoice',
+  'difference.paid_without_receipt': 'Marked paid without a receipt, often TDS',
+  'difference.overpaid': 'Overpayments and credit notes',
+  'difference.outstanding': 'Outstanding',
+};

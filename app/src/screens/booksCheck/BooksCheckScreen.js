@@ -1,0 +1,41 @@
+import { CHECKS } from '../../../../common/books/checks';
+import { formatNumber } from '../../../../common/format';
+import { resources } from '../../api/resources';
+import PeriodStepper from '../../components/controls/PeriodStepper';
+import DataScreen from '../../components/layout/DataScreen';
+import TotalsCard from '../../components/layout/TotalsCard';
+import { useCompany } from '../../hooks/useCompany';
+import { usePeriod } from '../../hooks/usePeriod';
+import { useScreenResource } from '../../hooks/useScreenResource';
+import { t } from '../../i18n/translate';
+import FailedCheck from './FailedCheck';
+import { findingCount } from './findingCount';
+import PassedChecks from './PassedChecks';
+
+export default function BooksCheckScreen() {
+  const { company } = useCompany();
+  const period = usePeriod('thisYear');
+  const query = useScreenResource(resources.checks(company.id, period.range));
+  const { body, outdated } = query;
+
+  // A newer server may have checks that this app has no words for.
+  const checks = body?.items.filter(({ key }) => key in CHECKS) ?? [];
+  const failed = checks.filter(({ count }) => count > 0);
+  const passed = checks.filter(({ count }) => count === 0).map(({ key }) => key);
+  const passedText = t('checks.passedOf', { passed: passed.length, all: checks.length });
+
+  return (
+    <DataScreen query={query} title={t('checks.title')}>
+      <TotalsCard
+        lead={{ label: t('checks.toLookAt'), value: body ? formatNumber(findingCount(checks)) : '—' }}
+        figures={[{ label: t('checks.passed'), value: body ? passedText : '—' }]}
+        outdated={outdated}
+      />
+      <PeriodStepper period={period} />
+      {failed.map(({ key, count }) => (
+        <FailedCheck key={key} check={key} count={count} period={period} after={query} />
+      ))}
+      {passed.length > 0 && !outdated && <PassedChecks checks={passed} />}
+    </DataScreen>
+  );
+}

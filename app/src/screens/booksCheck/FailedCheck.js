@@ -1,0 +1,36 @@
+import { ActivityIndicator, View } from 'react-native';
+import { formatNumber } from '../../../../common/format';
+import { resources } from '../../api/resources';
+import GroupHeading from '../../components/lists/GroupHeading';
+import RowCard from '../../components/lists/RowCard';
+import Callout from '../../components/states/Callout';
+import { useCompany } from '../../hooks/useCompany';
+import { useScreenResource } from '../../hooks/useScreenResource';
+import { t } from '../../i18n/translate';
+import { layout } from '../../theme/layout';
+import { palette } from '../../theme/palette';
+import { staleText } from '../../utils/failureText';
+import { checkAdvice, checkTitle } from './checkText';
+import { findingRow } from './findingRow';
+
+/** A check that has found `count` things, with the first few. They are fetched `after` the counts. */
+export default function FailedCheck({ check, count, period, after }) {
+  const { company } = useCompany();
+  const query = useScreenResource(resources.firstFindings(company.id, check, period.range), { after });
+  const rows = query.body?.items.map((finding) => findingRow(check, finding, period.presets.thisYear));
+  const showAll = {
+    key: 'all',
+    title: t('checks.showAll', { count: formatNumber(count) }),
+    quiet: true,
+    opens: ['findings', { check, ...period.range }],
+  };
+
+  return (
+    <View testID={`check:${check}`} style={(after.outdated || query.outdated) && layout.dimmed}>
+      <GroupHeading label={checkTitle(check)} figure={formatNumber(count)} note={checkAdvice(check)} />
+      {query.error && <Callout tone="red" message={staleText(query.fetchedAt)} />}
+      {rows && <RowCard rows={query.body.next_page ? [...rows, showAll] : rows} />}
+      {!rows && !query.error && <ActivityIndicator aria-label={t('state.loading')} color={palette.accent} />}
+    </View>
+  );
+}

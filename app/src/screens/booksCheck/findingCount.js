@@ -1,0 +1,1 @@
+export const findingCount = (checks) => checks.reduce((sum, { count }) => sum + count, 0);

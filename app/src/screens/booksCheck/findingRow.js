@@ -1,0 +1,103 @@
+import { column, formatField } from '../../../../common/books/columns';
+import { formatDate, formatMoney, formatValue, isNegative, unsigned } from '../../../../common/format';
+import { longestRangeEnding } from '../../../../common/ranges';
+import { plural, t } from '../../i18n/translate';
+import { factsOf, joinWithDots, labelled } from '../../utils/text';
+
+/** What names a record of each type, so that it can be found in the books. */
+const RECORDS = {
+  trip: (trip) => ({
+    title: joinWithDots(trip.reg_no, trip.destination),
+    amount: trip.freight,
+    number: labelled('challan_no', trip) || labelled('slip_no', trip) || t('finding.type.trip'),
+  }),
+  bill: (bill) => ({ title: bill.party_name, amount: bill.net, number: numbered('bill', bill.bill_no) }),
+  invoice: (invoice) => ({
+    title: invoice.customer_name,
+    amount: invoice.total,
+    number: numbered('invoice', invoice.invoice_no),
+  }),
+  voucher: (voucher) => ({
+    title: voucher.payee,
+    amount: voucher.net,
+    number: numbered('voucher', voucher.voucher_no),
+  }),
+  // These two have no screen, so their rows open in place.
+  fuel: (entry) => ({
+    title: joinWithDots(entry.reg_no, entry.pump),
+    amount: entry.amount,
+    number: t('finding.type.fuel'),
+    facts: factsOf(['date', 'reg_no', 'pump', 'litres', 'amount', 'mode'], entry),
+  }),
+  receipt: (receipt) => ({
+    title: receipt.party_name,
+    amount: receipt.amount,
+    number: t('finding.type.receipt'),
+    facts: factsOf(['date', 'party_name', 'invoice_no', 'amount', 'mode'], receipt),
+  }),
+};
+
+const numbered = (type, number) => `${t(`finding.type.${type}`)} ${number}`.trim();
+
+function recordRow(record) {
+  const { title, amount, number, facts } = RECORDS[record.type](record);
+  return {
+    title,
+    figure: formatMoney(amount),
+    details: [joinWithDots(number, formatDate(record.date))],
+    ...(facts ? { facts } : { opens: [record.type, { id: record.id }] }),
+  };
+}
+
+function mismatchInBrief({ field, expected, difference }) {
+  if (field === 'igst') return t('finding.twoKindsOfGst');
+  if (field === 'gross') return t('finding.tripsMake', { amount: formatMoney(expected) });
+  if (field === 'taxable') return t('finding.linesMake', { amount: formatMoney(expected) });
+  const { kind, titleKey } = column(field);
+  return t(isNegative(difference) ? 'finding.under' : 'finding.over', {
+    field: t(titleKey),
+    difference: formatValue(kind, unsigned(difference)),
+  });
+}
+
+function billLinkInBrief({ bill, listed_on: listedOn }) {
+  const bills = listedOn.map((each) => formatField('bill_no', each)).join(', ');
+  return joinWithDots(
+    bill ? t('finding.markedBilled', { bill: bill.bill_no }) : t('finding.markedUnbilled'),
+    listedOn.length > 0 ? t('finding.listedOn', { bills }) : t('finding.listedOnNone'),
+  );
+}
+
+/** What looks wrong with the record that each check has found. */
+const PROBLEMS = {
+  does_not_add_up: ({ mismatches }) => joinWithDots(...mismatches.map(mismatchInBrief)),
+  repeated_voucher: ({ trips_paid: trips }) =>
+    trips === 0 ? t('finding.paysNoTrip') : plural('finding.paysTrips', trips),
+  repeated_trip: ({ copies }) => t('finding.copies', { count: copies }),
+  large_cash: ({ day_total: total }) => t('finding.cashThatDay', { amount: formatMoney(total) }),
+  bill_link: billLinkInBrief,
+  odd_date: ({ date }) => t(date < '2000' ? 'finding.tooEarly' : 'finding.inFuture'),
+};
+
+const twinTruckRow = (truck, thisYear) => ({
+  title: truck.reg_no,
+  details: [t('finding.alsoWritten', { others: truck.twins.join(', ') })],
+  opens: ['list', { name: 'trips', truck: truck.id, ...longestRangeEnding(thisYear) }],
+});
+
+const partyRow = (party, thisYear) => ({
+  title: party.name,
+  figure: formatMoney(party.difference),
+  details: [
+    t('finding.paidAndReceived', { paid: formatMoney(party.paid), received: formatMoney(party.received) }),
+  ],
+  opens: ['report', { name: 'account', drill: party.id, ...thisYear }],
+});
+
+/** The row for one finding of a `check`. Trucks and parties have no date, and open up to the end of `thisYear`. */
+export function findingRow(check, finding, thisYear) {
+  const key = finding.id;
+  if (finding.type === 'truck') return { key, ...twinTruckRow(finding, thisYear) };
+  if (finding.type === 'party') return { key, ...partyRow(finding, thisYear) };
+  return { key, ...recordRow(finding), note: PROBLEMS[check](finding), noteTone: 'amber' };
+}

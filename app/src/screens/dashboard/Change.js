@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/layout/AppText';
+import Icon from '../../components/layout/Icon';
+import { t } from '../../i18n/translate';
+import { layout } from '../../theme/layout';
+import { changeOf } from './figures';
+
+/** How a figure compares with the `earlier` dashboard's. It has no colour: more fuel is not good or bad in itself. */
+export default function Change({ field, earlier, dashboard, color }) {
+  // The line is kept while the comparison loads, so that nothing moves under the user's thumb.
+  if (!earlier) return <AppText variant="small"> </AppText>;
+  const { direction, text } = changeOf(field, earlier, dashboard);
+  return (
+    <View testID={`change:${field}`} style={styles.change}>
+      {direction !== 'same' && (
+        <View role="img" aria-label={t(`change.${direction}`)}>
+          <Icon name={`arrow-${direction}`} size={13} color={color} />
+        </View>
+      )}
+      <AppText variant="small" color={color} style={layout.shrink}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ change: { ...layout.row, gap: 2, maxWidth: '100%' } });

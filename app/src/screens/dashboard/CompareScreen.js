@@ -1,0 +1,54 @@
+import { presetRanges } from '../../../../common/ranges';
+import { resources } from '../../api/resources';
+import DataScreen from '../../components/layout/DataScreen';
+import { useCompany } from '../../hooks/useCompany';
+import { periodParamsIn, usePeriod } from '../../hooks/usePeriod';
+import { useResource, useResources } from '../../hooks/useResource';
+import { useRouteParams } from '../../hooks/useRouteParams';
+import { t } from '../../i18n/translate';
+import CompanyCard from './CompanyCard';
+import PeriodPicker from './PeriodPicker';
+
+// Only the length of a bar is worked out in floating point.
+const incomeIn = ({ body }) => Math.max(0, Number(body?.trip_income ?? 0));
+
+export default function CompareScreen({ navigation }) {
+  const { company: activeCompany, companies, chooseCompany, today } = useCompany();
+  const [params] = useRouteParams();
+  const period = usePeriod();
+  const companyList = useResource(resources.companies());
+
+  // Each company has its own financial year.
+  const rangeOf = (company) =>
+    period.preset ? presetRanges(today, company.fy_start_month)[period.preset] : period.range;
+  const queries = useResources(companies.map((company) => resources.dashboard(company.id, rangeOf(company))));
+  const highestIncome = Math.max(...queries.map(incomeIn));
+
+  function showDashboardOf(company) {
+    if (company.id !== activeCompany.id) chooseCompany(company.id);
+    else navigation.popTo('home', { screen: 'dashboard', params: periodParamsIn(params) });
+  }
+
+  return (
+    <DataScreen
+      query={companyList}
+      others={queries}
+      title={t('compare.title')}
+      subtitle=""
+      ofSeveralCompanies
+    >
+      <PeriodPicker period={period} />
+      {companies.map((company, index) => (
+        <CompanyCard
+          key={company.id}
+          company={company}
+          query={queries[index]}
+          range={rangeOf(company)}
+          hasOwnDates={rangeOf(company).from !== period.range.from}
+          share={highestIncome > 0 ? incomeIn(queries[index]) / highestIncome : 0}
+          onPress={() => showDashboardOf(company)}
+        />
+      ))}
+    </DataScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { changeSince } from '../../../../common/comparison';
+import { formatMoney, formatNumber, formatValue } from '../../../../common/format';
+import { t } from '../../i18n/translate';
+
+/** The dashboard's eight figures, each with the screen that has the same total for the same dates. */
+const FIGURES = {
+  trip_income: { kind: 'money', screen: 'report', name: 'trip-income' },
+  trip_count: { kind: 'count', screen: 'list', name: 'trips' },
+  fuel_spend: { kind: 'money', screen: 'report', name: 'diesel' },
+  fuel_entry_count: { kind: 'count', screen: 'report', name: 'diesel' },
+  voucher_total: { kind: 'money', screen: 'vouchers' },
+  bill_total: { kind: 'money', screen: 'report', name: 'bill-register' },
+  trucks_used: { kind: 'count', screen: 'report', name: 'transport-summary' },
+  // No screen counts drivers, so this leads to the trips that name them.
+  drivers: { kind: 'count', screen: 'list', name: 'trips' },
+};
+
+export const figureText = (field, dashboard) =>
+  dashboard ? formatValue(FIGURES[field].kind, dashboard[field]) : '—';
+
+export function linkBehind(field, range) {
+  const { screen, name } = FIGURES[field];
+  return [screen, { name, ...range }];
+}
+
+function sizeOfChange(field, percent, earlier, current) {
+  if (FIGURES[field].kind === 'count') return formatNumber(Math.abs(current - earlier));
+  const amount = formatMoney(earlier);
+  if (percent === null) return t('change.from', { amount });
+  return t('change.percentFrom', { percent: percent === 0 ? '<1' : formatNumber(percent), amount });
+}
+
+/** A figure's change as `{ direction, text }`: "12% from ₹2,39,650" for an amount, and "2" for a count. */
+export function changeOf(field, earlierDashboard, dashboard) {
+  const earlier = earlierDashboard[field];
+  const current = dashboard[field];
+  const { direction, percent } = changeSince(earlier, current);
+  return {
+    direction,
+    text: direction === 'same' ? t('change.same') : sizeOfChange(field, percent, earlier, current),
+  };
+}
