@@ -1,4 +1,9 @@
+import { CHECKS } from '../../../common/books/checks';
+import BooksCheckScreen from '../screens/booksCheck/BooksCheckScreen';
+import FindingsScreen from '../screens/booksCheck/FindingsScreen';
+import CompareScreen from '../screens/dashboard/CompareScreen';
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
+import FindScreen from '../screens/find/FindScreen';
 import OrganisationScreen from '../screens/organisation/OrganisationScreen';
 import { MENU_REPORTS } from '../screens/reports/menu';
 import ReportMenuScreen from '../screens/reports/ReportMenuScreen';
@@ -8,6 +13,7 @@ import InvoiceScreen from '../screens/transactions/InvoiceScreen';
 import RecordListScreen from '../screens/transactions/RecordListScreen';
 import TransactionsScreen from '../screens/transactions/TransactionsScreen';
 import TripScreen from '../screens/transactions/TripScreen';
+import PayeeScreen from '../screens/vouchers/PayeeScreen';
 import VoucherListScreen from '../screens/vouchers/VoucherListScreen';
 import VoucherScreen from '../screens/vouchers/VoucherScreen';
 
@@ -32,4 +38,9 @@ export const STACKED_SCREENS = [
   { name: 'list', path: nameAmong(['trips', 'bills', 'invoices']), component: RecordListScreen },
   { name: 'vouchers', path: 'vouchers', component: VoucherListScreen },
   { name: 'report', path: `reports/${nameAmong(MENU_REPORTS)}`, component: ReportScreen },
+  { name: 'payee', path: 'payee', component: PayeeScreen },
+  { name: 'find', path: 'find', component: FindScreen },
+  { name: 'compare', path: 'compare', component: CompareScreen },
+  { name: 'booksCheck', path: 'checks', component: BooksCheckScreen },
+  { name: 'findings', path: `checks/:check(${Object.keys(CHECKS).join('|')})`, component: FindingsScreen },
 ];

@@ -1,0 +1,5 @@
+import ScreenHeader from '../../components/layout/ScreenHeader';
+
+export default function FindScreen() {
+  return <ScreenHeader title="Find" />;
+}
