@@ -118,7 +118,7 @@ export const KINDS = {
   },
   fuel: {
     title: 'Fuel',
-    titleWords: list('fuel, diesel, hsd, petrol, pump'),
+    titleWords: list('fuel, diesel, hsd'),
     required: [['date'], ['truck'], ['amount'], ['mode']],
     names: ['truck'],
     fields: {

@@ -1,21 +1,10 @@
-import { fork } from 'node:child_process';
-import { on } from 'node:events';
 import { basename, extname } from 'node:path';
-import { text } from 'node:stream/consumers';
 import { ImportError, refuseToGuess } from '../errors.js';
-import { MAX_HEAP_MEGABYTES, needsTooMuchMemory } from './limits.js';
+import { runReader } from './runReader.js';
 
 const EXTENSIONS = ['.xlsx', '.xls', '.csv', '.tsv'];
 
 export const isSpreadsheet = (path) => EXTENSIONS.includes(extname(path).toLowerCase());
-
-// A process, because a worker thread that passes its memory limit can take the whole server down with it.
-function startReader() {
-  return fork(new URL('./reader.js', import.meta.url), {
-    execArgv: [`--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
-    stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
-  });
-}
 
 /**
  * Reads a spreadsheet into typed rows. It rejects with an `ImportError` when the file is refused, with
@@ -47,31 +36,19 @@ export async function readSource(path, settings = {}) {
   }
 
   onProgress?.({ step: 'opening' });
-  const reader = startReader();
-  const complaints = text(reader.stderr);
   const sheets = [];
-  try {
-    for await (const [message] of on(reader, 'message', { signal, close: ['close'] })) {
-      signal?.throwIfAborted();
-      let reply = null;
-      if (message.type === 'ready') reply = { path, name, options, remembered };
-      if (message.type === 'question') reply = await ask(message.question);
-      if (message.type === 'sheet') sheets.push({ ...message.sheet, rows: [] });
-      if (message.type === 'rows') {
-        const sheet = sheets.at(-1);
-        sheet.rows.push(...message.rows);
-        onProgress?.({ step: 'reading', sheet: sheet.name, done: sheet.rows.length, total: message.total });
-      }
-      if (message.type === 'refused')
-        throw new ImportError(message.reason, { isTransient: message.isTransient });
-      if (message.type === 'done') {
-        return { ...message.source, name, savedAt: new Date(message.source.savedAt), sheets };
-      }
-      reader.send({ reply });
-    }
-    if ((await complaints).includes('out of memory')) throw needsTooMuchMemory(name);
-    throw new Error(`The reading of ${name} was cut short.`, { cause: await complaints });
-  } finally {
-    reader.kill();
-  }
+  const handlers = {
+    job: () => ({ path, name, options, remembered }),
+    question: ask,
+    sheet(sheet) {
+      sheets.push({ ...sheet, rows: [] });
+    },
+    rows({ rows, total }) {
+      const sheet = sheets.at(-1);
+      sheet.rows.push(...rows);
+      onProgress?.({ step: 'reading', sheet: sheet.name, done: sheet.rows.length, total });
+    },
+  };
+  const source = await runReader(handlers, { name, signal });
+  return { ...source, name, savedAt: new Date(source.savedAt), sheets };
 }

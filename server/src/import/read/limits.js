@@ -4,11 +4,15 @@ const MEGABYTE = 1024 * 1024;
 
 export const MAX_FILE_BYTES = 50 * MEGABYTE;
 export const MAX_UNPACKED_BYTES = 500 * MEGABYTE;
+/** Besides the header. */
 export const MAX_ROWS = 500_000;
-/** Rows beyond the limit that a file may have for its titles, header and totals. */
-export const ROOM_FOR_HEADINGS = 20;
+/** The most rows and columns that Excel has. */
+export const LAST_ROW = 1_048_576;
 export const MAX_COLUMNS = 16_384;
 export const MAX_HEAP_MEGABYTES = 2048;
+/** More cells than this, empty ones too, cannot fit in that memory. */
+export const MAX_CELLS = 25_000_000;
+export const MAX_MINUTES = 10;
 
 /** How many cells or rows a message or summary lists. */
 export const MAX_LISTED = 20;
@@ -22,7 +26,13 @@ export const unpacksTooLarge = (name) =>
   tooLarge(`${name} unpacks to over the limit of ${MAX_UNPACKED_BYTES / MEGABYTE} MB`);
 
 export const tooManyRows = (name) =>
-  tooLarge(`${name} is over the limit of ${MAX_ROWS.toLocaleString('en-US')} rows a sheet`);
+  new ImportError(
+    `${name} is over the limit of ${MAX_ROWS.toLocaleString('en-US')} rows a sheet. ` +
+      'Delete any empty rows below the last entry, or split it into smaller files.',
+  );
+
+export const takesTooLong = (name) =>
+  tooLarge(`${name} takes over the limit of ${MAX_MINUTES} minutes to read`);
 
 export const needsTooMuchMemory = (name) =>
   tooLarge(`${name} needs over the limit of ${MAX_HEAP_MEGABYTES} MB of memory to read`);

@@ -1,9 +1,9 @@
 import { compactText, foldText } from '../../../../common/text.js';
 import { ImportError } from '../errors.js';
 import { KINDS } from '../kinds.js';
-import { Unreadable } from './cells.js';
-import { spellingOf } from './headers.js';
-import { readValue } from './values.js';
+import { Unreadable } from './cells/cells.js';
+import { readValue } from './cells/values.js';
+import { spellingOf } from './layout/headers.js';
 
 export const IGNORED = 'none';
 export const FROM_RECEIPTS = 'receipts';

@@ -1,23 +1,23 @@
-// The process that reads one file for readSource, which replies to each of its messages.
+// The process that reads one file for runReader, which replies to each of its messages.
 
 import { once } from 'node:events';
 import { basename } from 'node:path';
 import { ImportError } from '../errors.js';
 import { KINDS } from '../kinds.js';
-import { openFile } from './file.js';
+import { openFile } from './files/file.js';
 import { readGrids } from './source.js';
 
 // Few enough that taking them in holds up the server's requests for only milliseconds.
 const ROWS_AT_A_TIME = 2000;
 
-async function tell(message) {
-  process.send(message);
+async function tell(type, content) {
+  process.send({ type, content });
   const [{ reply }] = await once(process, 'message');
   return reply;
 }
 
 async function ask(question) {
-  const answer = await tell({ type: 'question', question });
+  const answer = await tell('question', question);
   if (question.choices.some(({ value }) => value === answer)) return answer;
   throw new ImportError(`${question.message} "${answer}" is not one of the choices.`);
 }
@@ -25,17 +25,17 @@ async function ask(question) {
 async function handOver({ rows, ...sheet }) {
   const { fields } = KINDS[sheet.kind];
   const sheetOnly = Object.keys(fields).filter((name) => fields[name].sheetOnly);
-  await tell({ type: 'sheet', sheet });
+  await tell('sheet', sheet);
   for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
     const batch = rows.slice(start, start + ROWS_AT_A_TIME);
     // Messages travel as JSON, which leaves out what is undefined.
     for (const row of batch) for (const name of sheetOnly) row[name] = undefined;
-    await tell({ type: 'rows', rows: batch, total: rows.length });
+    await tell('rows', { rows: batch, total: rows.length });
   }
 }
 
 try {
-  const { path, name, options, remembered } = await tell({ type: 'ready' });
+  const { path, name, options, remembered } = await tell('job');
   const { savedAt, grids } = await openFile(path, name);
   const { sheets, ...source } = await readGrids(grids, {
     name,
@@ -45,8 +45,8 @@ try {
     ask,
   });
   for (const sheet of sheets) await handOver(sheet);
-  await tell({ type: 'done', source: { ...source, savedAt } });
+  await tell('done', { ...source, savedAt });
 } catch (error) {
   if (!(error instanceof ImportError)) throw error;
-  await tell({ type: 'refused', reason: error.message, isTransient: error.isTransient });
+  await tell('refused', { message: error.message, isTransient: error.isTransient });
 }

@@ -1,22 +1,22 @@
 import { KINDS } from '../kinds.js';
-import { findRecords } from './body.js';
-import { isBlank } from './cells.js';
-import { chooseColumns } from './columns.js';
-import { chooseDateOrder } from './dateOrder.js';
-import { settleLostColumns, settlePaid, settleRequiredFields } from './gaps.js';
+import { isBlank } from './cells/cells.js';
+import { readValue } from './cells/values.js';
+import { chooseColumns } from './layout/columns.js';
+import { chooseDateOrder } from './layout/dateOrder.js';
+import { settleLostColumns, settlePaid, settleRequiredFields } from './layout/gaps.js';
+import { chooseUnits } from './layout/units.js';
 import { suitsKind } from './options.js';
-import { completeRows, readRows } from './rows.js';
-import { checkShape } from './shape.js';
-import { summarise, Tally } from './summary.js';
-import { chooseUnits } from './units.js';
-import { readValue } from './values.js';
+import { findRecords } from './rows/body.js';
+import { completeRows, readRows } from './rows/rows.js';
+import { checkShape } from './rows/shape.js';
+import { summarise, Tally } from './rows/summary.js';
 
 /**
  * A sheet while it is read. Each step adds what it has settled.
  *
  * @typedef {object} Sheet
- * @property {import('./cells.js').Grid} grid
- * @property {ReturnType<import('./headerRow.js').findHeader>} header
+ * @property {import('./cells/cells.js').Grid} grid
+ * @property {ReturnType<import('./layout/headerRow.js').findHeader>} header
  * @property {string} place The file and sheet, for a message.
  * @property {string[]} fileNames The source's name and the file's.
  * @property {boolean} alone The file has no other sheet to read.
@@ -25,7 +25,7 @@ import { readValue } from './values.js';
  * @property {ReturnType<import('./options.js').parseOptions>} options
  * @property {Set<object>} usedOptions
  * @property {import('../errors.js').Ask} ask
- * @property {import('./problems.js').Problems} problems
+ * @property {import('./rows/problems.js').Problems} problems
  * @property {import('./memory.js').Layout} layout Changed in place as answers come.
  * @property {import('./memory.js').SheetMemory} [earlier] The same sheet at the last import.
  * @property {string} kind
@@ -33,7 +33,7 @@ import { readValue } from './values.js';
  * @property {import('./memory.js').SheetMemory['columns']} columnsBefore Those that it must not lose.
  * @property {Record<string, string>} givenValues From `--set`, for the file's sheets of this kind.
  * @property {Record<string, string>} answeredValues From questions, for this sheet.
- * @property {Map<string, import('./headerRow.js').Column>} columns By field.
+ * @property {Map<string, import('./layout/headerRow.js').Column>} columns By field.
  * @property {Record<string, string>} units By field.
  * @property {'dmy' | 'mdy' | null} dateOrder
  * @property {Tally} tally

@@ -1,12 +1,12 @@
 import { foldText } from '../../../../common/text.js';
 import { ImportError } from '../errors.js';
-import { isEmpty } from './cells.js';
-import { findHeader, signatureOf } from './headerRow.js';
-import { isKnownHeader, spellingOf } from './headers.js';
-import { chooseKind, kindsNamedBy } from './kind.js';
+import { isEmpty } from './cells/cells.js';
+import { findHeader, signatureOf } from './layout/headerRow.js';
+import { isKnownHeader, spellingOf } from './layout/headers.js';
+import { chooseKind, kindsNamedBy } from './layout/kind.js';
 import { Memory } from './memory.js';
 import { parseOptions } from './options.js';
-import { Problems } from './problems.js';
+import { Problems } from './rows/problems.js';
 import { readSheet } from './sheet.js';
 import { allOf, anyOf } from './wording.js';
 
@@ -104,7 +104,7 @@ async function readGrid(file, grid) {
 /**
  * Reads the registers among a file's sheets.
  *
- * @param {import('./cells.js').Grid[]} grids
+ * @param {import('./cells/cells.js').Grid[]} grids
  * @returns {Promise<Omit<import('./types.js').Source, 'name' | 'savedAt'>>}
  */
 export async function readGrids(grids, { name, fileName, options: typedOptions, remembered, ask }) {

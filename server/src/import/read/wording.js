@@ -1,4 +1,4 @@
-import { briefText, isBlank } from './cells.js';
+import { briefText, isBlank } from './cells/cells.js';
 
 const SAMPLES = 3;
 const ROWS_SAMPLED = 2000;

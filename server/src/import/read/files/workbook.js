@@ -1,9 +1,9 @@
 import { read, set_cptable as setCodePages, SSF, utils } from '@e965/xlsx';
 import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
-import { remembering, shownText, typedText } from './cells.js';
-import { dateOfSerial } from './dates.js';
-import { damaged, MAX_COLUMNS, passwordProtected, tooManyColumns } from './limits.js';
-import { sideOf } from './numbers.js';
+import { remembering, shownText, typedText } from '../cells/cells.js';
+import { dateOfSerial } from '../cells/dates.js';
+import { sideOf } from '../cells/numbers.js';
+import { damaged, LAST_ROW, MAX_COLUMNS, passwordProtected, tooManyColumns, tooManyRows } from '../limits.js';
 
 setCodePages(codePages);
 
@@ -19,7 +19,6 @@ const READ_OPTIONS = {
   raw: true,
 };
 
-const LAST_EXCEL_ROW = 1_048_576;
 const NO_RESULT = 'is a formula with no saved result: open the file in Excel and save it';
 const FORMAT_LITERALS = /"[^"]*"|\\.|[_*].|\[[^\]]*\]/g;
 
@@ -44,10 +43,10 @@ function dateCell(format, number, from1904) {
 
 // Tally keeps Dr and Cr in the format. One with a part for negative numbers has shown the sign that way.
 function sidedCell(format, number) {
-  const parts = format.split(';');
-  const signShown = number < 0 && parts.length > 1;
-  const side = sideOf(parts[signShown ? 1 : 0].replace(/["\\]|_./g, ''));
-  if (!side) return number;
+  const sides = format.split(';').map((part) => sideOf(part.replace(/["\\]|_./g, '')));
+  const signShown = number < 0 && sides.length > 1;
+  const side = sides[signShown ? 1 : 0];
+  if (!side || !sides[0]) return number;
   const size = signShown ? -number : number;
   return { number: size, side, text: `${shownText(size)} ${side === 'dr' ? 'Dr' : 'Cr'}` };
 }
@@ -102,7 +101,7 @@ function parseWorkbook(content, name) {
 
 /**
  * @param {Buffer | string} content An `.xlsx` or `.xls`, or the HTML or XML that programs save under those names.
- * @returns {import('./cells.js').Grid[]}
+ * @returns {import('../cells/cells.js').Grid[]}
  */
 export function workbookGrids(content, name) {
   const workbook = parseWorkbook(content, name);
@@ -113,7 +112,7 @@ export function workbookGrids(content, name) {
 
   return workbook.SheetNames.map((sheetName, position) => {
     const { '!data': rows = [], '!merges': merges = [] } = workbook.Sheets[sheetName];
-    if (rows.length > LAST_EXCEL_ROW) throw damaged(name);
+    if (rows.length > LAST_ROW) throw tooManyRows(name);
     // In place, so that a large sheet is not held twice.
     rows.forEach((cells) => {
       if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);

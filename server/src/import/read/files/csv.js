@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
-import { ImportError } from '../errors.js';
-import { countKnownHeaders } from './headerRow.js';
-import { MAX_COLUMNS, MAX_ROWS, ROOM_FOR_HEADINGS, tooManyColumns, tooManyRows } from './limits.js';
+import { ImportError } from '../../errors.js';
+import { countKnownHeaders } from '../layout/headerRow.js';
+import { LAST_ROW, MAX_COLUMNS, MAX_ROWS, tooManyColumns, tooManyRows } from '../limits.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
@@ -20,7 +20,7 @@ function chooseSeparator(text) {
   return trials.sort((a, b) => b.known - a.known || b.words - a.words)[0].delimiter;
 }
 
-/** @returns {import('./cells.js').Grid} */
+/** @returns {import('../cells/cells.js').Grid} */
 export function csvGrid(savedText, name) {
   // Files that were added to by several programs mix their line endings. Excel shows no "sep=" line.
   const text = savedText.replace(/\r+\n?/g, '\n').replace(/^sep=.\n/i, '');
@@ -35,6 +35,7 @@ export function csvGrid(savedText, name) {
     // Its fast mode would split the whole text before the limits are checked.
     fastMode: false,
     step({ data: cells, errors }) {
+      if (count > LAST_ROW) throw tooManyRows(name);
       count += 1;
       if (errors.length > 0) {
         throw new ImportError(
@@ -44,7 +45,7 @@ export function csvGrid(savedText, name) {
       if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
       if (cells.every((cell) => cell === '')) return;
       filled += 1;
-      if (filled > MAX_ROWS + ROOM_FOR_HEADINGS) throw tooManyRows(name);
+      if (filled > MAX_ROWS + 1) throw tooManyRows(name);
       rows[count - 1] = cells;
     },
   });

@@ -1,9 +1,9 @@
 import Big from 'big.js';
-import { KINDS } from '../kinds.js';
+import { KINDS } from '../../kinds.js';
+import { freeColumns } from '../layout/columns.js';
+import { MAX_LISTED } from '../limits.js';
+import { firstCells } from '../wording.js';
 import { isAdditive } from './body.js';
-import { freeColumns } from './columns.js';
-import { MAX_LISTED } from './limits.js';
-import { firstCells } from './wording.js';
 
 /** Counts what happens to a sheet's rows while they are read. */
 export class Tally {
@@ -37,7 +37,7 @@ function sumOf(rows, field, places) {
   return rows.reduce((sum, row) => sum.plus(row[field] ?? 0), new Big(0)).toFixed(places);
 }
 
-/** @returns {import('./types.js').SheetSummary} */
+/** @returns {import('../types.js').SheetSummary} */
 export function summarise(sheet, allRows) {
   const { columns, tally, units } = sheet;
   const { fields } = KINDS[sheet.kind];

@@ -1,7 +1,8 @@
-import { KINDS } from '../kinds.js';
-import { faultOf, foldedText, isBlank, isEmpty, remembering } from './cells.js';
-import { looksLikeDate } from './dates.js';
-import { isNumber, parseNumber } from './numbers.js';
+import { KINDS } from '../../kinds.js';
+import { faultOf, foldedText, isBlank, isEmpty } from '../cells/cells.js';
+import { looksLikeDate } from '../cells/dates.js';
+import { isNumber, parseNumber } from '../cells/numbers.js';
+import { isSignOff, saysBalance, saysSubtotal, saysTotal } from './labels.js';
 
 export const PASSED_OVER = {
   title: 'above the header',
@@ -13,29 +14,8 @@ export const PASSED_OVER = {
   cancelled: 'cancelled',
 };
 
-const MONTH =
-  '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?';
-// Listed, because "Total Logistics" is somebody's name.
-const AFTER_TOTAL = `(?:for|of|as on|up ?to|till|\\d+) .*|(?:(?:\\d+|amount|amt|rs|freight|weight|qty|trips?|paid|payments?|receipts?|received|bills?|invoices?|vouchers?|diesel|fuel|sales|value|[bc] [fd]|${MONTH}) ?)+`;
-const TOTAL = new RegExp(
-  `^(?:(?:grand|g|sub|page|net|day|daily|month|monthly|running) ?)?(?:totals?|कुल|योग|कुल योग|एकूण)(?: (?:${AFTER_TOTAL}))?$`,
-);
-const BALANCE =
-  /^(?:(?:opening|closing) balance|(?:balance )?(?:(?:carried|brought) (?:forward|over|down)|[bc] [fd]))$/;
-const SUBTOTAL = / (?:sub ?)?total$/;
-const SIGN_OFF =
-  /^(?:page \d|continued|contd|(?:printed|generated|exported|prepared|checked|approved) |authori[sz]ed sign|signature|for |notes? |e o e|end of )/;
 const DITTO = /^\s*(?:-+ ?do ?-+|do|ditto|["“”〃]|''|,,)\s*$/i;
-const LONGEST_LABEL = 80;
-
-const labelOf = remembering((cell) => {
-  if (typeof cell !== 'string') return '';
-  return foldedText(cell)
-    .slice(0, LONGEST_LABEL)
-    .replace(/[^\p{L}\p{M}\d]+/gu, ' ')
-    .trim();
-});
-const isTotalLabel = remembering((cell) => TOTAL.test(labelOf(cell)) || BALANCE.test(labelOf(cell)));
+const PART_OF_A_DATE = /^\d+[/.-]\d/;
 
 // Formulas that are filled down below the last entry give zeros and errors.
 const isWritten = (cell) => !isBlank(cell) && cell !== 0 && cell !== '0' && !faultOf(cell);
@@ -78,28 +58,39 @@ function rowJudge({ grid, header, columns, kind }) {
   const headings = new Set(grid.rows.slice(0, header.last + 1).map(textOf));
   const banners = new Set(grid.merges.filter(({ left, right }) => right - left >= 2).map(({ top }) => top));
 
+  const countTexts = (cells) => textIndexes.filter((index) => isWritten(cells[index])).length;
+  const hasFigures = (cells) => figureIndexes.some((index) => isFigure(cells[index]));
+
+  function judgeUndated(cells, rowIndex, named) {
+    const texts = countTexts(cells);
+    if (texts < 2 && cells.some(saysSubtotal)) return PASSED_OVER.total;
+    if (hasFigures(cells)) {
+      const dateBegun =
+        typeof cells[dateIndex] === 'string' && PART_OF_A_DATE.test(foldedText(cells[dateIndex]));
+      // Where the names come from --set, any text stands in for them.
+      if (dateBegun || (nameIndexes.length === 0 && texts > 0)) return null;
+    } else if (texts < 2 && (dateIndex === undefined || banners.has(rowIndex) || cells.some(isSignOff))) {
+      return PASSED_OVER.nameless;
+    }
+    return named ? null : PASSED_OVER.nameless;
+  }
+
   return (cells, rowIndex) => {
-    const dateCell = cells[dateIndex];
-    const dated = dateCell !== undefined && looksLikeDate(dateCell);
+    const isTotalAt = (index) => index !== pumpIndex && saysTotal(cells[index]);
+    if (textIndexes.some(isTotalAt) || nameIndexes.some((index) => saysBalance(cells[index])))
+      return PASSED_OVER.total;
+    const dated = cells[dateIndex] !== undefined && looksLikeDate(cells[dateIndex]);
     const named = nameIndexes.some((index) => isWritten(cells[index]));
-    if (nameIndexes.some((index) => isTotalLabel(cells[index]))) return PASSED_OVER.total;
     if (dated && named) return null;
+
     if (headings.has(textOf(cells)) && all.some((index) => isWritten(cells[index])))
       return PASSED_OVER.header;
-
-    const texts = textIndexes.filter((index) => isWritten(cells[index])).length;
-    const hasFigures = figureIndexes.some((index) => isFigure(cells[index]));
-    const mayBeTotal = dateIndex !== undefined || texts < 2;
-    if (mayBeTotal && cells.some((cell, index) => index !== pumpIndex && isTotalLabel(cell)))
+    const mayBeTotal = dateIndex !== undefined || countTexts(cells) < 2;
+    if (mayBeTotal && cells.some((cell, index) => isTotalAt(index) || saysBalance(cell)))
       return PASSED_OVER.total;
-    if (faultOf(dateCell)) return null;
-    if (dated) return texts > 0 || hasFigures ? null : PASSED_OVER.dateOnly;
-
-    const says = (pattern) => texts < 2 && cells.some((cell) => pattern.test(labelOf(cell)));
-    if (says(SUBTOTAL)) return PASSED_OVER.total;
-    const isNote =
-      texts < 2 && !hasFigures && (dateIndex === undefined || banners.has(rowIndex) || says(SIGN_OFF));
-    return named && !isNote ? null : PASSED_OVER.nameless;
+    if (faultOf(cells[dateIndex])) return null;
+    if (!dated) return judgeUndated(cells, rowIndex, named);
+    return countTexts(cells) > 0 || hasFigures(cells) ? null : PASSED_OVER.dateOnly;
   };
 }
 

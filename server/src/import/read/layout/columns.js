@@ -1,11 +1,11 @@
-import { ImportError } from '../errors.js';
-import { KINDS } from '../kinds.js';
-import { Unreadable } from './cells.js';
-import { ADJUSTMENTS } from './formulas.js';
-import { amountAtStatedRate, claimsOf } from './headers.js';
-import { columnsNamed, IGNORED } from './options.js';
-import { readValue } from './values.js';
-import { allOf, anyOf, columnChoice, describeColumn, firstCells, mapOption } from './wording.js';
+import { ImportError } from '../../errors.js';
+import { KINDS } from '../../kinds.js';
+import { Unreadable } from '../cells/cells.js';
+import { readValue } from '../cells/values.js';
+import { columnsNamed, IGNORED } from '../options.js';
+import { ADJUSTMENTS } from '../rows/formulas.js';
+import { allOf, anyOf, columnChoice, describeColumn, firstCells, mapOption } from '../wording.js';
+import { claimsOf, doubtfulAmount } from './headers.js';
 
 /** Gives a field its column, overruling any other column's claim to it, now and for the same headers. */
 export function assignColumn(sheet, column, field) {
@@ -93,13 +93,13 @@ function vagueField(sheet, column) {
   return claims.length === 1 || allOne ? claims[0]?.field : undefined;
 }
 
-// A header with % is not taken for rupees, but passing over "CGST @ 9%" unasked would understate every total.
-async function askAboutStatedRates(sheet) {
+// Such a header is not taken for rupees, but passing over "CGST @ 9%" unasked would understate every total.
+async function askAboutDoubtfulAmounts(sheet) {
   for (const column of undecidedColumns(sheet)) {
-    const field = amountAtStatedRate(column.header, sheet.kind);
+    const field = doubtfulAmount(column.header, sheet.kind);
     if (!field || sheet.columns.has(field) || firstCells(sheet, column).length === 0) continue;
     const answer = await sheet.ask({
-      message: `${sheet.place} has a percentage in the header ${describeColumn(column)}. Does that column hold ${field} in rupees?`,
+      message: `${sheet.place} has ${describeColumn(column)}, whose header does not read as rupees. Does it hold ${field} in rupees?`,
       choices: [
         { ...columnChoice(sheet, column), value: field, label: 'Yes, it holds rupees' },
         { value: IGNORED, label: 'No, ignore it' },
@@ -114,7 +114,7 @@ async function askAboutStatedRates(sheet) {
 export async function chooseColumns(sheet) {
   await takeMapped(sheet);
   await takeClaimed(sheet, (column) => plainField(sheet, column));
-  await askAboutStatedRates(sheet);
+  await askAboutDoubtfulAmounts(sheet);
   await takeClaimed(sheet, (column) => vagueField(sheet, column));
   // One vague header can settle what another means.
   await takeClaimed(sheet, (column) => vagueField(sheet, column));

@@ -1,7 +1,7 @@
-import { ImportError } from '../errors.js';
-import { KINDS } from '../kinds.js';
-import { briefText } from './cells.js';
-import { dateParts } from './dates.js';
+import { ImportError } from '../../errors.js';
+import { KINDS } from '../../kinds.js';
+import { briefText } from '../cells/cells.js';
+import { dateParts } from '../cells/dates.js';
 
 /** Each different date in a column, with the first cell that holds it. */
 function datesIn({ grid }, records, column) {

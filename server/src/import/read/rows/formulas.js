@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { isNonZero } from './numbers.js';
+import { isNonZero } from '../cells/numbers.js';
 
 /** What stands between a kind's two main amounts. */
 export const ADJUSTMENTS = {

@@ -1,22 +1,21 @@
-import { KINDS } from '../kinds.js';
+import { KINDS } from '../../kinds.js';
+import { briefText, isEmpty, remembering, Unreadable } from '../cells/cells.js';
+import { hasAmount, sideOf, toDecimal } from '../cells/numbers.js';
+import { readValue } from '../cells/values.js';
+import { FROM_RECEIPTS } from '../options.js';
 import { PASSED_OVER } from './body.js';
-import { briefText, isEmpty, remembering, Unreadable } from './cells.js';
 import { applyFormulas } from './formulas.js';
-import { sideOf, toDecimal } from './numbers.js';
-import { FROM_RECEIPTS } from './options.js';
-import { readValue } from './values.js';
 
 // Tally writes this in place of the party's name.
 const CANCELLED_NAME = /^\(?cancell?ed\)?$/i;
 const NEVER_BLANK = ['date', 'mode'];
 
+// A column that is all Dr or all Cr only shows its side of the ledger. Anything else leaves a sign to guess.
 function usualSideOf({ grid }, records, column) {
-  const counts = { dr: 0, cr: 0 };
-  for (const index of records) {
-    const side = sideOf(grid.rows[index][column.index]);
-    if (side) counts[side] += 1;
-  }
-  return counts.cr > counts.dr ? 'cr' : 'dr';
+  const cells = records.map((index) => grid.rows[index][column.index]);
+  const sides = cells.map(sideOf).filter(Boolean);
+  if (sides.length === 0 || cells.some((cell) => !sideOf(cell) && hasAmount(cell))) return 'unmarked';
+  return sides.filter((side) => side === 'cr').length > sides.length / 2 ? 'cr' : 'dr';
 }
 
 function setValueOf(sheet, name) {

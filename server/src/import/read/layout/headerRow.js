@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import { columnLetter, isBlank, typedText } from './cells.js';
-import { looksLikeDate } from './dates.js';
+import { columnLetter, foldedText, isBlank, typedText } from '../cells/cells.js';
+import { looksLikeDate } from '../cells/dates.js';
+import { isNumber, parseNumber } from '../cells/numbers.js';
 import { isKnownHeader, spellingOf } from './headers.js';
-import { isNumber, parseNumber } from './numbers.js';
 
 /**
  * @typedef {object} Column
@@ -13,6 +13,7 @@ import { isNumber, parseNumber } from './numbers.js';
  */
 
 const ROWS_SEARCHED = 100;
+const LEDGER_MARKS = ['to', 'by', 'dr', 'cr'];
 // Under "CGST" or "Toll", these do not mean what they would alone.
 const DEPENDENT_WORD = /^(?:rate|amount|amt|value|total|no|number|date|name|qty|quantity)\b\W*(?:\(.*)?$/i;
 
@@ -87,6 +88,14 @@ function outranks(line, best) {
   );
 }
 
+// Under "Particulars", Tally puts To or By in one column and the name in the next, which has no header.
+function stepPastLedgerMarks(headers, firstRows) {
+  const index = headers.findIndex((header) => spellingOf(header) === 'particulars');
+  if (index < 0 || headers[index + 1]) return headers;
+  if (!firstRows.some((cells) => LEDGER_MARKS.includes(foldedText(cells[index])))) return headers;
+  return headers.toSpliced(index, 2, '', headers[index]);
+}
+
 function toColumns(headers, width) {
   const seen = new Map();
   return Array.from({ length: width }, (_, index) => {
@@ -101,7 +110,7 @@ function toColumns(headers, width) {
 /**
  * The row, or pair of rows, that reads most like a header.
  *
- * @param {import('./cells.js').Grid} grid
+ * @param {import('../cells/cells.js').Grid} grid
  * @param {(headers: string[]) => number} countExpected How many of these the user has spoken of.
  * @returns {{ first: number, last: number, columns: Column[], signature: string } | null}
  */
@@ -120,6 +129,7 @@ export function findHeader(grid, countExpected) {
   if (!best) return null;
 
   const width = grid.rows.reduce((widest, cells) => Math.max(widest, cells.length), 0);
-  const { first, last, headers } = best;
+  const { first, last } = best;
+  const headers = stepPastLedgerMarks(best.headers, grid.rows.slice(last + 1, last + ROWS_SEARCHED));
   return { first, last, columns: toColumns(headers, width), signature: signatureOf(headers) };
 }

@@ -1,9 +1,10 @@
-import { HEAVIEST_LOAD_TONNES } from './formulas.js';
+import { isNumber, parseNumber } from '../cells/numbers.js';
+import { HEAVIEST_LOAD_TONNES } from '../rows/formulas.js';
+import { anyOf, describeColumn, firstValues } from '../wording.js';
 import { weightUnitOf } from './headers.js';
-import { isNumber, parseNumber } from './numbers.js';
-import { anyOf, describeColumn, firstValues } from './wording.js';
 
 const LIGHTEST_LOAD_KG = 1000;
+const WIDEST_GAP_IN_ONE_UNIT = 5;
 const UNITS = { kg: 'kilogram', quintal: 'quintal', t: 'tonne' };
 
 // These sizes only choose a unit, so floating point is exact enough.
@@ -13,7 +14,8 @@ function sizesOf({ grid, columns }, records, field) {
   return records.map((index) => {
     const cell = grid.rows[index][column.index];
     if (typeof cell === 'number') return Math.abs(cell);
-    const number = parseNumber(cell, 'weight');
+    // One that names its own unit, such as "24 MT", is no plain number and has no say.
+    const number = parseNumber(cell);
     return isNumber(number) ? Math.abs(number.toNumber()) : 0;
   });
 }
@@ -29,8 +31,11 @@ function unitBySize(middle) {
 }
 
 function askUnit(sheet, column, { query, option, labelOf }) {
+  const subject = column
+    ? `${describeColumn(column)}, which starts ${firstValues(sheet, column)}`
+    : 'the value that is set';
   return sheet.ask({
-    message: `${sheet.place} does not give the unit of ${describeColumn(column)}, which starts ${firstValues(sheet, column)}. ${query}`,
+    message: `${sheet.place} does not give the unit of ${subject}. ${query}`,
     choices: Object.entries(UNITS).map(([value, unit]) => ({ value, label: labelOf(unit) })),
     option: anyOf(Object.keys(UNITS).map((unit) => `${option} ${unit}`)),
   });
@@ -54,25 +59,34 @@ async function chooseLoadUnit(sheet, column, middle) {
   return sheet.layout.weights;
 }
 
-async function chooseTripUnits(sheet, records) {
-  const [gross, tare, net] = ['gross_wt', 'tare_wt', 'net_wt'].map((field) => {
-    const column = sheet.columns.get(field);
-    const sizes = sizesOf(sheet, records, field);
-    const middle = middleOf(sizes);
-    return { column, sizes, middle, stated: column && statedUnit(sheet, column, middle) };
-  });
-  const weighed = middleOf(gross.sizes.map((size, index) => size - (tare.sizes[index] ?? 0)));
-  const load = net.middle ?? weighed ?? tare.middle;
-  // A weighbridge prints kilograms, and the net beside them is often worked out in tonnes.
-  const scalesDiffer = net.middle / weighed > 5 || weighed / net.middle > 5;
+function weightsOf(sheet, records, field) {
+  const column = sheet.columns.get(field);
+  const sizes = sizesOf(sheet, records, field);
+  const middle = middleOf(sizes);
+  return { column, sizes, middle, stated: column && statedUnit(sheet, column, middle) };
+}
 
-  const scaleStated = gross.stated ?? tare.stated;
-  const loadColumn = (net.middle ? net : gross).column ?? tare.column;
-  const netUnit =
-    net.stated ?? (scalesDiffer ? undefined : scaleStated) ?? (await chooseLoadUnit(sheet, loadColumn, load));
-  const standsApart = scalesDiffer || (net.stated && net.middle === undefined);
-  const scaleUnit = scaleStated ?? (standsApart ? unitBySize(weighed) : undefined) ?? netUnit;
-  return { gross_wt: gross.stated ?? scaleUnit, tare_wt: tare.stated ?? scaleUnit, net_wt: netUnit };
+async function chooseTripUnits(sheet, records) {
+  const gross = weightsOf(sheet, records, 'gross_wt');
+  const tare = weightsOf(sheet, records, 'tare_wt');
+  const net = weightsOf(sheet, records, 'net_wt');
+  const weighed = middleOf(gross.sizes.map((size, index) => size - (tare.sizes[index] ?? 0)));
+  // A weighbridge prints kilograms, and the net beside them is often worked out in tonnes.
+  const unitsDiffer = Math.max(net.middle / weighed, weighed / net.middle) > WIDEST_GAP_IN_ONE_UNIT;
+
+  let weighbridgeUnit = gross.stated ?? tare.stated;
+  let netUnit = net.stated;
+  if (!unitsDiffer) netUnit ??= weighbridgeUnit;
+  if (net.middle) netUnit ??= await chooseLoadUnit(sheet, net.column, net.middle);
+  else netUnit ??= await chooseLoadUnit(sheet, gross.column ?? tare.column, weighed ?? tare.middle);
+
+  if (unitsDiffer || (net.stated && !net.middle)) weighbridgeUnit ??= unitBySize(weighed);
+  weighbridgeUnit ??= netUnit;
+  return {
+    gross_wt: gross.stated ?? weighbridgeUnit,
+    tare_wt: tare.stated ?? weighbridgeUnit,
+    net_wt: netUnit,
+  };
 }
 
 // A bill's quantity is many loads, so its size says nothing of its unit.
@@ -84,7 +98,8 @@ async function chooseRateUnit(sheet, records, weightUnit) {
   const column = sheet.columns.get('rate');
   const known = weightUnitOf(column?.header ?? '') ?? sheet.layout.ratePer;
   if (known) return known;
-  if (weightUnit !== 'quintal' || middleOf(sizesOf(sheet, records, 'rate')) === undefined) return 't';
+  if (weightUnit !== 'quintal') return 't';
+  if (!sheet.givenValues.rate && middleOf(sizesOf(sheet, records, 'rate')) === undefined) return 't';
   sheet.layout.ratePer = await askUnit(sheet, column, {
     query: 'The weights are in quintals. What is the rate for?',
     option: '--rate-per',

@@ -1,8 +1,8 @@
-import { ImportError } from '../errors.js';
-import { KINDS } from '../kinds.js';
+import { ImportError } from '../../errors.js';
+import { KINDS } from '../../kinds.js';
+import { FROM_RECEIPTS } from '../options.js';
+import { anyOf, columnChoice, firstCells } from '../wording.js';
 import { assignColumn, freeColumns } from './columns.js';
-import { FROM_RECEIPTS } from './options.js';
-import { anyOf, columnChoice, firstCells } from './wording.js';
 
 // Each way to fill a gap is a question's choice, with `take` to carry it out.
 async function askHowToFill(sheet, { cause, query, ways, options }) {
@@ -74,6 +74,7 @@ export async function settleRequiredFields(sheet) {
       options: [
         ...(modes.length > 0 ? modes.map((mode) => `--set mode=${mode}`) : [`--set "${field}=VALUE"`]),
         ...group.map((name) => `--map "HEADER=${name}"`),
+        ...(modes.length > 0 || sheet.options.as ? [] : ['--as KIND']),
         ...sheet.waysToLeaveOut,
       ],
     });

@@ -1,6 +1,6 @@
 import { faultOf, foldedText, isBlank, typedText, Unreadable } from './cells.js';
 import { parseDate } from './dates.js';
-import { isNumber, parseNumber, sideOf, toDecimal } from './numbers.js';
+import { isNumber, parseNumber, sideOf, toDecimal, unitInCell } from './numbers.js';
 
 const TONNES_IN = { kg: '0.001', quintal: '0.1' };
 
@@ -40,10 +40,10 @@ function readNumber(cell, field, { unit, usualSide }) {
   const side = sideOf(cell);
   if (side === 'cr' && field.creditIsNegative) number = number.neg();
   if (side && usualSide && side !== usualSide && !field.creditIsNegative && !number.eq(0)) {
-    return new Unreadable('is in a column that mixes Dr and Cr: write it as a plain or a minus amount');
+    return new Unreadable('is marked unlike others in its column: write it as a plain or a minus amount');
   }
 
-  const tonnes = TONNES_IN[unit];
+  const tonnes = TONNES_IN[unitInCell(cell, field.measure) ?? unit];
   if (tonnes) number = field.measure === 'rate' ? number.div(tonnes) : number.times(tonnes);
   return toDecimal(number, field);
 }
@@ -52,7 +52,7 @@ function readNumber(cell, field, { unit, usualSide }) {
  * A cell as a row holds it, or null if it is blank.
  *
  * @param {import('./cells.js').Cell} cell
- * @param {import('../kinds.js').Field} field
+ * @param {import('../../kinds.js').Field} field
  * @param {{ unit?: string, usualSide?: string, order?: string, from1904?: boolean }} [manner] How its
  *   column is written.
  * @returns {string | null | Unreadable}
@@ -62,7 +62,8 @@ export function readValue(cell, field, manner = {}) {
   if (fault) return new Unreadable(fault);
   if (field.type === 'number') return readNumber(cell, field, manner);
   if (field.type === 'date') return parseDate(cell, manner);
-  if (isBlank(cell)) return null;
+  // A formula that refers to an empty cell gives zero.
+  if (isBlank(cell) || cell === 0) return null;
   if (field.type === 'mode') return readMode(cell, field);
   if (field.type === 'status') return readStatus(cell);
   return typedText(cell) || null;

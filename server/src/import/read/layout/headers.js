@@ -1,29 +1,7 @@
-import { compactText, foldText } from '../../../../common/text.js';
-import { KINDS } from '../kinds.js';
-import { remembering } from './cells.js';
-
-const UNIT_WORDS = {
-  rupees: /^(?:₹|rs|inr|rupees?)$/,
-  kg: /^(?:kgs?|kilos?|kilograms?)$/,
-  quintal: /^(?:q|qtls?|qntls?|quintals?)$/,
-  t: /^(?:t|p?mts?|m?tons?|m?tonnes?)$/,
-  litres: /^(?:l|lts?|ltrs?|lit|litres?|liters?)$/,
-  percent: /^(?:%|pct|percent|percentage)$/,
-  other:
-    /^(?:kms?|bags?|nos|pcs|pkgs?|box(?:es)?|cft|cum|cbm|brass|kl|lbs?|gms?|grams?|days?|hrs?|hours?|lakhs?|lacs?|crores?|thousands?|000s?|usd|eur|\$|€)$/,
-  trip: /^trips?$/,
-};
-const WEIGHT_UNITS = ['kg', 'quintal', 't'];
-const ANY_UNIT = [...WEIGHT_UNITS, 'litres', 'trip', 'other'];
-const UNITS_OF_MEASURE = {
-  money: ['rupees'],
-  weight: WEIGHT_UNITS,
-  litres: ['litres'],
-  quantity: ANY_UNIT,
-  rate: ['rupees', ...WEIGHT_UNITS],
-  price: ['rupees', ...ANY_UNIT],
-  percent: ['percent'],
-};
+import { compactText, foldText } from '../../../../../common/text.js';
+import { KINDS } from '../../kinds.js';
+import { remembering } from '../cells/cells.js';
+import { suitsMeasure, unitOf, WEIGHT_UNITS } from '../cells/unitWords.js';
 
 const SHORT_FORMS = [
   [/number|num$/g, 'no'],
@@ -46,7 +24,6 @@ const UNIT_LEAD_IN = /^(?:in|per|metric|\d+)$/;
 const LONGEST_HEADER = 100;
 
 const wordsOf = (text) => text.replaceAll('.', '').match(/[\p{L}\p{M}]+|\d+|[%₹$€]/gu) ?? [];
-const unitOf = (word) => Object.keys(UNIT_WORDS).find((unit) => UNIT_WORDS[unit].test(word));
 
 function keyOf(words) {
   // "Name of the Party" is "Party Name".
@@ -97,16 +74,16 @@ function meaningsOf(header, kind) {
 /** The fields of `kind` that a header may stand for: one plainly, or any number vaguely. */
 export function claimsOf(header, kind) {
   const claims = meaningsOf(header, kind).filter(({ field }) => {
-    const allowed = UNITS_OF_MEASURE[KINDS[kind].fields[field].measure] ?? [];
-    return parseHeader(header).units.every((unit) => allowed.includes(unit));
+    const { measure } = KINDS[kind].fields[field];
+    return parseHeader(header).units.every((unit) => suitsMeasure(unit, measure));
   });
   const plain = claims.filter((claim) => !claim.vague);
   return plain.length > 0 ? plain : claims;
 }
 
-/** The amount that a header such as "CGST @ 9%" names together with its rate. */
-export function amountAtStatedRate(header, kind) {
-  if (!/\d ?%/.test(header)) return undefined;
+/** The amount that a header names in a way that may not be rupees: "CGST @ 9%", "Freight (Lakhs)". */
+export function doubtfulAmount(header, kind) {
+  if (!/\d ?%/.test(header) && !parseHeader(header).units.includes('otherMoney')) return undefined;
   const isAmount = ({ field, vague }) => !vague && KINDS[kind].fields[field].measure === 'money';
   return meaningsOf(header, kind).find(isAmount)?.field;
 }

@@ -1,32 +1,43 @@
 import { crc32 } from 'node:zlib';
 import yauzl from 'yauzl';
-import { ImportError } from '../errors.js';
+import { ImportError } from '../../errors.js';
 import {
   damaged,
+  MAX_CELLS,
   MAX_ROWS,
   MAX_UNPACKED_BYTES,
+  needsTooMuchMemory,
   passwordProtected,
-  ROOM_FOR_HEADINGS,
   tooManyRows,
   unpacksTooLarge,
-} from './limits.js';
+} from '../limits.js';
 
 const ROW_END = /<\/(?:\w{1,8}:)?row>/g;
-const LONGEST_ROW_END = 16;
+const CELL_START = /<(?:\w{1,8}:)?c[ />]/g;
+const LONGEST_TAG = 16;
 
-const countRowEnds = (text) => text.match(ROW_END)?.length ?? 0;
-
-async function checkEntry(zip, entry, name) {
-  let checksum = 0;
-  let rows = 0;
+/** Gives a function that takes a text piece by piece, and says how many of a tag it has had so far. */
+function tagCounter(tag) {
+  const countIn = (text) => text.match(tag)?.length ?? 0;
+  let count = 0;
   let tail = '';
+  return (piece) => {
+    const text = tail + piece;
+    count += countIn(text) - countIn(tail);
+    tail = text.slice(-LONGEST_TAG);
+    return count;
+  };
+}
+
+async function checkEntry(zip, entry, { name, countCells }) {
+  const countRows = tagCounter(ROW_END);
+  let checksum = 0;
   // The stream fails as soon as it passes the size that the entry declares.
   for await (const chunk of await zip.openReadStreamPromise(entry)) {
     checksum = crc32(chunk, checksum);
-    const text = tail + chunk.toString('latin1');
-    rows += countRowEnds(text) - countRowEnds(tail);
-    tail = text.slice(-LONGEST_ROW_END);
-    if (rows > MAX_ROWS + ROOM_FOR_HEADINGS) throw tooManyRows(name);
+    const text = chunk.toString('latin1');
+    if (countRows(text) > MAX_ROWS + 1) throw tooManyRows(name);
+    if (countCells(text) > MAX_CELLS) throw needsTooMuchMemory(name);
   }
   if (checksum !== entry.crc32) throw damaged(name);
 }
@@ -39,7 +50,8 @@ async function checkEntries(bytes, name) {
   if (entries.some((entry) => entry.isEncrypted())) throw passwordProtected(name);
   const unpacked = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   if (unpacked > MAX_UNPACKED_BYTES) throw unpacksTooLarge(name);
-  for (const entry of entries) await checkEntry(zip, entry, name);
+  const countCells = tagCounter(CELL_START);
+  for (const entry of entries) await checkEntry(zip, entry, { name, countCells });
 }
 
 /**

@@ -1,5 +1,5 @@
-import { ImportError } from '../errors.js';
-import { MAX_LISTED } from './limits.js';
+import { ImportError } from '../../errors.js';
+import { MAX_LISTED } from '../limits.js';
 
 /** The cells of one file that cannot be read. They are told together, so that one round mends them all. */
 export class Problems {

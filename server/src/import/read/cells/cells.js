@@ -1,4 +1,4 @@
-import { foldText } from '../../../../common/text.js';
+import { foldText } from '../../../../../common/text.js';
 
 /**
  * A cell of any file type. It is an object where a workbook knows more than the bare value: `text` is what

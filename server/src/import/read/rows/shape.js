@@ -1,8 +1,10 @@
-import { ImportError } from '../errors.js';
-import { KINDS } from '../kinds.js';
-import { briefText, isEmpty, Unreadable } from './cells.js';
-import { MAX_ROWS, tooManyRows } from './limits.js';
-import { readValue } from './values.js';
+import { ImportError } from '../../errors.js';
+import { KINDS } from '../../kinds.js';
+import { briefText, isEmpty, Unreadable } from '../cells/cells.js';
+import { readValue } from '../cells/values.js';
+import { MAX_ROWS, tooManyRows } from '../limits.js';
+
+const SPLIT_AMOUNT = /,[^\d,]{0,5}\d{1,3},\d{3}(?!\d)/;
 
 // Sorting a sheet together with its header leaves records above it, where they would pass for titles.
 function checkNothingAbove({ grid, header, columns, kind, place }) {
@@ -31,7 +33,7 @@ function checkNothingAbove({ grid, header, columns, kind, place }) {
 function checkRowLengths({ grid, header, place }, records) {
   const width = Math.max(grid.rows[header.first].length, grid.rows[header.last].length);
   const someFit = records.some((index) => grid.rows[index].length <= width);
-  const isSplit = (cells) => someFit && grid.separator === ',' && /\d,\d{2}/.test(cells.join());
+  const isSplit = (cells) => someFit && grid.separator === ',' && SPLIT_AMOUNT.test(cells.join());
   const overlong = records.find((index) => {
     const cells = grid.rows[index];
     return cells.length > width && (!cells.slice(width).every(isEmpty) || isSplit(cells));

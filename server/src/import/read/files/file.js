@@ -1,8 +1,8 @@
 import { readFile, stat } from 'node:fs/promises';
-import { decodeText } from '../../text.js';
-import { ImportError } from '../errors.js';
+import { decodeText } from '../../../text.js';
+import { ImportError } from '../../errors.js';
+import { damaged, fileTooLarge, MAX_FILE_BYTES } from '../limits.js';
 import { csvGrid } from './csv.js';
-import { damaged, fileTooLarge, MAX_FILE_BYTES } from './limits.js';
 
 const ZIP_START = /^504b0[357]/;
 // A compound file, or the bare records of Excel 2 to 4, which old accounting programs still write.
@@ -13,7 +13,7 @@ const MARKUP_END = /<\/(?:table|(?:\w+:)?workbook)>/i;
 const IN_USE = 'another program has locked it, or this user may not read it';
 const FILE_FAULTS = {
   ENOENT: 'there is no such file',
-  EISDIR: 'it is a folder',
+
   EBUSY: IN_USE,
   EACCES: IN_USE,
   EPERM: IN_USE,
@@ -22,6 +22,7 @@ const FILE_FAULTS = {
 async function readWhole(path, name) {
   try {
     const before = await stat(path);
+    if (!before.isFile()) throw new ImportError(`${name} is not a file.`);
     if (before.size > MAX_FILE_BYTES) throw fileTooLarge(name);
     const bytes = await readFile(path);
     const after = await stat(path);
@@ -73,7 +74,7 @@ async function gridsOf(bytes, name) {
   return readWorkbook(text.trimStart(), name);
 }
 
-/** @returns {Promise<{ savedAt: Date, grids: import('./cells.js').Grid[] }>} */
+/** @returns {Promise<{ savedAt: Date, grids: import('../cells/cells.js').Grid[] }>} */
 export async function openFile(path, name) {
   const { bytes, savedAt } = await readWhole(path, name);
   return { savedAt, grids: await gridsOf(bytes, name) };

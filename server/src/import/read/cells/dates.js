@@ -1,4 +1,4 @@
-import { isIsoDate } from '../../../../common/dates.js';
+import { isIsoDate } from '../../../../../common/dates.js';
 import { foldedText, isBlank, remembering, Unreadable } from './cells.js';
 
 const FIRST_YEAR = 1990;
@@ -10,9 +10,8 @@ const LAST_SERIAL = 2_957_003;
 // A bare number further off than this is far more likely an amount in the wrong column.
 const LAST_BARE_YEAR = 2059;
 
-const MONTHS = 'january february march april may june july august september october november december'.split(
-  ' ',
-);
+export const MONTHS =
+  'january february march april may june july august september october november december'.split(' ');
 const WEEKDAY = /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\b/;
 const TIME =
   /(?:[ t]\d\d?:\d\d(?::\d\d(?:\.\d+)?)? ?(?:[ap]\.?m\.?)? ?(?:z|ist|utc|gmt)? ?(?:[+-]\d\d(?::?\d\d)?)?| \d\d?(?:\.\d\d){0,2} ?[ap]m|(?<=\d{4}) \d\d?(?:\.\d\d){1,2})$/;
