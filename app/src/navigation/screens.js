@@ -1,11 +1,11 @@
 import { CHECKS } from '../../../common/books/checks';
+import { REPORTS } from '../../../common/reports/reports';
 import BooksCheckScreen from '../screens/booksCheck/BooksCheckScreen';
 import FindingsScreen from '../screens/booksCheck/FindingsScreen';
 import CompareScreen from '../screens/dashboard/CompareScreen';
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import FindScreen from '../screens/find/FindScreen';
 import OrganisationScreen from '../screens/organisation/OrganisationScreen';
-import { MENU_REPORTS } from '../screens/reports/menu';
 import ReportMenuScreen from '../screens/reports/ReportMenuScreen';
 import ReportScreen from '../screens/reports/ReportScreen';
 import BillScreen from '../screens/transactions/BillScreen';
@@ -37,7 +37,7 @@ export const STACKED_SCREENS = [
   { name: 'voucher', path: `vouchers/${ID}`, component: VoucherScreen },
   { name: 'list', path: nameAmong(['trips', 'bills', 'invoices']), component: RecordListScreen },
   { name: 'vouchers', path: 'vouchers', component: VoucherListScreen },
-  { name: 'report', path: `reports/${nameAmong(MENU_REPORTS)}`, component: ReportScreen },
+  { name: 'report', path: `reports/${nameAmong(Object.keys(REPORTS))}`, component: ReportScreen },
   { name: 'payee', path: 'payee', component: PayeeScreen },
   { name: 'find', path: 'find', component: FindScreen },
   { name: 'compare', path: 'compare', component: CompareScreen },
