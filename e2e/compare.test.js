@@ -39,7 +39,11 @@ test('each company has its eight figures, for its own financial year', async () 
   );
   await phone.tap('Financial year');
   await seeOnCard(phone, 'A Roadways', /Trip income ₹21,000/);
-  await seeOnCard(phone, 'B Roadways', /1 Jan 2027 – 31 Dec 2027 Trip income ₹22,000/);
+  await seeOnCard(
+    phone,
+    'B Roadways',
+    /1 Jan 2027 – 31 Dec 2027 · Compared with 1 – 6 Jan 2026 Trip income ₹22,000/,
+  );
 });
 
 test('a company that could not be refreshed says so beside one that was', async () => {

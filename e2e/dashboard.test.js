@@ -102,7 +102,7 @@ test('the chart marks the current month as unfinished, and gives a month’s cou
   const phone = await stage.open(await twoMonthsOfBooks());
   await phone.see('January 2027: 3 so far');
   const chart = phone.page.getByRole('img', { name: /^Trips per month/ });
-  assert.equal(await chart.locator('path[stroke-dasharray]').count(), 1);
+  await eventually(async () => assert.equal(await chart.locator('path[stroke-dasharray]').count(), 1));
 
   await chart.scrollIntoViewIfNeeded();
   const dots = await chart

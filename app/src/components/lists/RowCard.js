@@ -14,7 +14,7 @@ export default function RowCard({ rows }) {
           first={index === 0}
           last={index === rows.length - 1}
           expanded={key === expandedKey}
-          onExpand={(open) => setExpandedKey(open ? key : null)}
+          onPress={row.facts && (() => setExpandedKey(key === expandedKey ? null : key))}
         />
       ))}
     </View>

@@ -20,6 +20,7 @@ export const dashboard = {
   'chart.title': 'Trips per month',
   'chart.count': '{month}: {count}',
   'chart.soFar': '{month}: {count} so far',
+  'chart.notLoaded': 'The chart could not be loaded. Reload the page to see it.',
   'attention.title': 'Needs attention',
   'attention.overdue': 'Overdue',
   'attention.notBilled': 'Not yet billed',

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Tappable from '../../components/controls/Tappable';
 import AppText from '../../components/layout/AppText';
+import FittedFigure from '../../components/layout/FittedFigure';
 import Icon from '../../components/layout/Icon';
 import SourceNotice from '../../components/states/SourceNotice';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useSources } from '../../hooks/useSources';
 import { plural, t } from '../../i18n/translate';
-import { layout, space } from '../../theme/layout';
+import { BORDER_WIDTH, layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { rangeText, recentMoment } from '../../utils/dateText';
 import { staleText } from '../../utils/failureText';
@@ -38,29 +40,27 @@ function Freshness({ company, query }) {
 
 /** One company's eight figures. `share`, from 0 to 1, is its trip income beside the highest. */
 export default function CompanyCard({ company, query, range, hasOwnDates, share, onPress }) {
-  const { earlier, caption } = useComparison(company.id, range, query);
+  const width = useContentWidth() - 2 * (space.wide + BORDER_WIDTH);
+  const { earlier, failed, caption } = useComparison(company.id, range, query);
   const dashboard = query.body;
   return (
     <View testID="company" style={styles.card}>
       <Tappable onPress={onPress} style={[styles.content, query.outdated && layout.dimmed]}>
-        <View style={layout.spread}>
-          <AppText variant="strong" style={layout.shrink}>
+        <View style={layout.row}>
+          <AppText variant="strong" style={layout.fill}>
             {company.name}
           </AppText>
-          <Icon name="chevron-right" size={14} />
+          <Icon name="chevron-right" size={16} />
         </View>
-        {hasOwnDates && <AppText variant="small">{rangeText(range)}</AppText>}
+        {(hasOwnDates || failed) && (
+          <AppText variant="small">{joinWithDots(hasOwnDates && rangeText(range), caption)}</AppText>
+        )}
         <View style={styles.income}>
           <View>
             <AppText variant="small">{t('dashboard.trip_income')}</AppText>
-            <AppText variant="strong">{figureText('trip_income', dashboard)}</AppText>
+            <FittedFigure variant="title" value={figureText('trip_income', dashboard)} width={width} />
           </View>
-          {caption && (
-            <View style={styles.change}>
-              <AppText variant="small">{caption}</AppText>
-              <Change field="trip_income" earlier={earlier} dashboard={dashboard} />
-            </View>
-          )}
+          <Change field="trip_income" earlier={earlier} dashboard={dashboard} />
         </View>
         <View style={[styles.bar, { width: `${share * 100}%` }]} />
         <View style={layout.spread}>
@@ -88,8 +88,7 @@ export default function CompanyCard({ company, query, range, hasOwnDates, share,
 const styles = StyleSheet.create({
   card: { ...layout.card, overflow: 'hidden' },
   content: { padding: space.wide, gap: 6 },
-  income: { ...layout.spread, alignItems: 'flex-start' },
-  change: { alignItems: 'flex-end', gap: 2, maxWidth: '100%' },
+  income: { ...layout.spread, alignItems: 'flex-end' },
   bar: { height: 3, borderRadius: 2, backgroundColor: palette.accent },
   foot: { gap: 2, paddingTop: 6, borderTopWidth: 1, borderColor: palette.border },
 });

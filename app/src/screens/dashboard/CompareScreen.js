@@ -1,3 +1,4 @@
+import { comparedRange } from '../../../../common/comparison';
 import { presetRanges } from '../../../../common/ranges';
 import { resources } from '../../api/resources';
 import DataScreen from '../../components/layout/DataScreen';
@@ -8,6 +9,7 @@ import { useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
 import CompanyCard from './CompanyCard';
 import PeriodPicker from './PeriodPicker';
+import { comparedWithText } from './useComparison';
 
 // Only the length of a bar is worked out in floating point.
 const incomeIn = ({ body }) => Math.max(0, Number(body?.trip_income ?? 0));
@@ -37,7 +39,7 @@ export default function CompareScreen({ navigation }) {
       subtitle=""
       ofSeveralCompanies
     >
-      <PeriodPicker period={period} />
+      <PeriodPicker period={period} caption={comparedWithText(comparedRange(period.range, today))} />
       {companies.map((company, index) => (
         <CompanyCard
           key={company.id}

@@ -5,6 +5,8 @@ import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
 import { shortRangeText } from '../../utils/dateText';
 
+export const comparedWithText = (days) => days && t('change.comparedWith', { days: shortRangeText(days) });
+
 /**
  * What the dashboard in `query` is held against: `earlier`, the dashboard of the same days of the period
  * before, once there is one to trust, and a `caption` that names those days.
@@ -20,6 +22,7 @@ export function useComparison(companyId, range, query) {
   const isReady = query.body && !query.outdated && !earlierQuery.outdated && !failed;
   return {
     earlier: isReady ? earlierQuery.body : undefined,
-    caption: t(failed ? 'change.failed' : 'change.comparedWith', { days: shortRangeText(days, today) }),
+    failed: Boolean(failed),
+    caption: failed ? t('change.failed', { days: shortRangeText(days) }) : comparedWithText(days),
   };
 }
