@@ -6,14 +6,15 @@ import { FIELDS } from '../books/fields.js';
  * @property {string} name The parameter
  * @property {'id'|'key'|'choice'} kind A record's id, the key of free text or the text itself, or one of `choices`
  * @property {string} title In English
+ * @property {string} [field] The field that names what an id or a key stands for
  * @property {Object<string, string>} [choices] The English words for each value
  */
 
 export const filterCopyKey = (name) => `parameter.${name}`;
 
-export const PARTY = { name: 'party', kind: 'id', title: FIELDS.party_name.title };
+export const PARTY = { name: 'party', kind: 'id', field: 'party_name', title: FIELDS.party_name.title };
 
-export const TRUCK = { name: 'truck', kind: 'id', title: FIELDS.reg_no.title };
+export const TRUCK = { name: 'truck', kind: 'id', field: 'reg_no', title: FIELDS.reg_no.title };
 
 export const PAYEE = { name: 'payee', kind: 'key', title: FIELDS.payee.title };
 

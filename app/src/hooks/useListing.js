@@ -1,31 +1,29 @@
-import { isUuid } from '../../../common/books/ids';
-import { DECLARATIONS, layoutOf, variantsOf } from '../../../common/reports/layout';
+import { DECLARATIONS } from '../../../common/reports/layout';
 import { REPORTS } from '../../../common/reports/reports';
 import { resources } from '../api/resources';
+import { listingParams, screenLayout } from './listingParams';
 import { useCompany } from './useCompany';
+import { useFolding } from './useFolding';
 import { usePeriod } from './usePeriod';
-import { oneOf, useRouteParams } from './useRouteParams';
-import { useScreenResource } from './useScreenResource';
+import { useRouteParams } from './useRouteParams';
 import { useSearch } from './useSearch';
 
-function filterValue({ kind, choices }, value) {
-  if (kind === 'choice') return oneOf(Object.keys(choices), value);
-  return kind === 'key' || isUuid(value) ? value : '';
+/** The order in force. The declared one is not asked for, so that a plain list keeps one address. */
+function sortOf(layout, params, setParams) {
+  if (layout.sorts.length === 0) return undefined;
+  const usual = layout.order ?? 'label';
+  const value = params.sort ?? usual;
+  return {
+    key: value.replace('-', ''),
+    falls: value.startsWith('-'),
+    set({ key, falls }) {
+      const chosen = falls ? `-${key}` : key;
+      setParams({ sort: chosen === usual ? '' : chosen });
+    },
+  };
 }
 
-/** Those of the route's parameters that the declaration takes, and that have a value which it allows. */
-function declaredParams(name, routeParams) {
-  const variants = variantsOf(name).map(({ by }) => by);
-  const isDrill = DECLARATIONS[name].drill && routeParams.drill;
-  const params = isDrill
-    ? { drill: routeParams.drill }
-    : { by: oneOf(variants, routeParams.by, variants[0]) };
-  const { filters } = layoutOf(name, params);
-  for (const filter of filters) params[filter.name] = filterValue(filter, routeParams[filter.name]);
-  return params;
-}
-
-/** The list or report declared as `name`, for the period, search and filters in the screen's route. */
+/** The list or report declared as `name`, for the period, search, filters, group and sort in the screen's route. */
 export function useListing(name) {
   const { company } = useCompany();
   const [routeParams, setParams] = useRouteParams();
@@ -33,18 +31,31 @@ export function useListing(name) {
   const chosenPeriod = usePeriod();
   const period = DECLARATIONS[name].allDates ? undefined : chosenPeriod;
 
-  const params = { ...period?.range, q: search.q, ...declaredParams(name, routeParams) };
-  const resource = (name in REPORTS ? resources.report : resources.list)(company.id, name, params);
-  const query = useScreenResource(resource);
+  const asked = { ...period?.range, q: search.q, ...listingParams(name, routeParams) };
+  const folds = !asked.group && screenLayout(name, asked).parameters.includes('group');
+  const { resource, query } = useFolding(
+    (name in REPORTS ? resources.report : resources.list)(company.id, name, asked),
+    { folds },
+  );
+
+  const { params } = resource;
+  const layout = screenLayout(name, params);
+  // A key, such as a payee's, is the subject of a screen, and so not the user's to remove.
+  const filters = layout.filters.filter(({ kind }) => kind !== 'key');
+  const narrowedBy = filters.filter((filter) => params[filter.name]);
 
   return {
     name,
-    layout: layoutOf(name, params),
+    layout,
     resource,
-    params: resource.params,
+    params,
     query,
     search,
     period,
+    sort: sortOf(layout, params, setParams),
+    filters,
+    narrowedBy,
+    clearFilters: () => setParams(Object.fromEntries(narrowedBy.map((filter) => [filter.name, '']))),
     setParams,
   };
 }

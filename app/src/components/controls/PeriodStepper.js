@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   name: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: 76,
+    minWidth: 72,
     marginHorizontal: -space.gap,
     paddingVertical: space.tight,
   },

@@ -40,6 +40,21 @@ export const reports = {
   'report.transport-summary.lead': 'Freight',
   'report.transport-summary.search': 'Truck',
 
+  // What summary lines are counted in, by the field that names them.
+  'report.lines.party_name.one': '1 party',
+  'report.lines.party_name.other': '{count} parties',
+  'report.lines.reg_no.one': '1 truck',
+  'report.lines.reg_no.other': '{count} trucks',
+  'report.lines.pump.one': '1 pump',
+  'report.lines.pump.other': '{count} pumps',
+  'report.lines.owner.one': '1 owner',
+  'report.lines.owner.other': '{count} owners',
+  'report.lines.destination.one': '1 destination',
+  'report.lines.destination.other': '{count} destinations',
+  'report.lines.day.one': '1 day',
+  'report.lines.day.other': '{count} days',
+
+  'report.openGroup': 'Open {name}, {figure}',
   'report.receiptFor': 'Receipt for {invoice}',
   'report.receiptOnAccount': 'Receipt on account',
   'report.by': 'Grouping',

@@ -2,7 +2,7 @@ import Chips from '../../components/controls/Chips';
 import { useOpen } from '../../hooks/useOpen';
 import { plural, t } from '../../i18n/translate';
 import { fieldText, joinWithDots, labelled, labelledUnlessZero, optionsOf } from '../../utils/text';
-import { drillLink } from './links';
+import { drillLink, nameOf } from './links';
 import Report from './Report';
 
 export default function DieselReport({ report }) {
@@ -29,7 +29,7 @@ export default function DieselReport({ report }) {
       joinWithDots(labelledUnlessZero('credit_amount', summary), labelledUnlessZero('cash_amount', summary)),
     ],
     // It is one truck at one pump, and its own label names only one of them.
-    opens: drillLink(report, { ...summary, label: joinWithDots(group.label, summary.label) }),
+    opens: drillLink(report, summary, joinWithDots(nameOf(group), nameOf(summary))),
   });
 
   return (
