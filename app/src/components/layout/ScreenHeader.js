@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCompany } from '../../hooks/useCompany';
+import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
 import { layout, space, TOUCH_SIZE } from '../../theme/layout';
 import { palette } from '../../theme/palette';
@@ -27,6 +28,11 @@ function BackButton() {
       onPress={() => navigation.isFocused() && navigation.goBack()}
     />
   );
+}
+
+function FindButton() {
+  const open = useOpen();
+  return <IconButton icon="search" label={t('find.title')} onPress={open(['find'])} />;
 }
 
 /** The line under the title, which gives the time of the figures and refreshes them. */
@@ -57,7 +63,7 @@ function RefreshLine({ subtitle, runningTotal, fetchedAt, afterTime, onRefresh }
 
 /**
  * With a `title` it leads back, and names the company unless there is another `subtitle`. Without one
- * it is a tab's header, which switches the company. `children` are its buttons.
+ * it is a tab's header, which switches the company and leads to Find. `children` are its buttons.
  */
 export default function ScreenHeader({ title, subtitle, loading, children, ...refreshLine }) {
   const { company } = useCompany();
@@ -79,6 +85,7 @@ export default function ScreenHeader({ title, subtitle, loading, children, ...re
             </View>
           )}
         </View>
+        {!title && <FindButton />}
         {children}
       </View>
       {loading && <LoadingBar />}

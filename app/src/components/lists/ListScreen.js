@@ -1,54 +1,87 @@
 import { DASH } from '../../../../common/books/columns';
 import { formatDate } from '../../../../common/format';
-import { rowsOf } from '../../api/pages';
+import { useCompany } from '../../hooks/useCompany';
+import { hasNoRows } from '../../hooks/useLooseFallback';
+import { useNumberMatches } from '../../hooks/useNumberMatches';
+import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
 import { joinWithDots } from '../../utils/text';
 import ExportButton from '../controls/ExportButton';
 import SearchRow from '../controls/SearchRow';
+import AppText from '../layout/AppText';
 import DataScreen from '../layout/DataScreen';
 import TotalsCard from '../layout/TotalsCard';
+import NumberMatches from '../records/NumberMatches';
 import EmptyCard from '../states/EmptyCard';
 import { toEntries } from './entries';
 
+const NONE = [];
+
+/** Each section's `toRow` also gets what its rows are listed for. */
+const withContext = (sections, context) =>
+  sections.map(({ toRow, ...section }) => ({ ...section, toRow: toRow && ((item) => toRow(item, context)) }));
+
 /**
- * Any list or report. `sections(body)` lays out its rows and `card(totals)` its dark card.
- * `switcher` sits above the card and `children` below the search box.
+ * Any list or report. `sections(body)` lays out its rows and `card(totals)` its dark card. From the top
+ * come `switcher`, the card, the search box, `children`, `aboveRows` and the rows. Other props are DataScreen's.
  */
 export default function ListScreen({
   listing,
-  title,
+  others = NONE,
+  actions,
   switcher,
   card,
   hint,
   allClear,
+  aboveRows,
   sections,
-  footer,
   children,
+  ...screen
 }) {
+  const { today } = useCompany();
+  const open = useOpen();
   const { name, layout, resource, params, query, search, period, setParams } = listing;
   const { body, outdated } = query;
+  const byNumber = useNumberMatches(search.q, query);
+  const context = { range: period?.range, q: search.q, today };
+  const isEmpty = body && hasNoRows(body);
+
   const totals = card && (body ? card(body.totals) : { lead: { label: t('state.totals'), value: DASH } });
   const inForce = layout.filters.filter((filter) => filter.kind === 'choice' && params[filter.name]);
   const clearFilters = () => setParams(Object.fromEntries(inForce.map((filter) => [filter.name, ''])));
+
   return (
     <DataScreen
       query={query}
-      title={title}
+      others={search.q ? [...others, byNumber.query] : others}
       afterTime={layout.allDates && body && t('range.asOf', { date: formatDate(body.as_of) })}
-      actions={<ExportButton name={name} resource={resource} />}
+      actions={
+        <>
+          {actions}
+          <ExportButton name={name} resource={resource} />
+        </>
+      }
       runningTotal={body && totals && joinWithDots(totals.lead.value, totals.lead.label)}
-      entries={body && toEntries(sections(body))}
-      footer={footer}
+      entries={body && toEntries(withContext(sections(body), context))}
+      {...screen}
     >
       {switcher}
       {totals && <TotalsCard {...totals} outdated={outdated} />}
       <SearchRow search={search} hint={hint} period={period} />
       {children}
-      {body && !outdated && rowsOf(body).length === 0 && (
+      {byNumber.records.length > 0 && <NumberMatches records={byNumber.records} context={context} />}
+      {params.match === 'loose' && body && !isEmpty && (
+        <AppText variant="small" role="status">
+          {t('find.loose')}
+        </AppText>
+      )}
+      {aboveRows}
+      {isEmpty && !outdated && (
         <EmptyCard
           hasRecords={body.has_records}
           latestDate={body.latest_date}
           search={search}
+          onFind={open(['find', { q: search.q }])}
           clearFilter={inForce.length > 0 && clearFilters}
           period={period}
           allClear={allClear}

@@ -1,1 +1,18 @@
-export const find = {};
+export const find = {
+  'find.title': 'Find',
+  'find.allDates': 'All dates',
+  'find.hint': 'Name, number or amount',
+  'find.kind': 'Kind of record',
+  'find.kind.all': 'All',
+  'find.kind.trip': 'Trips',
+  'find.kind.bill': 'Bills',
+  'find.kind.invoice': 'Invoices',
+  'find.kind.voucher': 'Vouchers',
+  'find.start': 'Find any record, of any date',
+  'find.startHint': 'Type a challan, slip or document number, a truck, a name, a place or an amount.',
+  'find.noMatchHint': 'Try fewer words, or part of a number. An amount must be typed in full.',
+  'find.allKinds': 'Look in all kinds of record',
+  'find.loose': 'No exact match. Showing close matches.',
+  'find.byNumber': 'With this number, of any date · apart from the totals',
+  'find.moreByNumber': 'Find all with this number',
+};

@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
 import { resources } from '../../api/resources';
+import PdfButtons from '../../components/controls/PdfButtons';
+import DataScreen from '../../components/layout/DataScreen';
+import TotalsCard from '../../components/layout/TotalsCard';
+import { toEntries } from '../../components/lists/entries';
+import Callout from '../../components/states/Callout';
 import { useCompany } from '../../hooks/useCompany';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
-import { toEntries } from '../../components/lists/entries';
+import { joinWithDots } from '../../utils/text';
 import { mismatchText } from './mismatchText';
-import Callout from '../../components/states/Callout';
-import DataScreen from '../../components/layout/DataScreen';
-import PdfButtons from '../../components/controls/PdfButtons';
-import TotalsCard from '../../components/layout/TotalsCard';
 
 /** Any record's screen. Each function takes the record; `children` gives its cards. */
 export default function RecordScreen({
@@ -31,7 +32,7 @@ export default function RecordScreen({
     <DataScreen
       query={query}
       title={t(`record.${type}`, { number: record ? number(record) : '' }).trim()}
-      runningTotal={card && `${card.lead.value} · ${card.lead.label}`}
+      runningTotal={card && joinWithDots(card.lead.value, card.lead.label)}
       entries={entries}
       footer={record && footer?.(record)}
       dock={record && buildPdf && <PdfButtons query={query} buildPdf={buildPdf} shareLabel={shareLabel} />}

@@ -1,6 +1,7 @@
 import { column } from '../../../../common/books/columns';
 import { formatValue, isNegative, unsigned } from '../../../../common/format';
 import { t } from '../../i18n/translate';
+import { fieldTitle } from '../../utils/text';
 
 export const directionOf = (difference) => t(isNegative(difference) ? 'mismatch.under' : 'mismatch.over');
 
@@ -9,7 +10,7 @@ export function mismatchText(type, { field, recorded, expected, difference }) {
   const shown = (value) => formatValue(column(field).kind, value);
   if (field === 'igst') return t('mismatch.igst', { recorded: shown(recorded) });
   return t('mismatch.text', {
-    field: column(field).title.toLowerCase(),
+    field: fieldTitle(field).toLowerCase(),
     recorded: shown(recorded),
     difference: shown(unsigned(difference)),
     direction: directionOf(difference),

@@ -1,84 +1,92 @@
 import { isNegative } from '../../../../common/format';
+import { recordHead, recordLink, tripNumbers } from '../../components/records/recordHeads';
+import { voucherDetails } from '../../components/records/voucherDetails';
 import { t } from '../../i18n/translate';
 import { palette } from '../../theme/palette';
-import { factOf, factsOf, fieldText, joinWithDots, labelled, labelledUnlessZero } from '../../utils/text';
+import { dateWithin } from '../../utils/dateText';
+import {
+  factOf,
+  factsOf,
+  fieldText,
+  isRecorded,
+  joinWithDots,
+  labelledUnlessZero,
+  unlessZero,
+} from '../../utils/text';
 
-// How each kind of record reads as a row, wherever it is listed.
+// How each kind of record reads as a row, wherever it is listed. Zero stands for "not recorded", and is left out.
 
-export const recordLink = (type, id) => [type, { id }];
-export const linkedRow = (type, { id }) => ({ key: id, opens: recordLink(type, id) });
+/**
+ * What a row is listed for.
+ * @typedef {object} RowContext
+ * @property {{from: string, to: string}} [range] Dates within it need no year
+ * @property {string} [q] The search
+ * @property {string} [today]
+ */
 
-/** "24.000 t at ₹485" */
-export const atRate = (field, row) =>
-  t('row.atRate', { quantity: fieldText(field, row), rate: fieldText('rate', row) });
+export { linkedRow, recordLink } from '../../components/records/recordHeads';
+
+const dateOf = (record, context) => dateWithin(record.date, context?.range);
+
+/** "24.000 t at ₹485", or whichever of the two is recorded. */
+export function atRate(field, row) {
+  if (!isRecorded(field, row)) return labelledUnlessZero('rate', row);
+  if (!isRecorded('rate', row)) return fieldText(field, row);
+  return t('row.atRate', { quantity: fieldText(field, row), rate: fieldText('rate', row) });
+}
 
 export const weighment = (trip) =>
-  t('row.weighment', { gross: fieldText('gross_wt', trip), tare: fieldText('tare_wt', trip) });
+  joinWithDots(
+    isRecorded('gross_wt', trip) && t('row.gross', { weight: fieldText('gross_wt', trip) }),
+    isRecorded('tare_wt', trip) && t('row.tare', { weight: fieldText('tare_wt', trip) }),
+  );
 
-export const tripRow = (trip) => ({
-  ...linkedRow('trip', trip),
-  title: joinWithDots(trip.reg_no, trip.destination),
-  figure: fieldText('freight', trip),
-  note: labelledUnlessZero('advance', trip),
+export const tripRow = (trip, context) => ({
+  ...recordHead('trip', trip),
+  note: atRate('net_wt', trip),
   details: [
-    joinWithDots(fieldText('date', trip), trip.party_name),
-    joinWithDots(trip.material, atRate('net_wt', trip)),
-    joinWithDots(labelled('challan_no', trip), labelled('slip_no', trip)),
+    joinWithDots(dateOf(trip, context), trip.party_name),
+    joinWithDots(trip.material, tripNumbers(trip)),
   ],
 });
 
-export const billRow = (bill) => ({
-  ...linkedRow('bill', bill),
-  title: bill.party_name,
-  figure: fieldText('net', bill),
-  note: labelled('gross', bill),
+export const billRow = (bill, context) => ({
+  ...recordHead('bill', bill),
+  note: labelledUnlessZero('gross', bill),
   details: [
-    joinWithDots(bill.bill_no, fieldText('date', bill)),
+    joinWithDots(bill.bill_no, dateOf(bill, context)),
     joinWithDots(atRate('quantity', bill), labelledUnlessZero('deductions', bill)),
   ],
 });
 
-export const nonBilledTag = (invoice) =>
-  invoice.status === 'non_billed' && { label: fieldText('status', invoice) };
-
-export const invoiceRow = (invoice) => ({
-  ...linkedRow('invoice', invoice),
-  title: invoice.customer_name,
-  tags: [nonBilledTag(invoice)],
-  figure: fieldText('total', invoice),
-  note: labelledUnlessZero('paid', invoice),
-  details: [joinWithDots(invoice.invoice_no, fieldText('date', invoice)), invoice.contact],
+export const invoiceRow = (invoice, context) => ({
+  ...recordHead('invoice', invoice),
+  tags: [invoice.status === 'non_billed' && { label: fieldText('status', invoice) }],
+  details: [joinWithDots(invoice.invoice_no, dateOf(invoice, context), invoice.contact)],
 });
 
-const TRUCKS_NAMED = 2;
-
-function trucksText(trucks) {
-  const named = trucks.slice(0, TRUCKS_NAMED).join(', ');
-  return trucks.length > TRUCKS_NAMED
-    ? t('voucher.moreTrucks', { named, count: trucks.length - TRUCKS_NAMED })
-    : named;
+export function voucherRow(voucher, context) {
+  const note = joinWithDots(
+    labelledUnlessZero('tds', voucher),
+    labelledUnlessZero('diesel_deduction', voucher),
+  );
+  const line = joinWithDots(voucher.voucher_no, dateOf(voucher, context));
+  return {
+    ...recordHead('voucher', voucher),
+    tags: [
+      voucher.mode === 'cash' && { label: fieldText('mode', voucher) },
+      voucher.mismatch && { label: t('row.checkNet'), tone: 'amber' },
+    ],
+    note,
+    details: voucherDetails(voucher.trucks, { line, note, q: context?.q }),
+  };
 }
 
-export const voucherRow = (voucher) => ({
-  ...linkedRow('voucher', voucher),
-  title: voucher.payee,
-  tags: [
-    voucher.mode === 'cash' && { label: fieldText('mode', voucher) },
-    voucher.mismatch && { label: t('voucher.checkNet'), tone: 'amber' },
-  ],
-  figure: fieldText('net', voucher),
-  details: [
-    joinWithDots(voucher.voucher_no, fieldText('date', voucher), trucksText(voucher.trucks)),
-    joinWithDots(labelledUnlessZero('tds', voucher), labelledUnlessZero('diesel_deduction', voucher)) ||
-      t('voucher.noDeductions'),
-  ],
-});
-
-const fuelRow = (entry) => ({
-  title: fieldText('date', entry),
+const fuelRow = (entry, context) => ({
+  title: dateOf(entry, context),
   tags: [{ label: fieldText('mode', entry) }],
   figure: fieldText('amount', entry),
-  note: fieldText('litres', entry),
+  note: unlessZero('litres', entry),
   details: [joinWithDots(entry.reg_no, entry.pump)],
   facts: factsOf(['date', 'reg_no', 'pump', 'litres', 'amount', 'mode'], entry),
 });
@@ -105,4 +113,4 @@ const ROWS_BY_TYPE = {
   receipt: receiptRow,
 };
 
-export const recordRow = (record) => ROWS_BY_TYPE[record.type](record);
+export const recordRow = (record, context) => ROWS_BY_TYPE[record.type](record, context);

@@ -1,10 +1,11 @@
 import Card from '../../components/layout/Card';
-import RecordScreen from '../records/RecordScreen';
 import Facts from '../../components/layout/Facts';
+import { linkedRow, tripTitle } from '../../components/records/recordHeads';
 import { t } from '../../i18n/translate';
 import { billSum } from '../../utils/sums';
-import { factOf, factsOf, fieldText, joinWithDots, labelled } from '../../utils/text';
-import { atRate, linkedRow } from '../records/rows';
+import { factOf, factsOf, fieldText, isRecorded, joinWithDots, labelled } from '../../utils/text';
+import RecordScreen from '../records/RecordScreen';
+import { atRate } from '../records/rows';
 
 const headline = (bill) => ({
   lead: { ...factOf('net', bill), label: t('sum.netAmount') },
@@ -13,18 +14,28 @@ const headline = (bill) => ({
 
 const billedTripRow = (trip) => ({
   ...linkedRow('trip', trip),
-  title: joinWithDots(trip.reg_no, trip.destination),
+  title: tripTitle(trip),
   figure: fieldText('amount', trip),
-  details: [joinWithDots(fieldText('date', trip), labelled('challan_no', trip)), atRate('quantity', trip)],
+  details: [joinWithDots(fieldText('date', trip), labelled('challan_no', trip))],
+  note: atRate('quantity', trip),
 });
 
 const sections = ({ trips, trip_totals: totals }) => [
   {
     key: 'trips',
-    heading: { label: t('bill.trips', { count: totals.count }), figure: fieldText('amount', totals) },
+    heading: {
+      label: t('bill.trips', { count: totals.count }),
+      figure: trips.length > 0 && fieldText('amount', totals),
+    },
     rows: trips.length ? trips.map(billedTripRow) : [{ key: 'none', title: t('bill.noTrips'), quiet: true }],
   },
 ];
+
+const recordedFacts = (bill) =>
+  factsOf(
+    ['quantity', 'rate'].filter((field) => isRecorded(field, bill)),
+    bill,
+  );
 
 export default function BillScreen({ route }) {
   return (
@@ -37,7 +48,7 @@ export default function BillScreen({ route }) {
     >
       {(bill) => (
         <Card title={t('sum.title')}>
-          <Facts facts={[...factsOf(['quantity', 'rate'], bill), ...billSum(bill)]} />
+          <Facts facts={[...recordedFacts(bill), ...billSum(bill)]} />
         </Card>
       )}
     </RecordScreen>

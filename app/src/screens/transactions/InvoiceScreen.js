@@ -1,11 +1,12 @@
 import Card from '../../components/layout/Card';
-import RecordScreen from '../records/RecordScreen';
 import Facts from '../../components/layout/Facts';
+import { isBilledToOther } from '../../components/records/invoices';
 import { t } from '../../i18n/translate';
-import { invoicePdf } from './invoicePdf';
 import { invoiceSum } from '../../utils/sums';
-import { factOf, factsOf, fieldText, joinWithDots, labelled } from '../../utils/text';
+import { factOf, factsOf, fieldText, joinWithDots, labelled, labelledUnlessZero } from '../../utils/text';
+import RecordScreen from '../records/RecordScreen';
 import { atRate } from '../records/rows';
+import { invoicePdf } from './invoicePdf';
 
 const headline = (invoice) => ({
   lead: factOf('total', invoice),
@@ -17,7 +18,7 @@ const lineRow = (line, index) => ({
   title: line.description,
   figure: fieldText('amount', line),
   details: [joinWithDots(labelled('hsn', line), atRate('quantity', line))],
-  note: labelled('gst_rate', line),
+  note: labelledUnlessZero('gst_rate', line),
 });
 
 const sections = ({ lines }) => [
@@ -27,6 +28,16 @@ const sections = ({ lines }) => [
     rows: lines.length ? lines.map(lineRow) : [{ key: 'none', title: t('invoice.noLines'), quiet: true }],
   },
 ];
+
+function particulars(invoice) {
+  const isSameName = invoice.customer_name.trim() && !isBilledToOther(invoice);
+  const names = isSameName ? ['customer_name'] : ['customer_name', 'party_name'];
+  const fields = [...names, 'contact', 'date', 'due_date', 'status'];
+  return factsOf(
+    fields.filter((field) => invoice[field]?.trim()),
+    invoice,
+  );
+}
 
 const sum = (invoice) => (
   <Card title={t('sum.title')}>
@@ -48,7 +59,7 @@ export default function InvoiceScreen({ route }) {
     >
       {(invoice) => (
         <Card>
-          <Facts facts={factsOf(['customer_name', 'contact', 'date', 'due_date', 'status'], invoice)} />
+          <Facts facts={particulars(invoice)} />
         </Card>
       )}
     </RecordScreen>

@@ -1,37 +1,65 @@
+import { resources } from '../../api/resources';
 import Chips from '../../components/controls/Chips';
 import ListScreen from '../../components/lists/ListScreen';
+import { isBilledToOther, paymentNote } from '../../components/records/invoices';
+import { useCompany } from '../../hooks/useCompany';
 import { useListing } from '../../hooks/useListing';
+import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
-import { optionsOf } from '../../utils/text';
+import { joinWithDots, labelledUnlessZero, optionsOf, unlessZero } from '../../utils/text';
+import { countText } from '../../utils/totals';
 import { billRow, invoiceRow, tripRow, weighment } from '../records/rows';
+import TotalsLine from './TotalsLine';
 
-function weighedTripRow(trip) {
-  const row = tripRow(trip);
-  return { ...row, details: [...row.details, weighment(trip)] };
+function listedTripRow(trip, context) {
+  const row = tripRow(trip, context);
+  return {
+    ...row,
+    details: [...row.details, joinWithDots(weighment(trip), labelledUnlessZero('advance', trip))],
+  };
+}
+
+function listedInvoiceRow(invoice, context) {
+  const row = invoiceRow(invoice, context);
+  const party = isBilledToOther(invoice) && invoice.party_name;
+  return { ...row, ...paymentNote(invoice, context.today), details: [...row.details, party] };
 }
 
 const LISTS = {
-  trips: { toRow: weighedTripRow, statuses: ['', 'no_voucher'] },
+  trips: { toRow: listedTripRow, statuses: ['', 'no_voucher'] },
   bills: { toRow: billRow },
-  invoices: { toRow: invoiceRow, statuses: ['billed', 'non_billed', ''] },
+  invoices: { toRow: listedInvoiceRow, statuses: ['billed', 'non_billed', ''] },
 };
 
+/** The trips, bills or invoices list, under a line of its totals. */
 export default function RecordList({ name, title, switcher }) {
+  const { company } = useCompany();
   const list = useListing(name);
+  const { layout, params, query } = list;
+  const totalsQuery = useScreenResource(resources.listTotals(company.id, name, params));
+  const totals = query.body?.items.length > 0 && totalsQuery.body?.totals;
   const { toRow, statuses } = LISTS[name];
+
   return (
     <ListScreen
       listing={list}
+      others={[totalsQuery]}
       title={title}
       switcher={switcher}
       hint={t(`search.${name}`)}
+      runningTotal={totals && joinWithDots(unlessZero(layout.lead, totals), countText(layout, totals))}
+      aboveRows={
+        totals && (
+          <TotalsLine layout={layout} totals={totals} outdated={query.outdated || totalsQuery.outdated} />
+        )
+      }
       sections={({ items }) => [{ key: name, rows: items, toRow }]}
     >
       {statuses && (
         <Chips
           label={t('parameter.status')}
           options={optionsOf('parameter.status', statuses)}
-          value={list.params.status ?? ''}
+          value={params.status ?? ''}
           onChange={(status) => list.setParams({ status })}
         />
       )}
