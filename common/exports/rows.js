@@ -27,9 +27,18 @@ export function groupName(layout, group, range, t) {
   return `${group.label} (${t('export.only')} ${formatRange({ from, to })})`;
 }
 
+/** Whether `totals` are of unpaid trips that all lack a hire, so that what is to pay is unknown and not zero. */
+export const knowsNoHire = (totals) =>
+  totals.trips_without_hire > 0 && totals.trips_without_hire === totals.trips;
+
 /** The columns that `totals` has a figure for. */
-export const totalledColumns = (columns, totals) =>
-  columns.filter(({ key, isFigure, ofGroup }) => isFigure && !ofGroup && totals[key] !== undefined);
+export function totalledColumns(columns, totals) {
+  const unknown = knowsNoHire(totals) ? ['hire', 'to_pay'] : [];
+  return columns.filter(
+    ({ key, isFigure, ofGroup }) =>
+      isFigure && !ofGroup && totals[key] !== undefined && !unknown.includes(key),
+  );
+}
 
 /** Whether a voucher or a payee had TDS deducted with no PAN to report it under, in books that record PANs. */
 export const lacksPan = (row, recordsPans) => recordsPans && row.pan === null && !isZero(row.tds);

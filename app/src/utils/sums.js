@@ -45,6 +45,7 @@ export function invoiceSum(invoice, options) {
   const taxes = [...(withinState ? ['cgst', 'sgst'] : []), ...(charged('igst') ? ['igst'] : [])];
   return [
     ...factsOf(['taxable', ...taxes], invoice, options),
+    ...(charged('round_off') ? factsOf(['round_off'], invoice, options) : []),
     ...result(invoice, 'total', column('total').title, options),
   ];
 }

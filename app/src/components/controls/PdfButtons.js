@@ -7,7 +7,7 @@ import { toast } from '../../services/toast';
 import ActionButton from './ActionButton';
 
 /** Share and Print for the record in `query`, which `buildPdf` lays out. */
-export default function PdfButtons({ query, paper, buildPdf = paper, shareLabel }) {
+export default function PdfButtons({ query, buildPdf, shareLabel }) {
   const task = useTask();
 
   function start(name, deliver) {

@@ -1,15 +1,27 @@
+import { monthRange } from '../../../../common/ranges';
+import { foldText } from '../../../../common/text';
 import Card from '../../components/layout/Card';
 import RecordScreen from '../records/RecordScreen';
 import Facts from '../../components/layout/Facts';
 import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
-import { factOf, factsOf } from '../../utils/text';
+import { factOf, factsOf, isRecorded } from '../../utils/text';
 import { recordLink } from '../records/rows';
+import { payeeLink } from '../vouchers/links';
 
 const headline = (trip) => ({
   lead: factOf('freight', trip),
   figures: factsOf(['date', 'reg_no', 'advance'], trip),
 });
+
+/** Only a hired truck's trip has these. */
+function hireFacts(trip, open) {
+  const page = payeeLink({ key: trip.owner_key, label: trip.owner }, monthRange(trip.date));
+  return [
+    foldText(trip.owner ?? '') && { ...factOf('owner', trip), onPress: open(page) },
+    isRecorded('hire', trip) && factOf('hire', trip),
+  ].filter(Boolean);
+}
 
 export default function TripScreen({ route }) {
   const open = useOpen();
@@ -23,7 +35,7 @@ export default function TripScreen({ route }) {
       {(trip) => (
         <>
           <Card>
-            <Facts facts={[link(trip, 'bill'), link(trip, 'voucher')]} />
+            <Facts facts={[link(trip, 'bill'), link(trip, 'voucher'), ...hireFacts(trip, open)]} />
           </Card>
           <Card>
             <Facts

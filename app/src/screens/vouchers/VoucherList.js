@@ -1,49 +1,53 @@
-import Chips from '../../components/controls/Chips';
 import ListScreen from '../../components/lists/ListScreen';
 import { useListing } from '../../hooks/useListing';
-import { oneOf, useRouteParams } from '../../hooks/useRouteParams';
+import { useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
-import { optionsOf } from '../../utils/text';
 import { voucherRow } from '../records/rows';
+import DieselRecoveryReport from '../reports/owners/DieselRecoveryReport';
+import UnpaidTripsReport from '../reports/owners/UnpaidTripsReport';
 import { summaryRow, voucherCard } from './layouts';
-import VoucherFilters from './VoucherFilters';
+import { isWholePayee, payeeLink } from './links';
+import VoucherViews, { viewOf } from './VoucherViews';
 
-const SUMMARIES = ['payee', 'month', 'quarter'];
+function Vouchers({ report: list, ...screen }) {
+  const [{ label }] = useRouteParams();
+  const { by, ...params } = list.params;
 
-/** Vouchers as a list or a summary. */
-export default function VoucherList({ switcher, title }) {
-  const [routeParams] = useRouteParams();
-  const by = oneOf(SUMMARIES, routeParams.by);
-  const list = useListing(by ? 'vouchers/summary' : 'vouchers');
-  const { mode = '', has = '', payee } = list.params;
+  function linkOf(line) {
+    const behind = (narrowing) => ['vouchers', { ...params, sort: '', ...narrowing }];
+    if (by !== 'payee') return behind({ from: line.from, to: line.to, label });
+    if (isWholePayee(line, list)) return payeeLink(line, list.period.range);
+    return behind({ payee: line.key, label: line.label });
+  }
 
-  const behind = (summary) => ({
-    ...list.params,
-    by: '',
-    ...(by === 'payee'
-      ? { payee: summary.key, payeeName: summary.label }
-      : { from: summary.from, to: summary.to, payeeName: routeParams.payeeName }),
-  });
-  const toRow = by ? (summary) => summaryRow(summary, ['vouchers', behind(summary)]) : voucherRow;
-  const views = ['', ...SUMMARIES].filter((view) => !payee || view !== 'payee');
-
+  const toRow = by ? (line) => summaryRow(line, linkOf(line)) : voucherRow;
   return (
     <ListScreen
       listing={list}
-      title={title}
-      switcher={switcher}
-      card={(totals) => voucherCard(list.layout, totals)}
+      card={voucherCard}
       hint={t('search.vouchers')}
       sections={({ items }) => [{ key: 'vouchers', rows: items, toRow }]}
-    >
-      <Chips
-        label={t('voucher.view')}
-        options={optionsOf('voucher.by', views)}
-        value={by}
-        onChange={(value) => list.setParams({ by: value })}
-      >
-        <VoucherFilters filters={{ mode, has }} onChange={list.setParams} />
-      </Chips>
-    </ListScreen>
+      {...screen}
+    />
+  );
+}
+
+const SCREENS = {
+  list: { name: 'vouchers', Component: Vouchers },
+  payees: { name: 'vouchers/summary', Component: Vouchers },
+  periods: { name: 'vouchers/summary', Component: Vouchers },
+  toPay: { name: 'unpaid-trips', Component: UnpaidTripsReport },
+  diesel: { name: 'diesel-recovery', Component: DieselRecoveryReport },
+};
+
+/** Vouchers as a list or a summary, and beside them what is still to settle with truck owners. */
+export default function VoucherList({ switcher, title }) {
+  const [params] = useRouteParams();
+  const { name, Component } = SCREENS[viewOf(params)];
+  const listing = useListing(name);
+  return (
+    <Component report={listing} title={title} switcher={switcher}>
+      <VoucherViews />
+    </Component>
   );
 }

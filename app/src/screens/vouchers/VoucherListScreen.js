@@ -4,6 +4,6 @@ import VoucherList from './VoucherList';
 
 /** The vouchers behind a figure, on top of the screen that shows the figure. */
 export default function VoucherListScreen() {
-  const [{ payeeName }] = useRouteParams();
-  return <VoucherList title={payeeName ?? t('list.vouchers')} />;
+  const [{ label }] = useRouteParams();
+  return <VoucherList title={label ?? t('list.vouchers')} />;
 }

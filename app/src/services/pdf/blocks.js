@@ -34,7 +34,9 @@ export function letterhead(company, title) {
     company.gstin && t('pdf.gstin', { gstin: company.gstin }),
     company.pan && t('pdf.pan', { pan: company.pan }),
   );
-  const details = [company.address.trim().replace(/,?\s*\n\s*/g, ', '), contacts, registrations].filter(Boolean).join('\n');
+  const details = [company.address.trim().replace(/,?\s*\n\s*/g, ', '), contacts, registrations]
+    .filter(Boolean)
+    .join('\n');
 
   function layOut(width) {
     const left = width * COMPANY_SHARE;

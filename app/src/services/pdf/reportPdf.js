@@ -1,5 +1,6 @@
 import { exportFileName } from '../../../../common/exports/fileName';
 import { headingOf } from '../../../../common/exports/heading';
+import { totalledColumns } from '../../../../common/exports/rows';
 import { layoutOf } from '../../../../common/reports/layout';
 import { t } from '../../i18n/translate';
 import { joinWithDots } from '../../utils/text';
@@ -23,7 +24,7 @@ export function reportPdf({ body: report, fetchedAt }) {
     fetchedAt,
     blocks: [
       factStrip(facts),
-      factStrip(printedFacts([layout.lead, ...otherFigures], totals)),
+      factStrip(printedFacts(totalledColumns([layout.lead, ...otherFigures], totals), totals)),
       ...notes.map((note) => paragraph(note, { isMuted: true })),
       reportTable(layout, report),
     ],

@@ -3,12 +3,15 @@ import { t } from '../../i18n/translate';
 import { belongingTo, betweenBalances, factsInLine, noteRow, recordRow, totalRow, unlessZero } from './rows';
 import { table } from './table';
 
-/** What a spreadsheet repeats down a column, a PDF says once, in a heading or a note. */
+/**
+ * What a spreadsheet repeats down a column, a PDF says once, in a heading or a note. The lead figure shows
+ * even a zero, except that "₹0.00 to pay" would tell an owner whose trips have no hire that nothing is due.
+ */
 function printedColumns({ columns, group, lead, isFolded }) {
   const isSaidOnce = (column) => column === group || column.ofGroup || column.key === 'mismatch';
   return columns
     .filter((column) => isFolded || !isSaidOnce(column))
-    .map((column) => ({ ...column, showsZero: column.key === lead.key }));
+    .map((column) => ({ ...column, showsZero: column.key === lead.key && lead.key !== 'to_pay' }));
 }
 
 function printedRows(columns, row, scope) {

@@ -1,0 +1,81 @@
+import { formatDeduction, isNegative } from '../../../../../common/format';
+import AppText from '../../../components/layout/AppText';
+import { t } from '../../../i18n/translate';
+import {
+  factOf,
+  factsOf,
+  fieldText,
+  isRecorded,
+  joinWithDots,
+  labelled,
+  labelledUnlessZero,
+  unlessZero,
+} from '../../../utils/text';
+import { isWholePayee, payeeLink } from '../../vouchers/links';
+import RunningBalanceReport from '../balances/RunningBalanceReport';
+import Report from '../Report';
+
+const card = (totals) => ({
+  figures: [
+    { ...factOf('signed_opening', totals), label: t('owners.broughtForward') },
+    ...factsOf(['given', 'deducted'], totals),
+  ],
+  more: [],
+});
+
+const movements = (totals) =>
+  joinWithDots(labelledUnlessZero('given', totals), labelledUnlessZero('deducted', totals));
+
+const ENTRIES = {
+  fuel: (entry) => ({
+    title: joinWithDots(entry.reg_no, entry.pump),
+    figure: fieldText('given', entry),
+    details: [joinWithDots(fieldText('date', entry), unlessZero('litres', entry))],
+  }),
+  voucher: (voucher) => ({
+    title: t('record.voucher', { number: voucher.voucher_no }),
+    figure: formatDeduction(voucher.deducted),
+    details: [fieldText('date', voucher)],
+  }),
+};
+
+const entryRow = (entry) => ({
+  ...ENTRIES[entry.type](entry),
+  tags: [],
+  note: labelled('signed_balance', entry),
+});
+
+const monthHeading = ({ totals }) => ({ figure: '', note: movements(totals) });
+
+/** Diesel given against diesel deducted: a line for each owner, or one owner's entries. */
+export default function DieselRecoveryReport(props) {
+  const { report } = props;
+  const footer = <AppText variant="small">{t('owners.howKnown')}</AppText>;
+  if (report.params.drill) {
+    return (
+      <RunningBalanceReport
+        card={card}
+        heading={monthHeading}
+        row={entryRow}
+        hint={t('owners.searchEntries')}
+        footer={footer}
+        {...props}
+      />
+    );
+  }
+
+  const ownerRow = (owner) => ({
+    tags: [isNegative(owner.closing) && { label: t('owners.overDeducted') }],
+    details: [
+      isRecorded('signed_opening', owner) &&
+        `${t('owners.broughtForward')} ${fieldText('signed_opening', owner)}`,
+    ],
+    note: movements(owner),
+    ...(isWholePayee(owner, report) && {
+      opens: payeeLink({ key: owner.payee, label: owner.label }, report.period.range),
+    }),
+  });
+  return (
+    <Report card={card} summaryRow={ownerRow} allClear={t('owners.noDiesel')} footer={footer} {...props} />
+  );
+}
