@@ -7,6 +7,8 @@ import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
 import { joinWithDots } from '../../utils/text';
 import ExportButton from '../controls/ExportButton';
+import FilterButton from '../controls/filters/FilterButton';
+import FilterChips from '../controls/filters/FilterChips';
 import SearchRow from '../controls/SearchRow';
 import AppText from '../layout/AppText';
 import DataScreen from '../layout/DataScreen';
@@ -23,7 +25,8 @@ const withContext = (sections, context) =>
 
 /**
  * Any list or report. `sections(body)` lays out its rows and `card(totals)` its dark card. From the top
- * come `switcher`, the card, the search box, `children`, `aboveRows` and the rows. Other props are DataScreen's.
+ * come `switcher`, the card, the search box, `children`, `aboveRows` and the rows.
+ * `ownFilters` names the parameters that `children` show, which need no chip. Other props are DataScreen's.
  */
 export default function ListScreen({
   listing,
@@ -33,6 +36,7 @@ export default function ListScreen({
   card,
   hint,
   allClear,
+  ownFilters,
   aboveRows,
   sections,
   children,
@@ -40,15 +44,13 @@ export default function ListScreen({
 }) {
   const { today } = useCompany();
   const open = useOpen();
-  const { name, layout, resource, params, query, search, period, setParams } = listing;
+  const { name, layout, resource, params, query, search, period } = listing;
   const { body, outdated } = query;
   const byNumber = useNumberMatches(search.q, query);
   const context = { range: period?.range, q: search.q, today };
   const isEmpty = body && hasNoRows(body);
 
   const totals = card && (body ? card(body.totals) : { lead: { label: t('state.totals'), value: DASH } });
-  const inForce = layout.filters.filter((filter) => filter.kind === 'choice' && params[filter.name]);
-  const clearFilters = () => setParams(Object.fromEntries(inForce.map((filter) => [filter.name, ''])));
 
   return (
     <DataScreen
@@ -67,8 +69,11 @@ export default function ListScreen({
     >
       {switcher}
       {totals && <TotalsCard {...totals} outdated={outdated} />}
-      <SearchRow search={search} hint={hint} period={period} />
+      <SearchRow search={search} hint={hint} period={period}>
+        <FilterButton listing={listing} />
+      </SearchRow>
       {children}
+      <FilterChips listing={listing} except={ownFilters} />
       {byNumber.records.length > 0 && <NumberMatches records={byNumber.records} context={context} />}
       {params.match === 'loose' && body && !isEmpty && (
         <AppText variant="small" role="status">
@@ -82,7 +87,7 @@ export default function ListScreen({
           latestDate={body.latest_date}
           search={search}
           onFind={open(['find', { q: search.q }])}
-          clearFilter={inForce.length > 0 && clearFilters}
+          clearFilter={listing.narrowedBy.length > 0 && listing.clearFilters}
           period={period}
           allClear={allClear}
         />

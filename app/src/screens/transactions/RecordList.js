@@ -25,11 +25,7 @@ function listedInvoiceRow(invoice, context) {
   return { ...row, ...paymentNote(invoice, context.today), details: [...row.details, party] };
 }
 
-const LISTS = {
-  trips: { toRow: listedTripRow, statuses: ['', 'no_voucher'] },
-  bills: { toRow: billRow },
-  invoices: { toRow: listedInvoiceRow, statuses: ['billed', 'non_billed', ''] },
-};
+const ROWS = { trips: listedTripRow, bills: billRow, invoices: listedInvoiceRow };
 
 /** The trips, bills or invoices list, under a line of its totals. */
 export default function RecordList({ name, title, switcher }) {
@@ -38,7 +34,7 @@ export default function RecordList({ name, title, switcher }) {
   const { layout, params, query } = list;
   const totalsQuery = useScreenResource(resources.listTotals(company.id, name, params));
   const totals = query.body?.items.length > 0 && totalsQuery.body?.totals;
-  const { toRow, statuses } = LISTS[name];
+  const hasStatusChips = name === 'invoices';
 
   return (
     <ListScreen
@@ -53,12 +49,13 @@ export default function RecordList({ name, title, switcher }) {
           <TotalsLine layout={layout} totals={totals} outdated={query.outdated || totalsQuery.outdated} />
         )
       }
-      sections={({ items }) => [{ key: name, rows: items, toRow }]}
+      ownFilters={hasStatusChips ? ['status'] : []}
+      sections={({ items }) => [{ key: name, rows: items, toRow: ROWS[name] }]}
     >
-      {statuses && (
+      {hasStatusChips && (
         <Chips
           label={t('parameter.status')}
-          options={optionsOf('parameter.status', statuses)}
+          options={optionsOf('parameter.status', ['billed', 'non_billed', ''])}
           value={params.status ?? ''}
           onChange={(status) => list.setParams({ status })}
         />
