@@ -108,6 +108,16 @@ test('a period with nothing wrong says what was checked', async () => {
   await phone.see(/The lower limit for other expenses is not checked\.$/);
 });
 
+test('when this year is clean, the dashboard still leads to another year’s findings', async () => {
+  const books = await stage.books();
+  await books.voucher({ date: '2026-03-31', net: 14900 });
+  const phone = await stage.open(books);
+  await phone.tap('Check the books');
+  await phone.seeTotals({ 'To look at': '0' });
+  await phone.pickRange('Last financial year');
+  await phone.seeRows(/31 Mar 2026 Net ₹100 over$/);
+});
+
 test('a check with many findings shows the first few, and opens them all', async () => {
   const books = await stage.books();
   for (let number = 1; number <= 60; number++) await books.voucher({ payee: `Payee ${number}`, net: 14900 });

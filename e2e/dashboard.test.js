@@ -155,12 +155,17 @@ test('a row with nothing to say is left out, and books with no hire never have â
   const books = await stage.books();
   await books.invoice();
   const phone = await stage.open(books);
+  await phone.see('Check the books');
   await phone.page.waitForLoadState('networkidle');
   await phone.seeNo('Needs attention');
 
   await books.trip({ freight: 0, owner: 'Patil Transport' });
   await phone.tap('Refresh');
-  await phone.seeRows(/^Not yet billed 1 trip$/, /^To pay truck owners 1 trip, 1 without a hire$/);
+  await phone.seeRows(
+    /^Not yet billed 1 trip$/,
+    /^To pay truck owners 1 trip, 1 without a hire$/,
+    /^Check the books$/,
+  );
 });
 
 test('the rows are asked for after the eight figures, never delay them, and say when they fail', async () => {

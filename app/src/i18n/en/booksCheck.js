@@ -1,5 +1,6 @@
 export const booksCheck = {
   'checks.title': 'Books check',
+  'checks.open': 'Check the books',
   'checks.toLookAt': 'To look at',
   'checks.passed': 'Checks passed',
   'checks.passedOf': '{passed} of {all}',

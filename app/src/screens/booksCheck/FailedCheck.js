@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatNumber } from '../../../../common/format';
 import { resources } from '../../api/resources';
 import GroupHeading from '../../components/lists/GroupHeading';
@@ -7,7 +7,7 @@ import Callout from '../../components/states/Callout';
 import { useCompany } from '../../hooks/useCompany';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
-import { layout } from '../../theme/layout';
+import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { staleText } from '../../utils/failureText';
 import { checkAdvice, checkTitle } from './checkText';
@@ -26,7 +26,10 @@ export default function FailedCheck({ check, count, period, after }) {
   };
 
   return (
-    <View testID={`check:${check}`} style={(after.outdated || query.outdated) && layout.dimmed}>
+    <View
+      testID={`check:${check}`}
+      style={[styles.check, (after.outdated || query.outdated) && styles.outdated]}
+    >
       <GroupHeading label={checkTitle(check)} figure={formatNumber(count)} note={checkAdvice(check)} />
       {query.error && <Callout tone="red" message={staleText(query.fetchedAt)} />}
       {rows && <RowCard rows={query.body.next_page ? [...rows, showAll] : rows} />}
@@ -34,3 +37,8 @@ export default function FailedCheck({ check, count, period, after }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  check: { gap: space.close, paddingTop: space.tight },
+  outdated: { ...layout.dimmed, pointerEvents: 'none' },
+});

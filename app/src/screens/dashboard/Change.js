@@ -3,6 +3,7 @@ import AppText from '../../components/layout/AppText';
 import Icon from '../../components/layout/Icon';
 import { t } from '../../i18n/translate';
 import { layout } from '../../theme/layout';
+import { type } from '../../theme/type';
 import { changeOf } from './figures';
 
 /** How a figure compares with the `earlier` dashboard's. It has no colour: more fuel is not good or bad in itself. */
@@ -13,8 +14,8 @@ export default function Change({ field, earlier, dashboard, color }) {
   return (
     <View testID={`change:${field}`} style={styles.change}>
       {direction !== 'same' && (
-        <View role="img" aria-label={t(`change.${direction}`)}>
-          <Icon name={`arrow-${direction}`} size={13} color={color} />
+        <View role="img" aria-label={t(`change.${direction}`)} style={styles.arrow}>
+          <Icon name={`arrow-${direction}`} size={type.small.fontSize} color={color} />
         </View>
       )}
       <AppText variant="small" color={color} style={layout.shrink}>
@@ -24,4 +25,7 @@ export default function Change({ field, earlier, dashboard, color }) {
   );
 }
 
-const styles = StyleSheet.create({ change: { ...layout.row, gap: 2, maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  change: { flexDirection: 'row', gap: 2, maxWidth: '100%' },
+  arrow: { paddingTop: 2, marginLeft: -2 },
+});

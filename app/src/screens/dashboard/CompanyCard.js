@@ -9,6 +9,7 @@ import { useSources } from '../../hooks/useSources';
 import { plural, t } from '../../i18n/translate';
 import { BORDER_WIDTH, layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
+import { textWidth, type } from '../../theme/type';
 import { rangeText, recentMoment } from '../../utils/dateText';
 import { staleText } from '../../utils/failureText';
 import { joinWithDots } from '../../utils/text';
@@ -19,6 +20,32 @@ import { useComparison } from './useComparison';
 
 const COUNTS = ['trip_count', 'trucks_used', 'drivers', 'fuel_entry_count'];
 const AMOUNTS = ['fuel_spend', 'voucher_total', 'bill_total'];
+
+const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+
+/** Three columns where they fit in `width`, and otherwise a line each. */
+function Amounts({ dashboard, width }) {
+  const amounts = AMOUNTS.map((field) => ({
+    label: t(`dashboard.${field}`),
+    value: figureText(field, dashboard),
+  }));
+  const widths = amounts.map(({ label, value }) =>
+    Math.max(textWidth(type.small, label), textWidth(type.label, value)),
+  );
+  const inColumns = widths.reduce((sum, each) => sum + each) + 2 * space.gap <= width;
+  return (
+    <View style={inColumns ? styles.columns : styles.lines}>
+      {amounts.map(({ label, value }) => (
+        <View key={label} style={!inColumns && layout.spread}>
+          <AppText variant="small">{label}</AppText>
+          <AppText variant="label" color={palette.text} style={!inColumns && layout.amount}>
+            {value}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 function Freshness({ company, query }) {
   const sources = useSources(company.id);
@@ -63,18 +90,11 @@ export default function CompanyCard({ company, query, range, hasOwnDates, share,
           <Change field="trip_income" earlier={earlier} dashboard={dashboard} />
         </View>
         <View style={[styles.bar, { width: `${share * 100}%` }]} />
-        <View style={layout.spread}>
-          {AMOUNTS.map((field) => (
-            <View key={field}>
-              <AppText variant="small">{t(`dashboard.${field}`)}</AppText>
-              <AppText variant="strong">{figureText(field, dashboard)}</AppText>
-            </View>
-          ))}
-        </View>
+        <Amounts dashboard={dashboard} width={width} />
         <View style={styles.foot}>
           {dashboard && (
             <AppText variant="small" color={palette.text}>
-              {joinWithDots(...COUNTS.map((field) => plural(`compare.${field}`, dashboard[field])))}
+              {joinWithDots(...COUNTS.map((field) => unbroken(plural(`compare.${field}`, dashboard[field]))))}
             </AppText>
           )}
           <Freshness company={company} query={query} />
@@ -90,5 +110,7 @@ const styles = StyleSheet.create({
   content: { padding: space.wide, gap: 6 },
   income: { ...layout.spread, alignItems: 'flex-end' },
   bar: { height: 3, borderRadius: 2, backgroundColor: palette.accent },
+  columns: { flexDirection: 'row', justifyContent: 'space-between' },
+  lines: { gap: space.tight },
   foot: { gap: 2, paddingTop: 6, borderTopWidth: 1, borderColor: palette.border },
 });

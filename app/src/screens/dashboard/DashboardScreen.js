@@ -1,23 +1,20 @@
 import { resources } from '../../api/resources';
 import DataScreen from '../../components/layout/DataScreen';
-import RowCard from '../../components/lists/RowCard';
 import { LatestRecordCard, NoRecordsCard } from '../../components/states/EmptyCard';
 import { useCompany } from '../../hooks/useCompany';
-import { periodParamsIn, usePeriod } from '../../hooks/usePeriod';
-import { useRouteParams } from '../../hooks/useRouteParams';
+import { usePeriod } from '../../hooks/usePeriod';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { useSources } from '../../hooks/useSources';
-import { t } from '../../i18n/translate';
 import { booksSavedText } from './booksSavedText';
 import NeedsAttention from './NeedsAttention';
+import OtherScreens from './OtherScreens';
 import PeriodPicker from './PeriodPicker';
 import Tiles from './Tiles';
 import TripChart from './TripChart';
 import { useComparison } from './useComparison';
 
 export default function DashboardScreen() {
-  const { company, companies } = useCompany();
-  const [params] = useRouteParams();
+  const { company } = useCompany();
   const period = usePeriod();
   const query = useScreenResource(resources.dashboard(company.id, period.range));
   const comparison = useComparison(company.id, period.range, query);
@@ -36,11 +33,7 @@ export default function DashboardScreen() {
           <TripChart months={dashboard.trips_by_month} />
         </>
       )}
-      {companies.length > 1 && (
-        <RowCard
-          rows={[{ key: 'compare', title: t('compare.title'), opens: ['compare', periodParamsIn(params)] }]}
-        />
-      )}
+      <OtherScreens hasRecords={dashboard?.has_records} thisYear={period.presets.thisYear} />
     </DataScreen>
   );
 }

@@ -5,9 +5,9 @@ import FittedFigure from '../../components/layout/FittedFigure';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
-import { layout, radius, space } from '../../theme/layout';
+import { BORDER_WIDTH, layout, radius, space, TOUCH_SIZE } from '../../theme/layout';
 import { palette } from '../../theme/palette';
-import { fittedSize, type } from '../../theme/type';
+import { fittedSize, textWidth, type } from '../../theme/type';
 import Change from './Change';
 import { figureText, linkBehind } from './figures';
 
@@ -16,7 +16,7 @@ const PAIRS = [
   ['voucher_total', 'bill_total'],
   ['trucks_used', 'drivers'],
 ];
-const CARD_INSET = 2 * (space.wide + 1);
+const CARD_INSET = 2 * (space.wide + BORDER_WIDTH);
 
 /** One figure. With a `leadColor` it is on the dark card. `width` is the room for its text. */
 function Tile({ field, dashboard, comparison, range, width, leadColor, style }) {
@@ -40,6 +40,35 @@ function Tile({ field, dashboard, comparison, range, width, leadColor, style }) 
         <Change field={field} earlier={comparison.earlier} dashboard={dashboard} color={quietColor} />
       )}
     </Tappable>
+  );
+}
+
+/** Trip income and trips on the dark card, side by side unless the income would have to shrink too far. */
+function LeadTiles({ width, ...tile }) {
+  const tripsWidth = textWidth(type.lead, figureText('trip_count', tile.dashboard));
+  const leftOver = width - Math.max(TOUCH_SIZE, tripsWidth) - space.gap;
+  const income = figureText('trip_income', tile.dashboard);
+  const sideBySide = fittedSize(type.lead, income, leftOver) >= type.title.fontSize;
+  const incomeWidth = sideBySide ? leftOver : width;
+  // The count is never drawn larger than the income.
+  const scale = fittedSize(type.lead, income, incomeWidth) / type.lead.fontSize;
+  return (
+    <View style={[styles.darkCard, sideBySide && styles.sideBySide]}>
+      <Tile
+        field="trip_income"
+        leadColor={palette.lead}
+        width={incomeWidth}
+        style={sideBySide ? layout.fill : styles.stacked}
+        {...tile}
+      />
+      <Tile
+        field="trip_count"
+        leadColor={palette.onDark}
+        width={scale * tripsWidth}
+        style={sideBySide ? styles.atRight : styles.stacked}
+        {...tile}
+      />
+    </View>
   );
 }
 
@@ -74,22 +103,7 @@ export default function Tiles({ query, comparison, range }) {
       aria-busy={query.outdated}
       style={[styles.tiles, query.outdated && styles.outdated]}
     >
-      <View style={styles.darkCard}>
-        <Tile
-          field="trip_income"
-          leadColor={palette.lead}
-          width={width - CARD_INSET}
-          style={styles.income}
-          {...tile}
-        />
-        <Tile
-          field="trip_count"
-          leadColor={palette.onDark}
-          width={width - CARD_INSET}
-          style={styles.trips}
-          {...tile}
-        />
-      </View>
+      <LeadTiles width={width - CARD_INSET} {...tile} />
       {PAIRS.map((fields) => (
         <TilePair key={fields[0]} fields={fields} width={width} {...tile} />
       ))}
@@ -106,15 +120,13 @@ const styles = StyleSheet.create({
   tile: { justifyContent: 'flex-start', gap: 2, maxWidth: '100%' },
   figure: { gap: 2, maxWidth: '100%' },
   darkCard: {
-    ...layout.spread,
     ...padding,
-    alignItems: 'flex-start',
-    rowGap: space.gap,
+    gap: space.gap,
     borderRadius: radius.totals,
     backgroundColor: palette.dark,
   },
-  income: { flexGrow: 1 },
-  trips: { alignItems: 'flex-end' },
+  stacked: { alignItems: 'flex-start' },
+  atRight: { alignItems: 'flex-end' },
   card: { ...layout.card, ...padding },
   halfCard: { ...layout.card, ...padding, flex: 1 },
 });
