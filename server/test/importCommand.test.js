@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { symlink, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
@@ -103,6 +104,16 @@ describe('importing by command', () => {
     await fails('source remove Asked Petrol.csv', /Its sources are: Diesel.csv/);
     assert.match(await succeeds('source remove Asked Diesel.csv'), /2 removed/);
     assert.equal((await company.dashboard()).fuel_spend, '0.00');
+  });
+
+  it('takes a file that is typed in another case for the same source', async () => {
+    const company = await newCompany('Typed');
+    const [file, typed] = ['May.csv', 'may.CSV'].map((name) => path.join(operator.folder, name));
+    await writeFile(file, plainRegister(2));
+    // Where case matters to the file system, a link stands in for the second spelling.
+    if (!existsSync(typed)) await symlink(file, typed);
+    await succeeds(company.importing(typed));
+    assert.match(await succeeds('source list Typed'), /^May\.csv +2 records/);
   });
 
   it('writes a template that imports with no options, and overwrites no file', async () => {

@@ -1,3 +1,4 @@
+import { realpath } from 'node:fs/promises';
 import path from 'node:path';
 import { readSource } from '../import/read/index.js';
 import { saveSources } from '../import/store/save.js';
@@ -9,8 +10,16 @@ import { print } from './output.js';
 import { printOutcome, printReading } from './summary.js';
 import { terminal } from './terminal.js';
 
-function sourceNames(files, givenName) {
-  if (givenName === undefined) return files.map((file) => path.basename(file));
+// Windows and macOS open Trips.xlsx as trips.xlsx too, which must not make it a second source.
+async function nameOnDisk(file) {
+  const typed = path.basename(file);
+  // Reading a file that is not there gives the better error.
+  const real = path.basename(await realpath(file).catch(() => file));
+  return real.toLowerCase() === typed.toLowerCase() ? real : typed;
+}
+
+async function sourceNames(files, givenName) {
+  if (givenName === undefined) return Promise.all(files.map(nameOnDisk));
   if (files.length > 1) throw new Error('--name names one file. Import the files one at a time.');
   if (!givenName.trim()) throw new Error('--name must not be blank.');
   return [givenName.trim()];
@@ -35,7 +44,7 @@ function refuseUnusedOptions(sources) {
 }
 
 export async function importCommand(settings, files, { company: idOrName, name, dryRun, keep, ...options }) {
-  const names = sourceNames(files, name);
+  const names = await sourceNames(files, name);
   await withDatabase(settings, async (db) => {
     const company = await db.write((trx) => requireRealCompany(trx, idOrName));
     const sources = [];

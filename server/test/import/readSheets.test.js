@@ -124,7 +124,7 @@ describe('the sheets of a workbook', () => {
 
   test('fail it when one is named for a kind and lacks a field, until it is left out', async () => {
     const lacking = book({ Trips: TRIPS, Bills: RATES });
-    await assertRefused(read('Book.xlsx', lacking), /sheet "Bills".* has no column for bill_no/);
+    await assertRefused(read('Book.xlsx', lacking), /sheet "Bills".* has no column for date/);
     const { answers: remembered } = await read('Book.xlsx', lacking, { ask: answering('leave-out') });
     assert.deepEqual(kindsOf(await read('Book.xlsx', lacking, { remembered })), { Trips: 'trips' });
   });

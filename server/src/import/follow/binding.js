@@ -35,7 +35,8 @@ export async function companyOfFolder(trx, { folder, isPresent }) {
   const bound = (await listAllCompanies(trx)).find(({ id }) => id === boundId);
   if (!bound && !isPresent) throw new Error(`There is no folder ${folder}.`);
 
-  const company = bound ?? (await companyCalled(trx, path.basename(folder)));
+  // The top of a drive, such as E:\, has no name of its own.
+  const company = bound ?? (await companyCalled(trx, path.basename(folder) || folder));
   await bindFolder(trx, folder, company.id);
   return company;
 }

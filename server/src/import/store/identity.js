@@ -12,13 +12,17 @@ const KNOWN_BY = {
   vouchers: { numbers: ['voucher_no'], others: ['date', 'payee'] },
 };
 
+// How a column with the format of an amount saves 1007 in a CSV: "1,007" or "1007.00".
+const FORMATTED_AS_AMOUNT = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.0+)?$/;
+
 /**
  * One spelling for "PV-012", "pv 12" and "PV12", since a spreadsheet drops leading zeros when it saves
  * a copy. Groups of digits stay apart, so 1/23 is not 12/3. It is empty for no number, which exports and
  * formulas also write as 0.
  */
 export function numberKey(number) {
-  const parts = foldText(number).match(/[\p{L}\p{M}]+|[1-9]\d*|0(?!\d)/gu) ?? [];
+  const text = foldText(number).replace(FORMATTED_AS_AMOUNT, (_, whole) => whole.replaceAll(',', ''));
+  const parts = text.match(/[\p{L}\p{M}]+|[1-9]\d*|0(?!\d)/gu) ?? [];
   const key = parts.join(' ');
   return key === '0' ? '' : key;
 }
