@@ -47,7 +47,13 @@ export default function GroupHeading({
             {name}
           </AppText>
           {actions.map((action) => (
-            <IconButton key={action.icon} size={17} {...action} />
+            <IconButton
+              key={action.icon}
+              size={17}
+              icon={action.icon}
+              label={action.label}
+              onPress={action.onPress}
+            />
           ))}
         </View>
         <Subtotal name={name} figure={figure} opens={opens} />

@@ -1,16 +1,16 @@
 import { t } from '../../i18n/translate';
+import { dateWithin } from '../../utils/dateText';
 import { fieldText, joinWithDots, labelled } from '../../utils/text';
 import { weighment } from '../records/rows';
 import Report from './Report';
 
-const slipRow = (trip) => ({
+const slipRow = (trip, { range }) => ({
   title: joinWithDots(trip.slip_no.trim() || t('report.noSlip'), trip.reg_no),
   figure: fieldText('net_wt', trip),
-  note: '',
+  note: weighment(trip),
   details: [
-    joinWithDots(fieldText('date', trip), trip.party_name),
-    joinWithDots(trip.destination, trip.material, labelled('challan_no', trip)),
-    weighment(trip),
+    dateWithin(trip.date, range),
+    joinWithDots(trip.party_name, trip.destination, trip.material, labelled('challan_no', trip)),
   ],
 });
 

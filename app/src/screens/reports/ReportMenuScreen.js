@@ -38,22 +38,31 @@ export default function ReportMenuScreen({ navigation }) {
     <View style={layout.fill}>
       <ScreenHeader />
       <ScrollView contentContainerStyle={styles.menu}>
-        {MENU_REPORTS.map((name) => (
-          <Tappable key={name} onPress={open(['report', { name, ...period }])} style={styles.item}>
-            <Icon name={iconOf(name)} size={20} color={palette.accentText} />
-            <View style={layout.fill}>
-              <AppText variant="strong">{t(`report.${name}`)}</AppText>
-              <AppText variant="small">{t(`report.${name}.answers`)}</AppText>
-            </View>
-            <Icon name="chevron-right" size={16} />
-          </Tappable>
-        ))}
+        <View style={styles.card}>
+          {MENU_REPORTS.map((name, index) => (
+            <Tappable
+              key={name}
+              onPress={open(['report', { name, ...period }])}
+              style={[styles.item, index > 0 && styles.ruled]}
+            >
+              <Icon name={iconOf(name)} size={20} color={palette.accentText} />
+              <View style={layout.fill}>
+                <AppText variant="strong">{t(`report.${name}`)}</AppText>
+                <AppText variant="small">{t(`report.${name}.answers`)}</AppText>
+              </View>
+              <Icon name="chevron-right" size={16} />
+            </Tappable>
+          ))}
+        </View>
       </ScrollView>
     </View>
   );
 }
 
+// All ten fit a small phone, and share out the room of a taller one.
 const styles = StyleSheet.create({
-  menu: { paddingHorizontal: space.gutter, paddingVertical: space.wide, gap: space.gap },
-  item: { ...layout.card, ...layout.row, gap: space.wide, padding: space.wide },
+  menu: { flexGrow: 1, paddingHorizontal: space.gutter, paddingVertical: space.gap },
+  card: { ...layout.card, flexGrow: 1, paddingHorizontal: space.card },
+  item: { ...layout.row, flexGrow: 1, gap: space.wide, paddingVertical: space.close },
+  ruled: { borderTopWidth: 1, borderColor: palette.border },
 });

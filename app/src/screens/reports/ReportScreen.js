@@ -5,8 +5,11 @@ import DestinationReport from './DestinationReport';
 import DieselReport from './DieselReport';
 import LoadingSlipReport from './LoadingSlipReport';
 import OutstandingReport from './outstanding/OutstandingReport';
+import DieselRecoveryReport from './owners/DieselRecoveryReport';
+import UnpaidTripsReport from './owners/UnpaidTripsReport';
 import PendingChallanReport from './PendingChallanReport';
 import Report from './Report';
+import TransportSummary from './TransportSummary';
 import TripIncomeReport from './TripIncomeReport';
 
 // A report that is not named here is drawn from its declaration alone.
@@ -19,6 +22,9 @@ const OWN_COMPONENTS = {
   'loading-slip': LoadingSlipReport,
   'pending-challan': PendingChallanReport,
   outstanding: OutstandingReport,
+  'transport-summary': TransportSummary,
+  'unpaid-trips': UnpaidTripsReport,
+  'diesel-recovery': DieselRecoveryReport,
 };
 
 export default function ReportScreen({ route }) {

@@ -5,7 +5,6 @@ import { drawnBehind, drawnHeight, outline, radius, TOUCH_SIZE } from '../../../
 import { palette } from '../../../theme/palette';
 import Icon from '../../layout/Icon';
 import Tappable from '../Tappable';
-import ChoiceSheet from './ChoiceSheet';
 import FilterSheet from './FilterSheet';
 
 const INSET = (TOUCH_SIZE - drawnHeight.control) / 2;
@@ -13,17 +12,11 @@ const INSET = (TOUCH_SIZE - drawnHeight.control) / 2;
 /** Opens whatever filters and sorts a `listing` declares. With none, there is no button. */
 export default function FilterButton({ listing }) {
   const [isOpen, setOpen] = useState(false);
-  const [picking, setPicking] = useState(null);
   const { filters, sort, narrowedBy } = listing;
   if (filters.length === 0 && !sort) return null;
 
   const isNarrowed = narrowedBy.length > 0;
   const title = t(sort ? 'filters.andSort' : 'filters.title');
-
-  function close() {
-    setOpen(false);
-    setPicking(null);
-  }
 
   return (
     <>
@@ -31,10 +24,9 @@ export default function FilterButton({ listing }) {
         <View style={[styles.outline, isNarrowed && styles.narrowed]} />
         <Icon name="sliders" size={16} color={isNarrowed ? palette.accentText : palette.text} />
       </Tappable>
-      {isOpen && !picking && (
-        <FilterSheet title={title} listing={listing} filters={filters} onPick={setPicking} onClose={close} />
+      {isOpen && (
+        <FilterSheet title={title} listing={listing} filters={filters} onClose={() => setOpen(false)} />
       )}
-      {picking && <ChoiceSheet listing={listing} filter={picking} onClose={close} />}
     </>
   );
 }

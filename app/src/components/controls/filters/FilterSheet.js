@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { filterCopyKey } from '../../../../../common/reports/filters';
 import { t } from '../../../i18n/translate';
@@ -10,6 +11,7 @@ import Sheet from '../../layout/Sheet';
 import ActionButton from '../ActionButton';
 import Chips from '../Chips';
 import Tappable from '../Tappable';
+import ChoiceList from './ChoiceList';
 import { directionText, fallsAtFirst, sortTitle } from './sortText';
 import { useChosenName } from './useChoices';
 
@@ -73,13 +75,23 @@ function SortChoices({ listing }) {
   );
 }
 
-/** A listing's sort and its `filters`. Each choice takes effect at once; `onPick` is asked for a party or a truck. */
-export default function FilterSheet({ title, listing, filters = [], onPick, onClose }) {
+/** A listing's sort and its `filters`. Each choice takes effect at once. */
+export default function FilterSheet({ title, listing, filters = [], onClose }) {
+  const [picking, setPicking] = useState(null);
   const ofKind = (kind) => filters.filter((filter) => filter.kind === kind);
+
+  // The same sheet turns to the choices: iOS cannot present a second one while the first is leaving.
+  if (picking) {
+    return (
+      <Sheet title={t(`filters.${picking.name}.choose`)} onClose={onClose}>
+        <ChoiceList listing={listing} filter={picking} onDone={onClose} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={title} onClose={onClose}>
       {ofKind('id').map((filter) => (
-        <IdFilter key={filter.name} listing={listing} filter={filter} onPick={onPick} />
+        <IdFilter key={filter.name} listing={listing} filter={filter} onPick={setPicking} />
       ))}
       {ofKind('choice').map((filter) => (
         <ChoiceFilter key={filter.name} listing={listing} filter={filter} />

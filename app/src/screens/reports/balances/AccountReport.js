@@ -1,9 +1,9 @@
-import { joinWithDots, labelled } from '../../../utils/text';
+import { joinWithDots, labelledUnlessZero } from '../../../utils/text';
 import Report from '../Report';
 import Ledger from './Ledger';
 
 const partyRow = (party) => ({
-  details: [labelled('opening', party), joinWithDots(labelled('debit', party), labelled('credit', party))],
+  details: [joinWithDots(...['opening', 'debit', 'credit'].map((field) => labelledUnlessZero(field, party)))],
 });
 
 export default function AccountReport({ report }) {

@@ -1,7 +1,7 @@
 import { formatDeduction } from '../../../../../common/format';
 import AppText from '../../../components/layout/AppText';
 import { t } from '../../../i18n/translate';
-import { fieldText, joinWithDots, labelled } from '../../../utils/text';
+import { fieldText, joinWithDots, labelled, labelledUnlessZero } from '../../../utils/text';
 import RunningBalanceReport from './RunningBalanceReport';
 
 const CASH_ENTRIES = {
@@ -25,7 +25,7 @@ const entryRow = (entry) => ({
 
 const dayHeading = ({ totals }) => ({
   figure: labelled('signed_closing', totals),
-  note: joinWithDots(labelled('cash_in', totals), labelled('cash_out', totals)),
+  note: joinWithDots(labelledUnlessZero('cash_in', totals), labelledUnlessZero('cash_out', totals)),
 });
 
 export default function CashReport({ report }) {

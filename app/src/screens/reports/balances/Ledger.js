@@ -1,36 +1,45 @@
 import { formatDeduction, formatMoney } from '../../../../../common/format';
 import { t } from '../../../i18n/translate';
-import { fieldText, joinWithDots, labelled } from '../../../utils/text';
+import { dateWithin } from '../../../utils/dateText';
+import { fieldText, joinWithDots, labelled, labelledUnlessZero } from '../../../utils/text';
+import LedgerDifference from '../LedgerDifference';
 import RunningBalanceReport from './RunningBalanceReport';
 
-const invoiceEntry = (invoice) => ({
+const invoiceEntry = (invoice, date) => ({
   title: t('record.invoice', { number: invoice.invoice_no }),
   tags: [],
   figure: formatMoney(invoice.debit),
-  details: [fieldText('date', invoice)],
+  details: [date],
 });
 
-const receiptEntry = (receipt) => ({
+const receiptEntry = (receipt, date) => ({
   title: receipt.invoice_id
     ? t('report.receiptFor', { invoice: receipt.invoice_no })
     : t('report.receiptOnAccount'),
   figure: formatDeduction(receipt.credit),
-  details: [joinWithDots(fieldText('date', receipt), fieldText('mode', receipt))],
+  details: [joinWithDots(date, fieldText('mode', receipt))],
 });
+
+function entryRow(entry, { range }) {
+  const describe = entry.type === 'invoice' ? invoiceEntry : receiptEntry;
+  return {
+    ...describe(entry, dateWithin(entry.date, range)),
+    note: labelled('balance', entry),
+    noteTone: '',
+  };
+}
 
 const monthHeading = ({ totals }) => ({
   figure: '',
-  note: joinWithDots(labelled('debit', totals), labelled('credit', totals)),
+  note: joinWithDots(labelledUnlessZero('debit', totals), labelledUnlessZero('credit', totals)),
 });
 
 /** One party's invoices and receipts. */
 export default function Ledger({ report }) {
-  const entryRow = (entry) => ({
-    ...(entry.type === 'invoice' ? invoiceEntry(entry) : receiptEntry(entry)),
-    note: labelled('balance', entry),
-  });
-
+  const { params, period, query } = report;
   return (
-    <RunningBalanceReport report={report} heading={monthHeading} row={entryRow} hint={t('search.ledger')} />
+    <RunningBalanceReport report={report} heading={monthHeading} row={entryRow} hint={t('search.ledger')}>
+      <LedgerDifference partyId={params.drill} range={period.range} query={query} />
+    </RunningBalanceReport>
   );
 }

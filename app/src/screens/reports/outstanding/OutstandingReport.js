@@ -1,64 +1,66 @@
-import { useState } from 'react';
 import { AGEING_BUCKETS } from '../../../../../common/reports/filters';
 import Chips from '../../../components/controls/Chips';
-import ContactSheet from '../../../components/controls/ContactSheet';
-import { useContact } from '../../../hooks/useContact';
+import AppText from '../../../components/layout/AppText';
 import { t } from '../../../i18n/translate';
 import { ageingColours } from '../../../theme/palette';
-import { factOf, optionsOf } from '../../../utils/text';
-import ReminderSheet from '../ReminderSheet';
-import Report from '../Report';
-import { creditNotes, unpaidInvoiceRow } from './rows';
+import { factOf, fieldText, optionsOf } from '../../../utils/text';
+import Report, { loneGroupOf } from '../Report';
+import DebtorBar from './DebtorBar';
+import { creditNotes, debtorRow, unpaidInvoiceRow } from './rows';
+import { useDebtorActions } from './useDebtorActions';
 
-const card = (totals) => ({
-  bar: AGEING_BUCKETS.map((bucket) => ({ amount: totals[bucket], colour: ageingColours[bucket] })),
-  // These are the bar's key as well, so that no bucket is told by colour alone.
-  figures: [
-    ...AGEING_BUCKETS.map((bucket) => ({ ...factOf(bucket, totals), colour: ageingColours[bucket] })),
-    factOf('overdue', totals),
-  ],
-});
+const [NOT_DUE, ...OVERDUE_BUCKETS] = AGEING_BUCKETS;
+const BUCKET_CHIPS = ['', 'overdue', ...OVERDUE_BUCKETS, NOT_DUE];
+
+function card(totals) {
+  // The swatches are the bar's key, so that no bucket is told by colour alone.
+  const withSwatch = (bucket) => ({ ...factOf(bucket, totals), colour: ageingColours[bucket] });
+  return {
+    bar: AGEING_BUCKETS.map((bucket) => ({ amount: totals[bucket], colour: ageingColours[bucket] })),
+    figures: [factOf('overdue', totals), withSwatch(NOT_DUE)],
+    more: OVERDUE_BUCKETS.map(withSwatch),
+  };
+}
 
 export default function OutstandingReport({ report }) {
-  const contact = useContact();
-  const [reminded, setReminded] = useState(null);
+  const { actionsFor, sheets } = useDebtorActions();
+  const { bucket = '' } = report.params;
+  const debtor = loneGroupOf(report);
 
-  function actionsFor(party) {
-    const call = {
-      icon: 'phone',
-      label: t('report.call', { party: party.label }),
-      onPress: () => contact.call(party.contact, party.phones),
+  function heading(group) {
+    const { call, remind } = actionsFor(group);
+    return {
+      figure: fieldText('outstanding', group.totals),
+      note: creditNotes(group.totals).join('\n'),
+      actions: [call, remind].filter(Boolean),
     };
-    const remind = {
-      icon: 'send',
-      label: t('report.remind', { party: party.label }),
-      onPress: () => setReminded({ id: party.key, name: party.label }),
-    };
-    return party.contact?.trim() ? [call, remind] : [remind];
   }
-
-  const heading = (party) => ({
-    figure: factOf('outstanding', party.totals).value,
-    note: creditNotes(party.totals).join('\n'),
-    actions: actionsFor(party),
-  });
 
   return (
     <Report
       report={report}
       card={card}
       heading={heading}
+      groupRow={(group) => debtorRow(group, bucket)}
       row={unpaidInvoiceRow}
       allClear={t('report.allPaid')}
+      showsSort={false}
+      ownFilters={['bucket']}
+      dock={debtor && <DebtorBar actions={Object.values(actionsFor(debtor)).filter(Boolean)} />}
     >
       <Chips
         label={t('parameter.bucket')}
-        options={optionsOf('report.bucket', ['', ...AGEING_BUCKETS])}
-        value={report.params.bucket ?? ''}
-        onChange={(bucket) => report.setParams({ bucket })}
+        options={optionsOf('report.bucket', BUCKET_CHIPS)}
+        value={bucket}
+        onChange={(value) => report.setParams({ bucket: value })}
       />
-      <ContactSheet contact={contact} />
-      {reminded && <ReminderSheet party={reminded} onClose={() => setReminded(null)} />}
+      {debtor &&
+        creditNotes(debtor.totals).map((note) => (
+          <AppText key={note} variant="small">
+            {note}
+          </AppText>
+        ))}
+      {sheets}
     </Report>
   );
 }

@@ -24,3 +24,13 @@ export const creditNotes = (totals) =>
   ['on_account', 'overpaid']
     .filter((field) => isRecorded(field, totals))
     .map((field) => t(`report.${field}`, { amount: fieldText(field, totals) }));
+
+/** A party as one line. Under an ageing `bucket`, its figure already says how much is overdue. */
+export function debtorRow({ totals }, bucket) {
+  const showsOverdue = !bucket && isRecorded('overdue', totals);
+  return {
+    details: [plural('count.invoices', totals.count), ...creditNotes(totals)],
+    note: showsOverdue && t('report.amountOverdue', { amount: fieldText('overdue', totals) }),
+    noteTone: 'red',
+  };
+}

@@ -1,10 +1,10 @@
-import { column } from '../../../../common/books/columns';
-import { describedFileName } from '../../../../common/exports/fileName';
-import { t } from '../../i18n/translate';
-import { paragraph } from '../../services/pdf/blocks';
-import { pdfDocument } from '../../services/pdf/document';
-import { recordRow, totalRow } from '../../services/pdf/rows';
-import { table } from '../../services/pdf/table';
+import { column } from '../../../../../common/books/columns';
+import { describedFileName } from '../../../../../common/exports/fileName';
+import { t } from '../../../i18n/translate';
+import { paragraph } from '../../../services/pdf/blocks';
+import { pdfDocument } from '../../../services/pdf/document';
+import { recordRow, totalRow } from '../../../services/pdf/rows';
+import { table } from '../../../services/pdf/table';
 import { reminderParagraphs } from './reminderText';
 
 const FIELDS = ['invoice_no', 'date', 'due_date', 'days_overdue', 'total', 'paid', 'outstanding'];

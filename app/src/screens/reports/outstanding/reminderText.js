@@ -1,5 +1,5 @@
-import { formatDate, formatMoney, isZero } from '../../../../common/format';
-import { plural, t } from '../../i18n/translate';
+import { formatDate, formatMoney, isZero } from '../../../../../common/format';
+import { plural, t } from '../../../i18n/translate';
 
 function invoiceText(invoice) {
   const text = t('reminder.invoice', {

@@ -5,7 +5,6 @@ import { layout, space } from '../../../theme/layout';
 import { palette } from '../../../theme/palette';
 import AppText from '../../layout/AppText';
 import Icon from '../../layout/Icon';
-import Sheet from '../../layout/Sheet';
 import RetryCard from '../../states/RetryCard';
 import SearchRow from '../SearchRow';
 import Tappable from '../Tappable';
@@ -28,8 +27,8 @@ function Choice({ name, contact, isChosen, ruled, onPress }) {
   );
 }
 
-/** Picks the party or the truck that a `listing` is narrowed to. */
-export default function ChoiceSheet({ listing, filter, onClose }) {
+/** Inside a sheet, picks the party or the truck that a `listing` is narrowed to. */
+export default function ChoiceList({ listing, filter, onDone }) {
   const [q, setQ] = useState('');
   const { body, error, outdated, refresh } = useChoices(filter, { q });
   const chosenId = listing.params[filter.name] ?? '';
@@ -37,34 +36,32 @@ export default function ChoiceSheet({ listing, filter, onClose }) {
   const choices = [...(q ? [] : [everyone]), ...(body?.items ?? [])];
 
   function choose(id) {
-    onClose();
+    onDone();
     listing.setParams({ [filter.name]: id });
   }
 
   return (
-    <Sheet title={t(`filters.${filter.name}.choose`)} onClose={onClose}>
-      <View style={styles.content}>
-        <SearchRow autoFocus search={{ q, set: setQ }} hint={t(`filters.${filter.name}.search`)} />
-        {choices.length > 0 && (
-          <View role="radiogroup" style={[styles.card, outdated && layout.dimmed]}>
-            {choices.map((choice, index) => (
-              <Choice
-                key={choice.id}
-                name={choiceName(choice)}
-                contact={choice.namesake && choice.contact}
-                isChosen={choice.id === chosenId}
-                ruled={index > 0}
-                onPress={() => choose(choice.id)}
-              />
-            ))}
-          </View>
-        )}
-        {!body && !error && <ActivityIndicator aria-label={t('state.loading')} color={palette.accent} />}
-        {!body && error && <RetryCard error={error} onRetry={refresh} />}
-        {body && !outdated && choices.length === 0 && <AppText>{t('empty.search', { search: q })}</AppText>}
-        {Boolean(body?.next_page) && <AppText variant="small">{t('filters.typeForMore')}</AppText>}
-      </View>
-    </Sheet>
+    <View style={styles.content}>
+      <SearchRow autoFocus search={{ q, set: setQ }} hint={t(`filters.${filter.name}.search`)} />
+      {choices.length > 0 && (
+        <View role="radiogroup" style={[styles.card, outdated && layout.dimmed]}>
+          {choices.map((choice, index) => (
+            <Choice
+              key={choice.id}
+              name={choiceName(choice)}
+              contact={choice.namesake && choice.contact}
+              isChosen={choice.id === chosenId}
+              ruled={index > 0}
+              onPress={() => choose(choice.id)}
+            />
+          ))}
+        </View>
+      )}
+      {!body && !error && <ActivityIndicator aria-label={t('state.loading')} color={palette.accent} />}
+      {!body && error && <RetryCard error={error} onRetry={refresh} />}
+      {body && !outdated && choices.length === 0 && <AppText>{t('empty.search', { search: q })}</AppText>}
+      {Boolean(body?.next_page) && <AppText variant="small">{t('filters.typeForMore')}</AppText>}
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
-import { resources } from '../../api/resources';
-import { fetchForPrint } from '../../services/exports';
+import { resources } from '../../../api/resources';
+import { fetchForPrint } from '../../../services/exports';
 
 /**
  * What a party is reminded of.
