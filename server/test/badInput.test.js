@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, it } from 'node:test';
 import fc from 'fast-check';
+import { CHECKS } from '../../common/books/checks.js';
 import { REPORTS } from '../../common/reports/reports.js';
 import { listOperations, urlOf, validValues } from './support/operations.js';
 import { startServer } from './support/server.js';
@@ -19,8 +20,11 @@ const BAD_IDS = [
 // Free text may take these or not, but must not fail on them.
 const AWKWARD = ['', ' ', "'", '\\', '%', '%zz', '$1', '{}', '[]', '__proto__', 'constructor', '\r\n', '😀'];
 const RANGE = { from: '2026-04-01', to: '2027-03-31' };
-const UNDATED_REPORTS = Object.keys(REPORTS).filter((name) => REPORTS[name].allDates);
-const IGNORES_RANGE = new RegExp(`reports/(${UNDATED_REPORTS.join('|')})`);
+const undated = (declarations) =>
+  Object.keys(declarations)
+    .filter((name) => declarations[name].allDates)
+    .join('|');
+const IGNORES_RANGE = new RegExp(`reports/(${undated(REPORTS)})|checks/(${undated(CHECKS)})`);
 const SEED = 20270106;
 
 let server, operations, tenant;
@@ -93,8 +97,10 @@ it('never fails on generated values of any parameter', async () => {
 it('takes the largest page there is', async () => {
   await forEachParameter(async ({ name, schema }, urlWith) => {
     if (name !== 'page') return;
-    const { status, body } = await server.get(`${urlWith(schema.maximum)}&page_size=2000`, tenant.token);
-    assert.deepEqual([status, body.next_page], [200, null]);
+    const url = `${urlWith(schema.maximum)}&page_size=2000`;
+    const { status, body } = await server.get(url, tenant.token);
+    // Totals take their list's parameters, and have no pages.
+    assert.deepEqual([status, body.next_page], [200, url.includes('/totals?') ? undefined : null], url);
   });
 });
 
@@ -108,7 +114,10 @@ it('refuses generated values in every field of every body', async () => {
     const filled = Object.fromEntries(fields.map((field) => [field, 'nobody@example.com']));
     for (const value of [...NEVER_VALID, 'a\0@example.com', '\ud800@example.com', undefined, ...generated]) {
       for (const json of [value ?? null, ...fields.map((field) => ({ ...filled, [field]: value }))]) {
-        assertRefused(await server.request(path, { json }), `${path} ${JSON.stringify(json)}`);
+        assertRefused(
+          await server.request(path, { json, token: tenant.token }),
+          `${path} ${JSON.stringify(json)}`,
+        );
       }
     }
   }
@@ -125,7 +134,12 @@ it('refuses bodies that are oversized or not JSON', async () => {
   ];
   for (const { path } of operations.filter((operation) => operation.requestBody)) {
     for (const [type, body, cause] of bodies) {
-      const reply = await server.request(path, { method: 'POST', body, headers: { 'content-type': type } });
+      const reply = await server.request(path, {
+        method: 'POST',
+        body,
+        token: tenant.token,
+        headers: { 'content-type': type },
+      });
       assertRefused(reply, `${path} ${body}`);
       assert.match(reply.body.message, cause);
     }

@@ -8,7 +8,7 @@ import { addTenant, PASSWORD } from './support/tenants.js';
 
 // A route that is not named here has to refuse strangers.
 const PUBLIC = ['GET /health', 'GET /openapi.json', 'POST /auth/login', 'POST /auth/refresh'];
-const ANY_USER = ['GET /companies', 'POST /auth/logout'];
+const ANY_USER = ['GET /companies', 'POST /auth/logout', 'POST /auth/password'];
 
 const nameOf = ({ method, path }) => `${method} ${path}`;
 const registered = new Set();
@@ -125,7 +125,10 @@ it('lists companies by name, and gives a profile with the support contact', asyn
   assert.deepEqual((await server.get(`/companies/${apex}`, token)).body, { ...profile, support: null });
   const support = { email: 'help@example.com', phone: '1800 000 000' };
   await server.setSupport(support);
-  assert.deepEqual((await server.get(`/companies/${apex}`, token)).body, { ...profile, support });
+  assert.deepEqual((await server.get(`/companies/${apex}`, token)).body, {
+    ...profile,
+    support: { ...support, phones: ['1800000000'] },
+  });
 });
 
 it('refuses the very next request after a membership is removed', async () => {

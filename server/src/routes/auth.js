@@ -1,9 +1,10 @@
-import { bearerToken } from '../http/bearer.js';
+import { bearerToken, requireSignIn } from '../http/bearer.js';
 import { networkOf } from '../http/network.js';
 import { createQueues } from '../http/queues.js';
-import { loginRequest, refreshRequest, signInReply } from '../schemas/accounts.js';
+import { loginRequest, passwordRequest, refreshRequest, signInReply } from '../schemas/accounts.js';
 import { replies } from '../schemas/basics.js';
 import { logIn } from '../services/accounts/login.js';
+import { changeOwnPassword } from '../services/accounts/ownPassword.js';
 import { endSignIn, renewSignIn, sessionExpired } from '../services/accounts/tokens.js';
 
 // Hashing is slow on purpose, so one network must not be able to take every thread.
@@ -20,6 +21,25 @@ async function logoutRoute(app, { db }) {
   };
   app.post('/auth/logout', { schema }, async (request, reply) => {
     await db.autocommit((connection) => endSignIn(connection, bearerToken(request)));
+    reply.code(204);
+  });
+}
+
+async function passwordRoute(app, { db, clock, enqueue }) {
+  requireSignIn(app, { db, clock });
+  const schema = {
+    summary: "Change the signed-in user's password, and end their other sign-ins",
+    body: passwordRequest,
+    response: replies({ type: 'null', description: 'Changed' }, 204),
+  };
+  app.post('/auth/password', { schema }, async ({ user, body, ip, abandoned }, reply) => {
+    const change = {
+      caller: user,
+      currentPassword: body.current_password,
+      newPassword: body.new_password,
+      network: networkOf(ip),
+    };
+    await enqueue(change.network, abandoned, () => changeOwnPassword(db, change, clock()));
     reply.code(204);
   });
 }
@@ -44,4 +64,5 @@ export async function authRoutes(app, { db, clock }) {
   });
 
   await app.register(logoutRoute, { db });
+  await app.register(passwordRoute, { db, clock, enqueue });
 }

@@ -2,13 +2,12 @@ import { todayIn } from '../../../common/dates.js';
 import { EXPORT_FORMATS } from '../../../common/exports/formats.js';
 import { retryWhileLocked } from '../db/snapshot.js';
 import { ApiError } from '../errors.js';
-import { bearerToken } from '../http/bearer.js';
+import { requireSignIn } from '../http/bearer.js';
 import { createDownloads } from '../http/downloads.js';
 import { createQueues } from '../http/queues.js';
 import { companyList, companyProfile } from '../schemas/accounts.js';
 import { object, replies, text, uuid } from '../schemas/basics.js';
 import { companyExists } from '../services/accounts/memberships.js';
-import { identify } from '../services/accounts/tokens.js';
 import { findOwningCompany, getCompanyProfile, listMemberCompanies } from '../services/companies.js';
 import { companyRoutes, recordRoutes } from './books/index.js';
 import { sourcesRoute } from './sources.js';
@@ -59,11 +58,7 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
     return route.handle({ trx, companyId, params, query, today: todayIn(timeZone, clock()) });
   }
 
-  app.decorateRequest('user', null);
-  app.addHook('onRequest', async (request) => {
-    const token = bearerToken(request);
-    request.user = await request.unlessAbandoned(db.autocommit((trx) => identify(trx, token, clock())));
-  });
+  requireSignIn(app, { db, clock });
 
   const listSchema = { summary: "The signed-in user's companies, by name", response: replies(companyList) };
   app.get('/companies', { schema: listSchema }, async (request) => ({

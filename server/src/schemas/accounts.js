@@ -1,5 +1,5 @@
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../../common/limits.js';
 import { ROLES } from '../services/accounts/memberships.js';
-import { MAX_PASSWORD_LENGTH } from '../services/accounts/secrets.js';
 import { nullable, object, text, uuid } from './basics.js';
 
 const filled = (maxLength) => ({ ...text, minLength: 1, maxLength });
@@ -8,6 +8,11 @@ const month = { type: 'integer', minimum: 1, maximum: 12 };
 export const loginRequest = object({
   identifier: { ...filled(320), description: 'An email address or a phone number' },
   password: filled(MAX_PASSWORD_LENGTH),
+});
+
+export const passwordRequest = object({
+  current_password: filled(MAX_PASSWORD_LENGTH),
+  new_password: { ...text, minLength: MIN_PASSWORD_LENGTH, maxLength: MAX_PASSWORD_LENGTH },
 });
 
 export const refreshRequest = object({ refresh_token: filled(256) });

@@ -1,9 +1,6 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 256;
-
 // Argon2id (the library's default) at 19 MiB and two passes.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
 // Without the characters that are mistaken for each other when read out or copied by hand.

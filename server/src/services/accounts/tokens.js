@@ -84,7 +84,7 @@ export async function endSignIn(trx, accessToken) {
 /** The holder of an access token, with the companies they belong to at this moment. */
 export async function identify(trx, accessToken, now) {
   const { rows } = await sql`
-    select s.user_id as id,
+    select s.user_id as id, s.id as "signInId",
       array(select company_id::text from accounts.memberships m where m.user_id = s.user_id) as "companyIds"
     from accounts.token_pairs p
     join accounts.sign_ins s on s.id = p.sign_in_id

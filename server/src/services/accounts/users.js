@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { normaliseIdentifier } from '../../../../common/identifier.js';
+import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../../../common/limits.js';
 import { ApiError } from '../../errors.js';
-import { hashPassword, MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from './secrets.js';
+import { hashPassword } from './secrets.js';
 import { resetThrottling } from './throttle.js';
 
 export function parseIdentifier(text) {
@@ -64,13 +65,20 @@ export async function addUser(trx, { identifier, name, password }) {
   return user;
 }
 
-/** Also ends every sign-in made with the old password, and lifts any wait after failed logins. */
-export async function changePassword(trx, identifier, password) {
-  const { id } = await requireUser(trx, identifier);
-  const passwordHash = await hashNewPassword(password);
+/** Also ends every sign-in but the one to keep, and lifts any wait after failed logins. */
+export async function storePassword(trx, { id, identifier }, { passwordHash, signInToKeep = null }) {
   await trx.updateTable('accounts.users').set('password_hash', passwordHash).where('id', '=', id).execute();
-  await trx.deleteFrom('accounts.sign_ins').where('user_id', '=', id).execute();
+  await trx
+    .deleteFrom('accounts.sign_ins')
+    .where('user_id', '=', id)
+    .where('id', 'is distinct from', signInToKeep)
+    .execute();
   await resetThrottling(trx, { id, identifier: parseIdentifier(identifier) });
+}
+
+export async function changePassword(trx, identifier, password) {
+  const user = await requireUser(trx, identifier);
+  await storePassword(trx, user, { passwordHash: await hashNewPassword(password) });
 }
 
 export async function removeUser(trx, identifier) {
