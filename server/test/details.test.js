@@ -121,6 +121,8 @@ test('a trip shows its owner and hire, and a voucher its PAN and the hire of its
   ];
   const details = await Promise.all(trips.map((trip) => company.detail('trips', trip)));
   assert.deepEqual(pluck(details, 'owner', 'hire'), shown);
+  const { key } = await company.get('/payees/Patil Transport');
+  assert.deepEqual(pluck(details.slice(0, 2), 'owner_key'), [key, null]);
 
   const paid = await company.detail('vouchers', voucher);
   assert.deepEqual(

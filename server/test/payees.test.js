@@ -61,6 +61,15 @@ test("a payee's page has their vouchers, unpaid trips and diesel, by key or by n
   );
 });
 
+test('what was paid against no trip has the range of its vouchers', async () => {
+  const { company, path } = await companyWithPayee();
+  await company.add('vouchers', { payee: PAYEE, date: '2027-01-02', gross: 500 });
+  const page = await company.get(path, DECEMBER);
+  assert.equal(page.unpaid.paid_unlinked, '3500.00');
+  assert.deepEqual(page.unlinked_range, { from: '2026-12-24', to: '2027-01-02' });
+  assert.equal((await company.get('/payees/Khan Roadways', DECEMBER)).unlinked_range, null);
+});
+
 test("a statement has every record behind the page's figures, oldest first", async () => {
   const { company, path } = await companyWithPayee();
   const [page, statement] = [

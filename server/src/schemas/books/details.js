@@ -11,6 +11,7 @@ const detail = (type, properties) => object({ ...recordProperties(type), ...prop
 
 export const tripResponse = detail('trip', {
   ...fieldProperties(['driver_name']),
+  owner_key: nullable(text),
   bill: nullable(billLink),
   voucher: nullable(object(fieldProperties(['id', 'voucher_no']))),
 });

@@ -13,6 +13,7 @@ const SUMMARY = {
   ...fieldProperties(['from', 'to', 'pan', 'pan_missing']),
   totals: totalsOf(layoutOf('vouchers').figures),
   unpaid: totalsOf([...UNPAID.figures, ...UNPAID.groupFigures]),
+  unlinked_range: nullable(object({ from: date, to: date })),
   diesel: totalsOf(layoutOf('diesel-recovery').figures),
 };
 

@@ -23,6 +23,7 @@ export const readTrip = (input) =>
   readRecord(
     'trip',
     input,
+    sql`owner_key`,
     sql`(select name from drivers where id = record.driver_id) as driver_name`,
     sql`(select json_build_object('id', id, 'bill_no', bill_no) from bills where id = record.bill_id) as bill`,
     sql`(select json_build_object('id', id, 'voucher_no', voucher_no)

@@ -9,7 +9,13 @@ import { recordView } from './recordView.js';
 import { allOf } from './request.js';
 import { readPans, recordsPans, tdsPercent } from './tds.js';
 
-const HAS = { tds: 'tds <> 0', diesel: 'diesel_deduction <> 0', mismatch: 'excess <> 0' };
+const HAS = {
+  tds: 'tds <> 0',
+  diesel: 'diesel_deduction <> 0',
+  mismatch: 'excess <> 0',
+  no_trip:
+    'not exists (select from trips where company_id = vouchers.company_id and voucher_id = vouchers.id)',
+};
 
 const figures = {
   count: count(),

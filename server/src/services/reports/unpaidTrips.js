@@ -24,13 +24,18 @@ async function readUnlinkedPayments({ trx, owned }, unpaidTrips, owners) {
         select payee_key as key, min(date) as oldest from ${unpaidTrips}
         where payee_key = any(${keysOf(owners)}) group by payee_key),
       payments as (
-        select key, id, gross from owners, lateral (
-          select id, gross from vouchers where ${owned} and payee_key = key and date >= oldest offset 0) since),
+        select key, id, date, gross from owners, lateral (
+          select id, date, gross from vouchers where ${owned} and payee_key = key and date >= oldest offset 0) since),
       linked as (
-        select voucher_id from trips where ${owned} and voucher_id = any(array(select id from payments)))
-    select key, coalesce(sum(gross) filter (where id not in (select voucher_id from linked)), 0.00) as paid_unlinked
-    from owners left join payments using (key) group by key`.execute(trx);
-  return rows.map(({ key, ...totals }) => ({ key, totals }));
+        select voucher_id from trips where ${owned} and voucher_id = any(array(select id from payments))),
+      unlinked as (select * from payments where id not in (select voucher_id from linked))
+    select key, coalesce(sum(gross), 0.00) as paid_unlinked, min(date) as first_date, max(date) as last_date
+    from owners left join unlinked using (key) group by key`.execute(trx);
+  return rows.map((row) => ({
+    key: row.key,
+    totals: { paid_unlinked: row.paid_unlinked },
+    unlinked_range: row.first_date && { from: row.first_date, to: row.last_date },
+  }));
 }
 
 export async function view(request) {

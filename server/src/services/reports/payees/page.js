@@ -30,6 +30,7 @@ export async function readPayee(input, { paging, reportPaging }) {
     name: (await readLabel(request, byPayee(request), key)) || null,
     totals: vouchers.totals,
     unpaid: unpaid.groups[0]?.totals ?? { ...unpaid.totals, paid_unlinked: '0.00' },
+    unlinked_range: unpaid.groups[0]?.unlinked_range ?? null,
     diesel: diesel.totals,
   };
   return { summary, vouchers, unpaid, diesel };
