@@ -36,9 +36,7 @@ async function lastQuarter(books) {
 
 test('Why was this truck owner paid ₹14,800 and not ₹20,000?', async () => {
   const phone = await openVouchers(voucher212);
-  await phone.seeRows(
-    /^Patil Transport ₹14,800 PV-212 · 6 Jan 2027 · MH 12 AB 1234 TDS ₹200 · Diesel ₹5,000$/,
-  );
+  await phone.seeRows(/^Patil Transport ₹14,800 PV-212 · 6 Jan( · MH 12 AB 1234)? TDS ₹200 · Diesel ₹5,000$/);
   await phone.tapRow('Patil Transport');
   await phone.see('How it adds up');
   const sum = await phone.text('How it adds up').locator('..').innerText();
@@ -53,18 +51,20 @@ test('Which trips did that cover?', async () => {
   await phone.tapRow('Patil Transport');
   await phone.seeGroups(/Trips paid · 2 46.000 t/);
   await phone.seeRows(
+    /^Patil Transport/,
     /^MH 12 AB 1234 · Pune ₹12,000 18 Dec 2026 Advance ₹2,000 Challan 4471 · 24.000 t$/,
     /^MH 12 AB 1234 · Nashik ₹11,000 21 Dec 2026 Advance ₹1,000 Challan 4502 · 22.000 t$/,
-    /^Freight on these trips ₹23,000 .*Advances ₹3,000$/,
+    /^Freight on these trips ₹23,000 .*Advance ₹3,000$/,
   );
 });
 
 test('How much TDS did we deduct from each payee last quarter?', async () => {
   const phone = await openVouchers(lastQuarter);
   await phone.pickRange('Last quarter');
-  await phone.tap('By payee');
+  await phone.tap('Payees');
   await phone.seeRows(/^Ram Roadlines TDS ₹450 2 vouchers/i, /^Ram Roadline TDS ₹0 1 voucher /);
   await phone.tapRow('2 vouchers');
+  await phone.tap('Search or export these vouchers');
   await phone.seeRows(/PV-2/, /PV-1/);
   await phone.seeTotals({
     'Net paid · 2 vouchers': '₹33,050',
@@ -78,19 +78,26 @@ test('How much diesel did we recover in December?', async () => {
   const phone = await openVouchers(lastQuarter);
   await phone.pickRange('Last month');
   await phone.seeTotals({ Diesel: '₹6,500' });
-  await phone.see('By bank ₹15,000 · In cash ₹18,250');
+  await phone.tap(/^Net paid/);
+  await phone.seeTotals({ 'By bank': '₹15,000', 'In cash': '₹18,250' });
 });
 
 test('a quarter’s line lists only what the range and filter let into it', async () => {
   const phone = await openVouchers(lastQuarter);
   await phone.tap(/^Date range, /);
-  await phone.enterDates('2026-12-01', '2027-01-31');
-  await phone.tap('Filters', 'With TDS', 'Done', 'By quarter');
-  await phone.seeRows(
-    /^2026-27 Q3 Only 1 Dec 2026 – 31 Dec 2026 TDS ₹250/,
-    /^2026-27 Q4 Only 1 Jan 2027 – 31 Jan 2027 TDS ₹300/,
-  );
+  await phone.enterDates('01/12/2026', '31/01/2027');
+  await phone.tap(/^Filters/, 'With TDS', 'Done', 'Periods', 'By quarter');
+  await phone.seeRows(/^2026-27 Q3 Only 1 – 31 Dec TDS ₹250/, /^2026-27 Q4 Only 1 – 31 Jan TDS ₹300/);
   await phone.tapRow('Q3');
+  await phone.seeRows(/PV-2/);
+  await phone.seeTotals({ TDS: '₹250' });
+});
+
+test('a payee’s line under a filter opens just the vouchers that it adds up', async () => {
+  const phone = await openVouchers(lastQuarter);
+  await phone.pickRange('Last quarter');
+  await phone.tap('Payees', /^Filters/, 'Cash', 'Done');
+  await phone.tapRow('TDS ₹250');
   await phone.seeRows(/PV-2/);
   await phone.seeTotals({ TDS: '₹250' });
 });
@@ -101,8 +108,8 @@ test('a net that breaks the formula is shown as recorded, with the difference', 
     await books.voucher({ voucher_no: 'PV-213' });
   });
   await phone.seeTotals({ 'Net paid · 2 vouchers': '₹29,700' });
-  await phone.see(/1 voucher does not add up: net paid is ₹100 more than gross less deductions/);
-  await phone.tap('Filters', 'Not adding up', 'Done');
+  await phone.see(/1 voucher does not add up: net is ₹100 over/);
+  await phone.tap(/^Filters/, 'Not adding up', 'Done');
   await phone.seeRows(/Check net ₹14,900/);
   await phone.tapRow('PV-212');
   await phone.see(

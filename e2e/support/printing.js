@@ -5,6 +5,8 @@ import { eventually } from './phone.js';
 
 export const SCREENSHOTS = path.join(import.meta.dirname, '../../screenshots');
 
+const withSingleSpaces = (text) => text.replace(/\s+/g, ' ').trim();
+
 /** Stands in for the print dialog, which a headless browser does not have. */
 export function catchPrinting() {
   window.print = () => {
@@ -31,10 +33,20 @@ export async function printedBy(phone, ...controls) {
 
   mkdirSync(SCREENSHOTS, { recursive: true });
   writeFileSync(path.join(SCREENSHOTS, `${title}.pdf`), pdf);
-  const read = (program, ...args) => execFileSync(program, args, { input: pdf, encoding: 'utf8' });
-  const pages = read('pdftotext', '-layout', '-', '-')
-    .split('\f')
-    .slice(0, -1)
-    .map((page) => page.replace(/\s+/g, ' '));
-  return { fileName: `${title}.pdf`, html, pages, text: pages.join(' '), info: read('pdfinfo', '-') };
+  const read = (program, ...args) =>
+    execFileSync(program, args, { input: pdf, encoding: 'utf8', maxBuffer: Infinity });
+  const printed = read('pdftotext', '-layout', '-', '-');
+  const pages = printed.split('\f').slice(0, -1).map(withSingleSpaces);
+  const fonts = read('pdftohtml', '-xml', '-zoom', '1', '-stdout', '-', 'unused').matchAll(
+    /<fontspec .*size="(\d+)"/g,
+  );
+  return {
+    fileName: `${title}.pdf`,
+    html,
+    pages,
+    text: pages.join(' '),
+    lines: printed.split('\n').map(withSingleSpaces).filter(Boolean),
+    smallestType: Math.min(...[...fonts].map(([, points]) => Number(points))),
+    info: read('pdfinfo', '-'),
+  };
 }

@@ -7,8 +7,8 @@ export const payeeLink = ({ key, label }, period) => ['payee', { payee: key, lab
  * Whether a line stands for one payee and counts all their records, and so has the figures of their page.
  * A filter, or a search for anything but their name, leaves some out. Blank payees may be different people.
  */
-export function isWholePayee({ label }, { layout, params }) {
+export function isWholePayee({ label }, { narrowedBy, params }) {
   const name = foldText(label);
-  const isFiltered = layout.filters.some((filter) => filter.name !== 'payee' && params[filter.name]);
-  return name !== '' && !isFiltered && name.includes(foldText(params.q ?? ''));
+
+  return name !== '' && narrowedBy.length === 0 && name.includes(foldText(params.q ?? ''));
 }

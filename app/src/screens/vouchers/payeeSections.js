@@ -34,7 +34,7 @@ function unpaidSection(payee) {
     ...ownerLine(unpaid),
     key: 'toPay',
     title: t('payee.anyDate'),
-    opens: ['report', { name: 'unpaid-trips', group: key, label: name }],
+    opens: ['report', { name: 'unpaid-trips', group: key, label: name, ...rangeOf(payee) }],
   };
   return { key: 'unpaid', rows: isRecorded('paid_unlinked', unpaid) ? [toPay, unlinkedRow(payee)] : [toPay] };
 }
@@ -74,9 +74,8 @@ function dieselRows(payee) {
 
 /** The page names the payee, so a voucher goes by its number and date. */
 function ownVoucherRow(voucher, range) {
-  const row = voucherRow(voucher, { range });
   return {
-    ...row,
+    ...voucherRow(voucher),
     title: joinWithDots(voucher.voucher_no, dateWithin(voucher.date, range)),
     details: [fieldText('trucks', voucher)],
   };

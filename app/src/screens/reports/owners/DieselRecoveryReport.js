@@ -1,6 +1,7 @@
 import { formatDeduction, isNegative } from '../../../../../common/format';
 import AppText from '../../../components/layout/AppText';
 import { t } from '../../../i18n/translate';
+import { dateWithin } from '../../../utils/dateText';
 import {
   factOf,
   factsOf,
@@ -27,20 +28,20 @@ const movements = (totals) =>
   joinWithDots(labelledUnlessZero('given', totals), labelledUnlessZero('deducted', totals));
 
 const ENTRIES = {
-  fuel: (entry) => ({
+  fuel: (entry, date) => ({
     title: joinWithDots(entry.reg_no, entry.pump),
     figure: fieldText('given', entry),
-    details: [joinWithDots(fieldText('date', entry), unlessZero('litres', entry))],
+    details: [joinWithDots(date, unlessZero('litres', entry))],
   }),
-  voucher: (voucher) => ({
+  voucher: (voucher, date) => ({
     title: t('record.voucher', { number: voucher.voucher_no }),
     figure: formatDeduction(voucher.deducted),
-    details: [fieldText('date', voucher)],
+    details: [date],
   }),
 };
 
-const entryRow = (entry) => ({
-  ...ENTRIES[entry.type](entry),
+const entryRow = (entry, { range }) => ({
+  ...ENTRIES[entry.type](entry, dateWithin(entry.date, range)),
   tags: [],
   note: labelled('signed_balance', entry),
 });
@@ -67,15 +68,24 @@ export default function DieselRecoveryReport(props) {
   const ownerRow = (owner) => ({
     tags: [isNegative(owner.closing) && { label: t('owners.overDeducted') }],
     details: [
-      isRecorded('signed_opening', owner) &&
-        `${t('owners.broughtForward')} ${fieldText('signed_opening', owner)}`,
+      joinWithDots(
+        isRecorded('signed_opening', owner) &&
+          t('owners.earlier', { amount: fieldText('signed_opening', owner) }),
+        movements(owner),
+      ),
     ],
-    note: movements(owner),
     ...(isWholePayee(owner, report) && {
       opens: payeeLink({ key: owner.payee, label: owner.label }, report.period.range),
     }),
   });
   return (
-    <Report card={card} summaryRow={ownerRow} allClear={t('owners.noDiesel')} footer={footer} {...props} />
+    <Report
+      card={card}
+      summaryRow={ownerRow}
+      showsSort={false}
+      allClear={t('owners.noDiesel')}
+      footer={footer}
+      {...props}
+    />
   );
 }
