@@ -66,7 +66,8 @@ export function startSheet(workbook, name, { heading, columns, sample, rowCount 
     const row = sheet.addRow([]);
     for (const [index, content] of values.entries()) {
       const column = kinds[index] ?? TEXT;
-      const { value, format } = toWorkbookCell(column, content);
+      // A title stands on the same side as its figures, but is text.
+      const { value, format } = toWorkbookCell(look === 'header' ? TEXT : column, content);
       const cell = row.getCell(index + 1);
       cell.value = value;
       cell.style = styleOf(look, format, column.isFigure ? 'right' : 'left');
@@ -81,7 +82,7 @@ export function startSheet(workbook, name, { heading, columns, sample, rowCount 
   addRow([]);
   addRow(
     columns.map((column) => column.title),
-    { look: 'header', kinds: columns.map(({ isFigure }) => ({ ...TEXT, isFigure })) },
+    { look: 'header' },
   );
 
   return { addRow, finish: () => sheet.commit() };
