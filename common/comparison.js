@@ -5,6 +5,7 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 import { isFirstDayOfMonth } from 'date-fns/isFirstDayOfMonth';
 import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import { isIsoDate, toCalendarDate, toIsoDate } from './dates.js';
+import { toPaise } from './paise.js';
 import { rangeProblem } from './ranges.js';
 
 /** Moves a date back by the length of a period: in months for whole months, and otherwise in days. */
@@ -28,12 +29,6 @@ export function comparedRange({ from, to }, today) {
   return isIsoDate(range.from) && !rangeProblem(range.from, range.to) ? range : null;
 }
 
-/** A count, or an amount as text, in exact hundredths. */
-function hundredths(value) {
-  const [whole, fraction = ''] = String(value).split('.');
-  return BigInt(whole + fraction.padEnd(2, '0'));
-}
-
 /**
  * How a count or an amount has moved since an `earlier` one. `percent` is the size of the move to the
  * nearest whole number, and null unless the earlier figure is above zero.
@@ -41,8 +36,8 @@ function hundredths(value) {
  * @returns {{ direction: 'up' | 'down' | 'same', percent: number | null }}
  */
 export function changeSince(earlier, current) {
-  const base = hundredths(earlier);
-  const difference = hundredths(current) - base;
+  const base = toPaise(earlier);
+  const difference = toPaise(current) - base;
   if (difference === 0n) return { direction: 'same', percent: base > 0n ? 0 : null };
   const size = difference > 0n ? difference : -difference;
   return {

@@ -1,5 +1,5 @@
-// What the stand-in records. A request is `{ path, params }`, exactly as a screen sends it, and may have
-// `leadsTo(body)`, which gives the requests that a tap on its reply makes. For a new screen, add a line here.
+// What the stand-in records. A request is `{ path, params }`, as a screen sends it but with no search, sort or
+// page. It may have `leadsTo(body)`, which gives the requests that a tap on its reply makes.
 import { comparedRange } from '../common/comparison.js';
 import { presetRanges } from '../common/ranges.js';
 import { DECLARATIONS, drillParams, layoutOf, variantsOf } from '../common/reports/layout.js';
@@ -7,24 +7,53 @@ import { DECLARATIONS, drillParams, layoutOf, variantsOf } from '../common/repor
 const TYPES_WITH_A_SCREEN = ['trip', 'bill', 'invoice', 'voucher'];
 const LISTS_WITH_TOTALS_APART = ['trips', 'bills', 'invoices'];
 
-function recordRequests(rows, listedType) {
-  return rows
-    .map(({ id, type = listedType }) => ({ id, type }))
-    .filter(({ id, type }) => id && TYPES_WITH_A_SCREEN.includes(type))
-    .map(({ id, type }) => ({ path: `/${type}s/${id}`, leadsTo: linkedRecords }));
-}
-
-function linkedRecords({ bill, voucher, trips = [] }) {
-  return [
-    ...recordRequests(bill ? [bill] : [], 'bill'),
-    ...recordRequests(voucher ? [voucher] : [], 'voucher'),
-    ...recordRequests(trips, 'trip'),
-  ];
-}
+const rowsOf = ({ items, groups = [] }) => items ?? groups.flatMap((group) => group.rows);
 
 /** The requests of one company's screens. `base` is its path. */
 function companyRequests(base, presets, today) {
   const request = (path, params, leadsTo) => ({ path: `${base}/${path}`, params, leadsTo });
+  const months = [presets.thisMonth, presets.lastMonth];
+
+  function records(rows, listedType) {
+    return rows
+      .map(({ id, type = listedType }) => ({ id, type }))
+      .filter(({ id, type }) => id && TYPES_WITH_A_SCREEN.includes(type))
+      .map(({ id, type }) => ({ path: `/${type}s/${id}`, leadsTo: behindRecord }));
+  }
+
+  function behindRecord({ bill, voucher, trips = [], payee_key: payee }) {
+    return [
+      ...records(bill ? [bill] : [], 'bill'),
+      ...records(voucher ? [voucher] : [], 'voucher'),
+      ...records(trips, 'trip'),
+      ...(payee ? payeePage(payee) : []),
+    ];
+  }
+
+  function payeePage(payee) {
+    const path = `payees/${encodeURIComponent(payee)}`;
+    return [
+      ...view('unpaid-trips', { payee }),
+      ...months.flatMap((range) => [
+        request(path, range, ({ items }) => records(items, 'voucher')),
+        request(`${path}/statement`, range),
+        ...view('vouchers', { ...range, payee }),
+        ...view('diesel-recovery', { ...range, drill: payee }),
+      ]),
+    ];
+  }
+
+  /** What a debtor's page, a ledger and a finding about a party lead to. */
+  function partyViews(party) {
+    return [
+      ...view('outstanding', { party }),
+      ...view('destination', { ...presets.thisYear, party }),
+      ...[presets.thisYear, ...months].flatMap((range) => [
+        ...view('account', { ...range, drill: party }),
+        request('reconciliation', { ...range, party }),
+      ]),
+    ];
+  }
 
   /** A list or a report as it is shown, folded and printed. */
   function view(name, params) {
@@ -36,17 +65,18 @@ function companyRequests(base, presets, today) {
     return [...shown, ...printed, ...totals];
   }
 
-  function behindView(name, params, { items, groups = [] }) {
+  function behindView(name, params, body) {
     const { types, parameters } = layoutOf(name, params);
-    const rows = items ?? groups.flatMap((group) => group.rows);
+    const { groups = [] } = body;
+    const rows = rowsOf(body);
     const drills = [...groups, ...rows].map(({ drill }) => drill).filter(Boolean);
     const groupKeys = parameters.includes('group') ? groups.map(({ key }) => key) : [];
+    const payees = name === 'unpaid-trips' ? groupKeys : name === 'diesel-recovery' ? drills : [];
     return [
-      ...recordRequests(rows, types[0]),
+      ...records(rows, types[0]),
       ...drills.flatMap((drill) => view(name, drillParams(name, params, drill))),
       ...groupKeys.flatMap((group) => view(name, { ...params, group })),
-      ...(name === 'account' ? drills.map((party) => request('reconciliation', { ...params, party })) : []),
-      ...(name === 'outstanding' ? groupKeys.flatMap((party) => view(name, { party })) : []),
+      ...payees.flatMap(payeePage),
     ];
   }
 
@@ -62,31 +92,24 @@ function companyRequests(base, presets, today) {
   }
 
   function findings(range, { items }) {
-    const records = (body) => recordRequests(body.items);
     return items
       .filter(({ count }) => count > 0)
-      .flatMap(({ key }) => [
-        request(`checks/${key}`, { ...range, page_size: 6 }),
-        request(`checks/${key}`, range, records),
-      ]);
+      .map(({ key }) => request(`checks/${key}`, range, (body) => records(body.items)));
   }
-
-  const totalsOf = (name, params) => request(`reports/${name}`, { ...params, rows: 'none', page_size: 1 });
 
   return [
     { path: base },
-    ...['sources', 'parties', 'trucks'].map((path) => request(path)),
-    totalsOf('outstanding', { bucket: 'overdue' }),
-    totalsOf('pending-challan'),
-    totalsOf('unpaid-trips'),
+    request('sources'),
+    request('parties', {}, ({ items }) =>
+      items.flatMap(({ id }) => [request('parties', { party: id }), ...partyViews(id)]),
+    ),
+    request('trucks', {}, ({ items }) => items.map(({ id }) => request('trucks', { truck: id }))),
     ...Object.values(presets).flatMap((range) => [
       request('dashboard', range),
       request('dashboard', comparedRange(range, today)),
       request('checks', range, (body) => findings(range, body)),
     ]),
-    ...[presets.thisMonth, presets.lastMonth].flatMap((range) =>
-      Object.keys(DECLARATIONS).flatMap((name) => everyForm(name, range)),
-    ),
+    ...months.flatMap((range) => Object.keys(DECLARATIONS).flatMap((name) => everyForm(name, range))),
   ];
 }
 

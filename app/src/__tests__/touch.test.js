@@ -31,7 +31,8 @@ test('a list closes the keyboard on a drag, and is alone in its view so that hea
   await tap('Reports', 'Cash Report');
   await see('Highway Fuels');
   const list = screen.UNSAFE_getAllByType(FlashList).at(-1);
-  expect(list.props.stickyHeaderIndices).toEqual([0]);
+  // The opening balance comes before the first day's heading.
+  expect(list.props.stickyHeaderIndices).toEqual([1]);
   expect(list.props.keyboardDismissMode).toBe('on-drag');
   expect(list.parent.children).toHaveLength(1);
 });
