@@ -1,28 +1,28 @@
-import { lazy, memo, Suspense, useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatMonth, formatNumber } from '../../../../common/format';
+import { formatMonth, formatNumber, shortMonthName } from '../../../../common/format';
 import AppText from '../../components/layout/AppText';
 import Card from '../../components/layout/Card';
 import { useContentWidth } from '../../hooks/useContentWidth';
+import { useOnDemand } from '../../hooks/useOnDemand';
 import { t } from '../../i18n/translate';
 import { BORDER_WIDTH, layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 
 const HEIGHT = 150;
 
-function NotLoaded() {
-  return <AppText variant="small">{t('chart.notLoaded')}</AppText>;
-}
-
 // The chart library is large, so a browser fetches it only after it has drawn the figures.
-const TripLine = lazy(() => import('./TripLine').catch(() => ({ default: NotLoaded })));
+const loadTripLine = () => import('./TripLine');
 
 /** Trips in each of `months`, the last of which is still running. A tap gives a month's count. */
 function TripChart({ months }) {
   const width = useContentWidth() - 2 * (space.card + BORDER_WIDTH);
   const current = months.length - 1;
   const [selected, setSelected] = useState(current);
+  const { module, failed } = useOnDemand(loadTripLine);
+  const TripLine = module?.default;
 
+  const points = months.map(({ month, count }) => ({ label: shortMonthName(month), count }));
   const counts = months.map(({ month, count }, index) =>
     t(index === current ? 'chart.soFar' : 'chart.count', {
       month: formatMonth(month),
@@ -42,15 +42,17 @@ function TripChart({ months }) {
       </View>
       <View accessible role="img" aria-label={`${t('chart.title')}. ${counts.join(', ')}`}>
         <View aria-hidden style={styles.drawing}>
-          <Suspense>
+          {failed && <AppText variant="small">{t('chart.notLoaded')}</AppText>}
+          {TripLine && (
             <TripLine
-              months={months}
+              points={points}
+              formatCount={formatNumber}
               width={width}
               height={HEIGHT}
               selected={selected}
               onSelect={setSelected}
             />
-          </Suspense>
+          )}
         </View>
       </View>
     </Card>

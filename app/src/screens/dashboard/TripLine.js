@@ -1,5 +1,4 @@
 import { LineChart } from 'react-native-chart-kit/v2';
-import { formatNumber, shortMonthName } from '../../../../common/format';
 import { palette } from '../../theme/palette';
 import { fonts, SMALLEST_TEXT } from '../../theme/type';
 
@@ -27,26 +26,29 @@ const SERIES = [
 // With a lower top, the axis would be marked in fractions of a trip.
 const LOWEST_TOP = 5;
 
-/** The drawing in TripChart. `selected` is the index of a month. */
-export default function TripLine({ months, width, height, selected, onSelect }) {
-  const current = months.length - 1;
-  const points = months.map(({ month, count }, index) => ({
-    month: shortMonthName(month),
+/**
+ * The drawing in TripChart. `selected` is the index of one of its `points`. Whatever this file imports
+ * may be bundled into every first visit, so it takes the rest as props.
+ */
+export default function TripLine({ points, formatCount, width, height, selected, onSelect }) {
+  const current = points.length - 1;
+  const data = points.map(({ label, count }, index) => ({
+    label,
     finished: index < current ? count : null,
     unfinished: index >= current - 1 ? count : null,
   }));
 
   return (
     <LineChart
-      data={points}
-      xKey="month"
+      data={data}
+      xKey="label"
       series={SERIES}
       width={width}
       height={height}
       theme={theme}
       legend={false}
-      yDomain={{ min: 0, max: Math.max(LOWEST_TOP, ...months.map(({ count }) => count)), nice: true }}
-      formatYLabel={(count) => formatNumber(count)}
+      yDomain={{ min: 0, max: Math.max(LOWEST_TOP, ...points.map(({ count }) => count)), nice: true }}
+      formatYLabel={(count) => formatCount(count)}
       labelStrategy="skip"
       showHorizontalGridLines
       crosshair
