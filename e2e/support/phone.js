@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const PATIENCE_MS = 15000;
@@ -38,11 +39,14 @@ export function phoneOn(page) {
   const list = () => shown(page.getByTestId('figures-list'));
 
   // The list reuses its nodes, so their order on screen is not their order in the document.
-  async function inScreenOrder(testId) {
+  async function inScreenOrder(testId, within = { top: -Infinity, bottom: Infinity }) {
     const found = await shown(page.getByTestId(testId)).evaluateAll((nodes) =>
-      nodes.map((node) => [node.getBoundingClientRect().top, node.innerText]),
+      nodes.map((node) => ({ ...node.getBoundingClientRect().toJSON(), words: node.innerText })),
     );
-    return found.sort(([a], [b]) => a - b).map(([, words]) => tidy(words));
+    return found
+      .filter(({ top, bottom }) => top >= within.top && bottom <= within.bottom)
+      .sort((one, other) => one.top - other.top)
+      .map(({ words }) => tidy(words));
   }
 
   async function matchAll(testId, expected) {
@@ -76,6 +80,8 @@ export function phoneOn(page) {
     rows: () => inScreenOrder('row'),
     seeRows: (...patterns) => matchAll('row', patterns),
     seeGroups: (...patterns) => matchAll('group', patterns),
+    seeTotalsLine: (words) =>
+      eventually(async () => assert.deepEqual(await inScreenOrder('totals-line'), [words])),
     see: (words) => text(words).first().waitFor(),
     seeNo: (words) => text(words).first().waitFor({ state: 'hidden' }),
     settle: () => shown(page.getByRole('progressbar')).first().waitFor({ state: 'hidden' }),
@@ -87,6 +93,19 @@ export function phoneOn(page) {
 
     async tap(...names) {
       for (const name of names) await press(control(name));
+    },
+
+    /** Taps the named controls, and gives the file that the browser then saves. */
+    async download(...names) {
+      const [file] = await Promise.all([page.waitForEvent('download'), phone.tap(...names)]);
+      const bytes = await readFile(await file.path());
+      return { fileName: file.suggestedFilename(), bytes, text: bytes.toString() };
+    },
+
+    /** The rows that are wholly in sight without scrolling. */
+    async rowsInView() {
+      const { y, height } = await list().boundingBox();
+      return inScreenOrder('row', { top: y, bottom: y + height });
     },
 
     /** Scrolls down until the last row matches. */

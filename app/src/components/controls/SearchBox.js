@@ -17,7 +17,9 @@ export default function SearchBox({ search, hint, isNarrow, autoFocus }) {
   const [text, setText] = useTypedSearch(search);
   const [focused, setFocused] = useState(false);
   const placeholder = isNarrow && hint.length > SHORT_HINT ? t('search.placeholder') : hint;
-  const wantedWidth = textWidth(type.body, text || t('search.placeholder')) + TOUCH_SIZE;
+  const wantedWidth =
+    TOUCH_SIZE +
+    (text ? textWidth(type.input, text) + space.wide : textWidth(type.body, t('search.placeholder')));
 
   return (
     <View style={[styles.box, { flexBasis: wantedWidth }]}>
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
   focused: { borderColor: palette.accent },
   // A browser would paint the outline over a field that is not positioned.
   input: {
-    ...type.body,
+    ...type.input,
     ...layout.bareInput,
     position: 'relative',
     minHeight: TOUCH_SIZE,

@@ -108,6 +108,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
     minHeight: SUBTITLE_HEIGHT,
     paddingTop: 2,
+    paddingRight: space.gap,
     paddingBottom: 6,
   },
   time: { ...layout.row, ...layout.shrink, gap: 5 },

@@ -86,6 +86,7 @@ export default function ListScreen({
           hasRecords={body.has_records}
           latestDate={body.latest_date}
           search={search}
+          foundApart={byNumber.records.length > 0}
           onFind={open(['find', { q: search.q }])}
           clearFilter={listing.narrowedBy.length > 0 && listing.clearFilters}
           period={period}

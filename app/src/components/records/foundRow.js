@@ -1,24 +1,22 @@
-import { fieldText, joinWithDots, labelled } from '../../utils/text';
+import { fieldText, joinWithDots } from '../../utils/text';
 import { paymentNote } from './invoices';
-import { recordHead, tripNumbers } from './recordHeads';
+import { grossUnlessNet, recordHead, tripNumbers } from './recordHeads';
 import { voucherDetails } from './voucherDetails';
-
-// An amount is also found as a gross, which the row must then show.
-const grossNote = (record) => (record.gross === record.net ? '' : labelled('gross', record));
 
 const numberAndDate = (number, record) => joinWithDots(number, fieldText('date', record));
 
+// An amount is also found as a gross, so that is shown in place of the deductions.
 const DETAILS = {
   trip: (trip) => ({
     details: [numberAndDate(tripNumbers(trip), trip), joinWithDots(trip.party_name, trip.material)],
   }),
-  bill: (bill) => ({ details: [numberAndDate(bill.bill_no, bill)], note: grossNote(bill) }),
+  bill: (bill) => ({ details: [numberAndDate(bill.bill_no, bill)], note: grossUnlessNet(bill) }),
   invoice: (invoice, { today }) => ({
     details: [numberAndDate(invoice.invoice_no, invoice)],
     ...paymentNote(invoice, today),
   }),
   voucher(voucher, { q }) {
-    const note = grossNote(voucher);
+    const note = grossUnlessNet(voucher);
     const line = numberAndDate(voucher.voucher_no, voucher);
     return { note, details: voucherDetails(voucher.trucks, { line, note, q }) };
   },

@@ -5,6 +5,9 @@ export const tripTitle = (trip) => joinWithDots(trip.reg_no, trip.destination) |
 
 export const tripNumbers = (trip) => joinWithDots(labelled('challan_no', trip), labelled('slip_no', trip));
 
+/** A bill's or a voucher's gross says nothing when it is the net, which the row leads with. */
+export const grossUnlessNet = (record) => (record.gross === record.net ? '' : labelled('gross', record));
+
 const HEADS = {
   trip: (trip) => ({ title: tripTitle(trip), figure: unlessZero('freight', trip) || '' }),
   bill: (bill) => ({ title: bill.party_name, figure: fieldText('net', bill) }),

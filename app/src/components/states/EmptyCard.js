@@ -49,10 +49,22 @@ export function LatestRecordCard({ latestDate, period }) {
   );
 }
 
-/** Tells apart no records at all, no match for a search or filter, and none in this range. */
-export default function EmptyCard({ hasRecords, latestDate, search, onFind, clearFilter, period, allClear }) {
+/**
+ * Tells apart no records at all, no match for a search or filter, and none in this range. `foundApart`
+ * says that the search is the number of a record which is shown above.
+ */
+export default function EmptyCard({
+  hasRecords,
+  latestDate,
+  search,
+  foundApart,
+  onFind,
+  clearFilter,
+  period,
+  allClear,
+}) {
   if (!hasRecords) return <NoRecordsCard />;
-  const searched = search?.q && t('empty.search', { search: search.q });
+  const searched = search?.q && t(foundApart ? 'find.nothingElse' : 'empty.search', { search: search.q });
   const endsEarlier = endsBefore(period, latestDate);
   const actions = [
     searched && onFind && { label: t('empty.find'), onPress: onFind },

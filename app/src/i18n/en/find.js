@@ -14,5 +14,6 @@ export const find = {
   'find.allKinds': 'Look in all kinds of record',
   'find.loose': 'No exact match. Showing close matches.',
   'find.byNumber': 'With this number, of any date · apart from the totals',
+  'find.nothingElse': 'Nothing else here matches “{search}”',
   'find.moreByNumber': 'Find all with this number',
 };

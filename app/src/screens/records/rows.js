@@ -1,5 +1,5 @@
 import { isNegative } from '../../../../common/format';
-import { recordHead, recordLink, tripNumbers } from '../../components/records/recordHeads';
+import { grossUnlessNet, recordHead, recordLink, tripNumbers } from '../../components/records/recordHeads';
 import { voucherDetails } from '../../components/records/voucherDetails';
 import { t } from '../../i18n/translate';
 import { palette } from '../../theme/palette';
@@ -52,17 +52,19 @@ export const tripRow = (trip, context) => ({
 
 export const billRow = (bill, context) => ({
   ...recordHead('bill', bill),
-  note: labelledUnlessZero('gross', bill),
+  note: atRate('quantity', bill),
   details: [
     joinWithDots(bill.bill_no, dateOf(bill, context)),
-    joinWithDots(atRate('quantity', bill), labelledUnlessZero('deductions', bill)),
+    joinWithDots(grossUnlessNet(bill), labelledUnlessZero('deductions', bill)),
   ],
 });
+
+const withUnbrokenNumbers = (contact) => contact?.replace(/(\d) (?=\d)/g, '$1\u00a0');
 
 export const invoiceRow = (invoice, context) => ({
   ...recordHead('invoice', invoice),
   tags: [invoice.status === 'non_billed' && { label: fieldText('status', invoice) }],
-  details: [joinWithDots(invoice.invoice_no, dateOf(invoice, context), invoice.contact)],
+  details: [joinWithDots(invoice.invoice_no, dateOf(invoice, context), withUnbrokenNumbers(invoice.contact))],
 });
 
 export function voucherRow(voucher, context) {

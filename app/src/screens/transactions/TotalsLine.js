@@ -23,8 +23,7 @@ const LESSER_FIGURES = {
     below: recorded(['gross', 'deductions'], totals),
   }),
   invoices: (totals) => ({
-    beside: labelledUnlessZero('paid', totals),
-    below: [...recorded(INVOICE_PARTS, totals), invoiceRemainder(totals)],
+    below: [...recorded(INVOICE_PARTS, totals), invoiceRemainder(totals), ...recorded(['paid'], totals)],
   }),
 };
 
