@@ -72,6 +72,18 @@ test('while a file cannot be read, every screen of figures says so and opens the
   await phone.openReport('Diesel Report');
   await phone.see(NOTICE);
 
+  for (const address of [
+    'checks',
+    'checks/odd_date',
+    'find?q=C-1',
+    'payee?payee=Patil',
+    'vouchers',
+    'reports/unpaid-trips',
+  ]) {
+    await phone.page.goto(`${stage.server.url}/app/${books.id}/${address}`);
+    await phone.see(NOTICE);
+  }
+
   await phone.tap('Back', 'Dashboard');
   await phone.switchTo('B Roadways');
   await phone.see('Nothing recorded yet for B Roadways');

@@ -30,7 +30,7 @@ function UnreadSources({ unread }) {
   const [explaining, setExplaining] = useState(false);
   return (
     <>
-      <Tappable onPress={() => setExplaining(true)}>
+      <Tappable aria-label={noticeText(unread)} onPress={() => setExplaining(true)}>
         <Banner icon="alert-triangle" message={noticeText(unread)}>
           <Icon name="chevron-right" size={16} color={palette.amber} />
         </Banner>

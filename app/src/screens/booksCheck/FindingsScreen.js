@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { CHECKS } from '../../../../common/books/checks';
 import { resources } from '../../api/resources';
 import PeriodStepper from '../../components/controls/PeriodStepper';
@@ -20,11 +19,8 @@ export default function FindingsScreen({ route }) {
   const query = useScreenResource(resources.findings(company.id, check, period.range));
   const findings = query.body?.items;
   const { thisYear } = period.presets;
-
-  const entries = useMemo(() => {
-    const rows = findings?.map((finding) => findingRow(check, finding, thisYear)) ?? [];
-    return toEntries([{ key: check, rows }]);
-  }, [check, findings, thisYear]);
+  const toRow = (finding) => findingRow(check, finding, thisYear);
+  const entries = findings && toEntries([{ key: check, rows: findings, toRow }]);
 
   return (
     <DataScreen query={query} title={checkTitle(check)} entries={entries}>

@@ -1,51 +1,41 @@
 import { column, formatField } from '../../../../common/books/columns';
 import { formatDate, formatMoney, formatValue, isNegative, unsigned } from '../../../../common/format';
 import { longestRangeEnding } from '../../../../common/ranges';
+import { recordHead } from '../../components/records/recordHeads';
 import { plural, t } from '../../i18n/translate';
 import { factsOf, joinWithDots, labelled } from '../../utils/text';
 
-/** What names a record of each type, so that it can be found in the books. */
-const RECORDS = {
-  trip: (trip) => ({
-    title: joinWithDots(trip.reg_no, trip.destination),
-    amount: trip.freight,
-    number: labelled('challan_no', trip) || labelled('slip_no', trip) || t('finding.type.trip'),
-  }),
-  bill: (bill) => ({ title: bill.party_name, amount: bill.net, number: numbered('bill', bill.bill_no) }),
-  invoice: (invoice) => ({
-    title: invoice.customer_name,
-    amount: invoice.total,
-    number: numbered('invoice', invoice.invoice_no),
-  }),
-  voucher: (voucher) => ({
-    title: voucher.payee,
-    amount: voucher.net,
-    number: numbered('voucher', voucher.voucher_no),
-  }),
-  // These two have no screen, so their rows open in place.
+const numbered = (type, number) => `${t(`finding.type.${type}`)} ${number}`.trim();
+
+/** What each type of record is called, so that it can be found in the books. */
+const NAMES = {
+  trip: (trip) => labelled('challan_no', trip) || labelled('slip_no', trip) || t('finding.type.trip'),
+  bill: (bill) => numbered('bill', bill.bill_no),
+  invoice: (invoice) => numbered('invoice', invoice.invoice_no),
+  voucher: (voucher) => numbered('voucher', voucher.voucher_no),
+  fuel: () => t('finding.type.fuel'),
+  receipt: () => t('finding.type.receipt'),
+};
+
+// These two have no screen, so their rows open in place.
+const HEADS_WITH_FACTS = {
   fuel: (entry) => ({
     title: joinWithDots(entry.reg_no, entry.pump),
-    amount: entry.amount,
-    number: t('finding.type.fuel'),
+    figure: formatMoney(entry.amount),
     facts: factsOf(['date', 'reg_no', 'pump', 'litres', 'amount', 'mode'], entry),
   }),
   receipt: (receipt) => ({
     title: receipt.party_name,
-    amount: receipt.amount,
-    number: t('finding.type.receipt'),
+    figure: formatMoney(receipt.amount),
     facts: factsOf(['date', 'party_name', 'invoice_no', 'amount', 'mode'], receipt),
   }),
 };
 
-const numbered = (type, number) => `${t(`finding.type.${type}`)} ${number}`.trim();
-
 function recordRow(record) {
-  const { title, amount, number, facts } = RECORDS[record.type](record);
+  const { type } = record;
   return {
-    title,
-    figure: formatMoney(amount),
-    details: [joinWithDots(number, formatDate(record.date))],
-    ...(facts ? { facts } : { opens: [record.type, { id: record.id }] }),
+    ...(type in HEADS_WITH_FACTS ? HEADS_WITH_FACTS[type](record) : recordHead(type, record)),
+    details: [joinWithDots(NAMES[type](record), formatDate(record.date))],
   };
 }
 
