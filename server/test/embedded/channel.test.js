@@ -117,6 +117,37 @@ describe('while the server has the embedded database open', () => {
     assert.equal(await noteCount(), 0);
   });
 
+  it('a statement that recurses without end is an error, and later answers are true', async () => {
+    const script = `
+      insert into notes values ('note');
+      create function endless(n integer) returns integer language plpgsql as 'begin return endless(n + 1); end';
+      select endless(1)`;
+    const { code, stderr } = await runCommand(await sqlFile(script), env);
+    assert.equal(code, 1);
+    assert.match(stderr, /Line 4: stack depth limit exceeded/);
+    assert.equal((await server.get('/companies', tenant.token)).status, 200);
+    assert.equal(await noteCount(), 0);
+  });
+
+  it('a statement that crashes the database is an error, never an empty answer', async (t) => {
+    // Parsing this overflows the thread's stack without using any of the one that PostgreSQL watches.
+    const crashes = [
+      sql`select repeat('[', 5000000)::jsonb`,
+      sql`select repeat('[', ${5_000_000})::jsonb`,
+      sql`select repeat('[', n)::jsonb from generate_series(5000000, ${5_000_000}) n`,
+    ];
+    for (const crash of crashes) {
+      const db = await openAsCommand(t);
+      const writing = db.write(async (trx) => {
+        await addNote(trx);
+        await crash.execute(trx);
+      });
+      await assert.rejects(writing, /crashed/);
+      assert.equal((await server.get('/companies', tenant.token)).body.items.length, 1);
+      assert.equal(await noteCount(), 0);
+    }
+  });
+
   it('a command that hangs in a transaction is rolled back for a request that waits', async (t) => {
     const db = await openAsCommand(t);
     const hanging = db.write(async (trx) => {

@@ -2,9 +2,14 @@ import { Worker } from 'node:worker_threads';
 import { SESSION_SETTINGS } from '../pool.js';
 
 const WORKER = new URL('./worker.js', import.meta.url);
+// With Node's 4 MB, the thread overflows before PostgreSQL reaches its own limit and reports that.
+const STACK_MB = 32;
 
 async function startThread(folder) {
-  const worker = new Worker(WORKER, { workerData: { folder, sessionSettings: SESSION_SETTINGS } });
+  const worker = new Worker(WORKER, {
+    workerData: { folder, sessionSettings: SESSION_SETTINGS },
+    resourceLimits: { stackSizeMb: STACK_MB },
+  });
   const exited = new Promise((resolve) => worker.once('exit', resolve));
   let awaited;
   let hasFailed = false;

@@ -4,6 +4,8 @@
 const LENGTH_BYTES = 4;
 // Query, Sync, the password and Terminate: a client says no more until these are dealt with.
 const LAST_OF_A_REQUEST = ['Q', 'S', 'p', 'X'];
+// What completes Parse, Bind and Execute: the last ends, finds an empty statement or is suspended.
+const COMPLETIONS = { P: ['1'], B: ['2'], E: ['C', 'I', 's'] };
 
 function message(type, body) {
   const bytes = Buffer.from(`${type}\0\0\0\0${body}`);
@@ -22,6 +24,21 @@ export const fatalError = (code, text) => message('E', `SFATAL\0C${code}\0M${tex
 
 /** Whether no transaction is open after this reply. */
 export const endsIdle = (reply) => READY_AND_IDLE.equals(reply.subarray(-READY_AND_IDLE.length));
+
+function typesOf(bytes) {
+  const types = new Set();
+  for (let at = 0; at + LENGTH_BYTES < bytes.length; at += 1 + bytes.readUInt32BE(at + 1)) {
+    types.add(String.fromCharCode(bytes[at]));
+  }
+  return types;
+}
+
+/** Whether `reply` is ready for more, and either reports an error or completes each step of `request`. */
+export function isWholeReply(request, reply) {
+  const answers = typesOf(reply);
+  const isAnswered = (type) => COMPLETIONS[type]?.some((answer) => answers.has(answer)) ?? true;
+  return answers.has('Z') && (answers.has('E') || [...typesOf(request)].every(isAnswered));
+}
 
 /** Gives `read(count)`, which gives the stream's next `count` bytes, or null if it ends before them. */
 function createByteReader(stream) {
