@@ -110,6 +110,7 @@ it('lists companies by name, and gives a profile with the support contact', asyn
       { id: zenith, name: 'Zenith', role: 'staff', fy_start_month: 4 },
     ],
     time_zone: 'Asia/Kolkata',
+    support: null,
   });
 
   const profile = {
@@ -129,6 +130,13 @@ it('lists companies by name, and gives a profile with the support contact', asyn
     ...profile,
     support: { ...support, phones: ['1800000000'] },
   });
+});
+
+it('gives the support contact to a user who has no company', async () => {
+  await server.setSupport({ email: 'desk@example.com', phone: '1800 000 000' });
+  await server.addUser({ identifier: '9000000002', password: PASSWORD });
+  const { body } = await server.get('/companies', (await server.signIn('9000000002', PASSWORD)).token);
+  assert.deepEqual([body.items, body.support.email], [[], 'desk@example.com']);
 });
 
 it('refuses the very next request after a membership is removed', async () => {

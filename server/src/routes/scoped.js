@@ -8,6 +8,7 @@ import { createQueues } from '../http/queues.js';
 import { companyList, companyProfile } from '../schemas/accounts.js';
 import { object, replies, text, uuid } from '../schemas/basics.js';
 import { companyExists } from '../services/accounts/memberships.js';
+import { getSupportContact } from '../services/accounts/support.js';
 import { findOwningCompany, getCompanyProfile, listMemberCompanies } from '../services/companies.js';
 import { companyRoutes, recordRoutes } from './books/index.js';
 import { sourcesRoute } from './sources.js';
@@ -38,7 +39,7 @@ function describe({ summary, params, query, response }) {
     summary,
     params: object({ id: uuid, ...params?.properties }),
     ...(query && { querystring: query }),
-    response: replies(query?.properties.format ? { content } : response),
+    response: replies(query?.properties.format?.enum.includes('csv') ? { content } : response),
   };
 }
 
@@ -61,10 +62,13 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
   requireSignIn(app, { db, clock });
 
   const listSchema = { summary: "The signed-in user's companies, by name", response: replies(companyList) };
-  app.get('/companies', { schema: listSchema }, async (request) => ({
-    items: await read(request, (trx) => listMemberCompanies(trx, request.user.id)),
-    time_zone: timeZone,
-  }));
+  app.get('/companies', { schema: listSchema }, async (request) =>
+    read(request, async (trx) => ({
+      items: await listMemberCompanies(trx, request.user.id),
+      time_zone: timeZone,
+      support: await getSupportContact(trx),
+    })),
+  );
 
   for (const route of [profileRoute, sourcesRoute, ...companyRoutes]) {
     const options = { schema: describe(route) };

@@ -4,6 +4,7 @@ import { nullable, object, text, uuid } from './basics.js';
 
 const filled = (maxLength) => ({ ...text, minLength: 1, maxLength });
 const month = { type: 'integer', minimum: 1, maximum: 12 };
+const support = nullable(object({ email: text, phone: text, phones: { type: 'array', items: text } }));
 
 export const loginRequest = object({
   identifier: { ...filled(320), description: 'An email address or a phone number' },
@@ -29,6 +30,7 @@ export const companyList = object({
     items: object({ id: uuid, name: text, role: { ...text, enum: ROLES }, fy_start_month: month }),
   },
   time_zone: text,
+  support,
 });
 
 export const companyProfile = object({
@@ -40,5 +42,5 @@ export const companyProfile = object({
   phone: text,
   email: text,
   fy_start_month: month,
-  support: nullable(object({ email: text, phone: text, phones: { type: 'array', items: text } })),
+  support,
 });

@@ -132,5 +132,7 @@ test('a CSV holds 100,000 rows, and one more is refused', async () => {
   assert.deepEqual([status, body.code], [400, 'export_too_large']);
 
   const lines = await company.csv('/reports/cash', { from: '2027-01-01', to: '2027-01-30' });
-  assert.deepEqual([lines.length, lines.at(-1).Balance], [100000, '1000.00']);
+  const entries = lines.slice(1, -1);
+  assert.deepEqual([entries.length, entries.at(-1).Balance], [100000, '1000.00']);
+  assert.deepEqual([lines[0].Type, lines.at(-1).Type], ['Opening balance', 'Closing balance']);
 });
