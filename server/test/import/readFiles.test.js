@@ -189,6 +189,17 @@ describe('a file is refused when it is', () => {
     );
   });
 
+  test('over 15,000,000 cells, with the gaps before far columns', async () => {
+    const farRows = Array.from(
+      { length: 1000 },
+      (_, i) => `<row r="${i + 20}"><c r="XFD${i + 20}"><v>1</v></c></row>`,
+    );
+    const far = withSheetXml((xml) => xml.replace('</sheetData>', `${farRows.join('')}</sheetData>`));
+    await assertRefused(read('Trips.xlsx', far), /limit of 15,000,000 cells/);
+    const wide = lines(header) + `1${','.repeat(15_000)}\n`.repeat(1000);
+    await assertRefused(read('Trips.csv', wide), /limit of 15,000,000 cells/);
+  });
+
   test('a zip bomb, whether or not it admits its size', async () => {
     const padded = () => withSheetXml((xml) => xml + ' '.repeat(1_000_000));
     await assertRefused(

@@ -10,8 +10,8 @@ export const MAX_ROWS = 500_000;
 export const LAST_ROW = 1_048_576;
 export const MAX_COLUMNS = 16_384;
 export const MAX_HEAP_MEGABYTES = 2048;
-/** More cells than this, empty ones too, cannot fit in that memory. */
-export const MAX_CELLS = 25_000_000;
+/** About as many as fit in that memory. Empty cells count, up to the last one of each row. */
+export const MAX_CELLS = 15_000_000;
 export const MAX_MINUTES = 10;
 
 /** How many cells or rows a message or summary lists. */
@@ -29,6 +29,12 @@ export const tooManyRows = (name) =>
   new ImportError(
     `${name} is over the limit of ${MAX_ROWS.toLocaleString('en-US')} rows a sheet. ` +
       'Delete any empty rows below the last entry, or split it into smaller files.',
+  );
+
+export const tooManyCells = (name) =>
+  new ImportError(
+    `${name} is over the limit of ${MAX_CELLS.toLocaleString('en-US')} cells. ` +
+      'Delete any empty columns after the last one in use, or split it into smaller files.',
   );
 
 export const takesTooLong = (name) =>

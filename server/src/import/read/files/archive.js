@@ -6,14 +6,16 @@ import {
   MAX_CELLS,
   MAX_ROWS,
   MAX_UNPACKED_BYTES,
-  needsTooMuchMemory,
   passwordProtected,
+  tooManyCells,
   tooManyRows,
   unpacksTooLarge,
 } from '../limits.js';
 
 const ROW_END = /<\/(?:\w{1,8}:)?row>/g;
 const CELL_START = /<(?:\w{1,8}:)?c[ />]/g;
+// Each is some cell's text, so a workbook needs no more of them than it has cells.
+const SHARED_TEXT_START = /<(?:\w{1,8}:)?si[ />]/g;
 const LONGEST_TAG = 16;
 
 /** Gives a function that takes a text piece by piece, and says how many of a tag it has had so far. */
@@ -31,13 +33,14 @@ function tagCounter(tag) {
 
 async function checkEntry(zip, entry, { name, countCells }) {
   const countRows = tagCounter(ROW_END);
+  const countTexts = tagCounter(SHARED_TEXT_START);
   let checksum = 0;
   // The stream fails as soon as it passes the size that the entry declares.
   for await (const chunk of await zip.openReadStreamPromise(entry)) {
     checksum = crc32(chunk, checksum);
     const text = chunk.toString('latin1');
     if (countRows(text) > MAX_ROWS + 1) throw tooManyRows(name);
-    if (countCells(text) > MAX_CELLS) throw needsTooMuchMemory(name);
+    if (countCells(text) > MAX_CELLS || countTexts(text) > MAX_CELLS) throw tooManyCells(name);
   }
   if (checksum !== entry.crc32) throw damaged(name);
 }

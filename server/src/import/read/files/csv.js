@@ -1,7 +1,15 @@
 import Papa from 'papaparse';
 import { ImportError } from '../../errors.js';
 import { countKnownHeaders } from '../layout/headerRow.js';
-import { LAST_ROW, MAX_COLUMNS, MAX_ROWS, tooManyColumns, tooManyRows } from '../limits.js';
+import {
+  LAST_ROW,
+  MAX_CELLS,
+  MAX_COLUMNS,
+  MAX_ROWS,
+  tooManyCells,
+  tooManyColumns,
+  tooManyRows,
+} from '../limits.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
@@ -28,6 +36,7 @@ export function csvGrid(savedText, name) {
   const rows = [];
   let count = 0;
   let filled = 0;
+  let cellCount = 0;
 
   Papa.parse(text, {
     delimiter: separator,
@@ -46,6 +55,8 @@ export function csvGrid(savedText, name) {
       if (cells.every((cell) => cell === '')) return;
       filled += 1;
       if (filled > MAX_ROWS + 1) throw tooManyRows(name);
+      cellCount += cells.length;
+      if (cellCount > MAX_CELLS) throw tooManyCells(name);
       rows[count - 1] = cells;
     },
   });

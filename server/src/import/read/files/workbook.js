@@ -3,7 +3,16 @@ import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
 import { remembering, shownText, typedText } from '../cells/cells.js';
 import { dateOfSerial } from '../cells/dates.js';
 import { sideOf } from '../cells/numbers.js';
-import { damaged, LAST_ROW, MAX_COLUMNS, passwordProtected, tooManyColumns, tooManyRows } from '../limits.js';
+import {
+  damaged,
+  LAST_ROW,
+  MAX_CELLS,
+  MAX_COLUMNS,
+  passwordProtected,
+  tooManyCells,
+  tooManyColumns,
+  tooManyRows,
+} from '../limits.js';
 
 setCodePages(codePages);
 
@@ -99,6 +108,19 @@ function parseWorkbook(content, name) {
   }
 }
 
+// A cell in a far column takes no room in the file, but every walk along its row passes all the gaps.
+function checkSize(workbook, name) {
+  let count = 0;
+  for (const { '!data': rows = [] } of Object.values(workbook.Sheets)) {
+    if (rows.length > LAST_ROW) throw tooManyRows(name);
+    rows.forEach((cells) => {
+      if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
+      count += cells.length;
+    });
+  }
+  if (count > MAX_CELLS) throw tooManyCells(name);
+}
+
 /**
  * @param {Buffer | string} content An `.xlsx` or `.xls`, or the HTML or XML that programs save under those names.
  * @returns {import('../cells/cells.js').Grid[]}
@@ -108,16 +130,13 @@ export function workbookGrids(content, name) {
   const from1904 = Boolean(workbook.Workbook?.WBProps?.date1904);
   // SheetJS leaves out a sheet that it cannot parse, and says nothing.
   if (workbook.SheetNames.some((sheetName) => !workbook.Sheets[sheetName])) throw damaged(name);
+  checkSize(workbook, name);
   const toCell = cellConverter(workbook, from1904);
 
   return workbook.SheetNames.map((sheetName, position) => {
     const { '!data': rows = [], '!merges': merges = [] } = workbook.Sheets[sheetName];
-    if (rows.length > LAST_ROW) throw tooManyRows(name);
     // In place, so that a large sheet is not held twice.
-    rows.forEach((cells) => {
-      if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
-      cells.forEach((cell, index) => (cells[index] = toCell(cell)));
-    });
+    rows.forEach((cells) => cells.forEach((cell, index) => (cells[index] = toCell(cell))));
     return {
       name: typedText(sheetName),
       rows,
