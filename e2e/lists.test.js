@@ -74,13 +74,13 @@ test('search, range and scroll position survive a visit to a detail', async () =
   await phone.search('patil');
   await phone.page.waitForResponse(/q=patil/);
   await phone.scrollToEnd(/PV-1 /);
-  await phone.scrollTo(6000);
+  await phone.scrollTo(3000);
   await eventually(async () => assert.doesNotMatch((await phone.rows()).at(-1), /PV-1 /));
   await phone.page.mouse.click(150, 400);
   await phone.see('How it adds up');
   await phone.tap('Back');
   await phone.settle();
-  await eventually(async () => assert.equal(await phone.list().evaluate((node) => node.scrollTop), 6000));
+  await eventually(async () => assert.equal(await phone.list().evaluate((node) => node.scrollTop), 3000));
   assert.equal(await phone.page.getByRole('searchbox').inputValue(), 'patil');
   await phone.seeRange('1 Jan 2027 – 31 Mar 2027');
 });
