@@ -53,5 +53,10 @@ export const VOUCHER_HAS = {
   name: 'has',
   kind: 'choice',
   title: 'Deductions',
-  choices: { tds: 'With TDS', diesel: 'With diesel deduction', mismatch: 'Not adding up' },
+  choices: {
+    tds: 'With TDS',
+    diesel: 'With diesel deduction',
+    mismatch: 'Not adding up',
+    no_trip: 'Paying no trip',
+  },
 };

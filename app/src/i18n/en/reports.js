@@ -66,7 +66,7 @@ export const reports = {
   'report.rateSpread': '{average} ({lowest}–{highest})',
   'report.fixedFreight': 'Fixed freight',
   'report.fuelShare': 'Fuel {share}',
-  'report.fuelOfFreight': 'Fuel, of freight',
+  'report.fuelOfFreight': 'Fuel share',
   'report.noSlip': 'No slip',
   'report.allBilled': 'Every trip has been billed',
   'report.allPaid': 'Nothing is outstanding',
