@@ -70,7 +70,7 @@ test('a list keeps its search and filters through a record, another list and a r
   await phone.page.reload();
   await phone.see('Voucher PV-212');
   await phone.tap('Back');
-  await phone.see('Trips per month');
+  await phone.see('Trip income');
 });
 
 test('a bad address says so, and bad parameters give way to the defaults', async () => {

@@ -33,6 +33,14 @@ export async function tour(phone, look) {
     await phone.tap('Back');
   };
 
+  const debtor = async () => {
+    const isFolded = (await phone.shown(phone.page.getByTestId('group')).count()) === 0;
+    await (isFolded ? phone.tapRow('') : phone.tap(/^Open /));
+    await loaded('debtor');
+    await sheet('reminder', /^Remind /);
+    await phone.tap('Back');
+  };
+
   await phone.tap('Financial year');
   await loaded('dashboard');
   await sheet('companies', /, switch company$/);
@@ -45,11 +53,20 @@ export async function tour(phone, look) {
     await behindFirstRow(list.slice(0, -1));
   }
   await sheet('range', /^Date range, /);
-  await sheet('filters', 'Filters');
+  await sheet('filters', /^Filters/);
   await sheet('export', 'Share or export');
-  await phone.tap('By payee');
+  await phone.tap('Payees');
   await loaded('payees');
   await behindFirstRow('payee');
+  for (const view of ['Periods', 'To pay', 'Diesel']) {
+    await phone.tap(view);
+    await loaded(`vouchers ${view}`);
+  }
+
+  await phone.tap('Find');
+  await phone.search('ra');
+  await loaded('find');
+  await phone.tap('Back');
 
   await phone.tap('Reports');
   await look('reports');
@@ -58,7 +75,9 @@ export async function tour(phone, look) {
     if (title === 'Account') await phone.pickRange('Last month');
     await loaded(title);
     if (REPORTS_WITH_LINES.includes(title)) await behindFirstRow(`${title} line`);
-    if (title === 'Outstanding Report') await sheet('reminder', /^Remind /);
+    if (title === 'Destination Report') await sheet('parties', 'All parties');
+    if (title === 'Transport Summary') await sheet('sort', /^Filters/);
+    if (title === 'Outstanding Report') await debtor();
     await phone.tap('Back');
   }
 
