@@ -49,6 +49,21 @@ test('on a button that opens a sheet it leaves the sheet open, and in a sheet it
   assert.equal(await phone.control('Dashboard').getAttribute('aria-selected'), 'true');
 });
 
+test('on Share CSV, it saves one file and does not cancel', async () => {
+  const books = await stage.books();
+  await voucher212(books);
+  const phone = await stage.open(books);
+  await phone.tap('Transactions', 'Vouchers', 'Share or export');
+  const asked = [];
+  phone.page.on('request', (request) => request.url().includes('format=csv') && asked.push(request));
+  const release = await phone.hold(/format=csv/);
+  const saved = phone.page.waitForEvent('download');
+  await doubleTap(phone, phone.control('Share CSV'), () => phone.control('Cancel').waitFor());
+  release();
+  assert.match((await saved).suggestedFilename(), /Vouchers.*\.csv$/);
+  assert.equal(asked.length, 1);
+});
+
 test('a browser that does not count taps is judged by their time', async () => {
   const phone = await stage.visit();
   const { page } = phone;

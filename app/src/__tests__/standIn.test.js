@@ -3,20 +3,68 @@ import { act, screen } from '@testing-library/react-native';
 import * as Sharing from 'expo-sharing';
 import * as Print from 'expo-print';
 import { File } from 'expo-file-system';
-import { ALL_OFF, installFakeClient, switches } from '../../standIn/fakeClient';
-import { eventually, openRecord, pullDown, see, server, signIn, tap } from '../../test/phone';
+import { ALL_OFF, installFakeClient, lastApproximated, switches } from '../../standIn/fakeClient';
+import { eventually, openRecord, pickSegment, pullDown, see, server, signIn, tap } from '../../test/phone';
+import { search, walkEveryScreen } from '../../test/walk';
+import { http } from '../api/http';
 
 const turnOn = (name) => act(async () => switches.set({ ...ALL_OFF, [name]: true }));
 
 beforeEach(async () => {
   switches.set(ALL_OFF);
+  lastApproximated.set(null);
   installFakeClient(JSON.parse(readFileSync(server.fixtures, 'utf8')));
   await signIn();
 });
 
-test('it replays what the server answered', async () => {
-  await openRecord('Vouchers', 'Patil Transport');
-  expect(await see('Trips paid · 2')).toBeOnTheScreen();
+test('it has the server’s own answer for every screen', async () => {
+  const replay = http.defaults.adapter;
+  const refused = [];
+  http.defaults.adapter = (config) =>
+    replay(config).catch((error) => {
+      refused.push(config.url);
+      throw error;
+    });
+  await walkEveryScreen();
+  await see('Email or phone number');
+  expect({ refused, approximated: lastApproximated.get() }).toEqual({ refused: [], approximated: null });
+});
+
+test('it searches, exactly and then loosely, and says that it has approximated', async () => {
+  await tap('Transactions');
+  await pickSegment('Vouchers');
+  await see('Patil Transport');
+  search(/./, 'transport patil');
+  await see('No exact match. Showing close matches.');
+  await see('Patil Transport');
+  expect(lastApproximated.get()).toMatch(/^vouchers\?.*q=transport%20patil/);
+  search(/./, 'nobody');
+  await see('No match for “nobody”');
+});
+
+test('it sorts, narrows and pages, and gives the nearest recording of another range', async () => {
+  const [company] = (await http.get('/companies')).data.items;
+  const get = async (path, params) => (await http.get(`/companies/${company.id}/${path}`, { params })).data;
+  const december = { from: '2026-12-01', to: '2026-12-31' };
+  const places = async (sort) =>
+    (await get('reports/destination', { ...december, sort })).groups[0].rows.map(({ label }) => label);
+  expect([await places('freight'), await places('-freight')]).toEqual([
+    ['Nashik', 'Pune'],
+    ['Pune', 'Nashik'],
+  ]);
+
+  const challans = async (params) => (await get('trips', params)).items.map((trip) => trip.challan_no);
+  const shree = (await get('parties')).items.find(({ name }) => name === 'Shree Logistics');
+  expect(await challans({ ...december, page_size: 1, page: 2 })).toEqual(['4471']);
+  expect(await challans({ ...december, party: shree.id })).toEqual([]);
+  expect(await challans({ from: '2026-12-01', to: '2026-12-25' })).toEqual(['4502', '4471']);
+});
+
+test('it changes a password only for the one that signed in', async () => {
+  const change = (current) =>
+    http.post('/auth/password', { current_password: current, new_password: 'a newer password' });
+  await expect(change('a guess')).rejects.toMatchObject({ code: 'wrong_password' });
+  expect((await change(server.account.password)).status).toBe(204);
 });
 
 test('with a delay, the figures stay under the loading bar', async () => {

@@ -19,8 +19,8 @@ export default function FindingsScreen({ route }) {
   const query = useScreenResource(resources.findings(company.id, check, period.range));
   const findings = query.body?.items;
   const { thisYear } = period.presets;
-  const toRow = (finding) => findingRow(check, finding, thisYear);
-  const entries = findings && toEntries([{ key: check, rows: findings, toRow }]);
+  const rows = findings?.map((finding) => findingRow(check, finding, thisYear));
+  const entries = rows && toEntries([{ key: check, rows }]);
 
   return (
     <DataScreen query={query} title={checkTitle(check)} entries={entries}>
