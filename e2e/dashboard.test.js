@@ -53,6 +53,14 @@ test('each figure shows its change against the same days of last month', async (
   await eventually(async () => assert.equal(await changeOf(phone, 'trip_count'), 'Up 6'));
 });
 
+test('on a narrow tile, a change with a long earlier amount keeps to its percentage', async () => {
+  const books = await stage.books();
+  await books.fuel({ amount: 50000 });
+  await books.fuel({ date: '2026-12-02', amount: '200000.50' });
+  const phone = await stage.open(books, { width: 360, height: 640 });
+  assert.equal(await changeOf(phone, 'fuel_spend'), 'Down 75%');
+});
+
 test('fresh figures are not held against earlier ones that could not be refreshed', async () => {
   const phone = await stage.open(await twoMonthsOfBooks());
   await phone.see('12% from ₹20,000');

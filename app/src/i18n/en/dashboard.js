@@ -16,7 +16,6 @@ export const dashboard = {
   'change.down': 'Down',
   'change.same': 'Same',
   'change.from': 'from {amount}',
-  'change.percentFrom': '{percent}% from {amount}',
   'chart.title': 'Trips per month',
   'chart.count': '{month}: {count}',
   'chart.soFar': '{month}: {count} so far',

@@ -3,14 +3,18 @@ import AppText from '../../components/layout/AppText';
 import Icon from '../../components/layout/Icon';
 import { t } from '../../i18n/translate';
 import { layout } from '../../theme/layout';
-import { type } from '../../theme/type';
+import { textWidth, type } from '../../theme/type';
 import { changeOf } from './figures';
 
-/** How a figure compares with the `earlier` dashboard's. It has no colour: more fuel is not good or bad in itself. */
-export default function Change({ field, earlier, dashboard, color }) {
+/**
+ * How a figure compares with the `earlier` dashboard's. It has no colour: more fuel is not good or bad in
+ * itself. To stay on one line of `lineWidth`, it leaves out the earlier amount.
+ */
+export default function Change({ field, earlier, dashboard, color, lineWidth = Infinity }) {
   // The line is kept while the comparison loads, so that nothing moves under the user's thumb.
   if (!earlier) return <AppText variant="small"> </AppText>;
-  const { direction, text } = changeOf(field, earlier, dashboard);
+  const { direction, text, brief = text } = changeOf(field, earlier, dashboard);
+  const fits = textWidth(type.small, `→ ${text}`) <= lineWidth;
   return (
     <View testID={`change:${field}`} style={styles.change}>
       {direction !== 'same' && (
@@ -19,7 +23,7 @@ export default function Change({ field, earlier, dashboard, color }) {
         </View>
       )}
       <AppText variant="small" color={color} style={layout.shrink}>
-        {text}
+        {fits ? text : brief}
       </AppText>
     </View>
   );

@@ -19,7 +19,7 @@ const PAIRS = [
 const CARD_INSET = 2 * (space.wide + BORDER_WIDTH);
 
 /** One figure. With a `leadColor` it is on the dark card. `width` is the room for its text. */
-function Tile({ field, dashboard, comparison, range, width, leadColor, style }) {
+function Tile({ field, dashboard, comparison, range, width, isNarrow, leadColor, style }) {
   const open = useOpen();
   const label = t(`dashboard.${field}`);
   const quietColor = leadColor ? palette.mutedOnDark : palette.muted;
@@ -37,7 +37,13 @@ function Tile({ field, dashboard, comparison, range, width, leadColor, style }) 
         />
       </View>
       {comparison.caption && (
-        <Change field={field} earlier={comparison.earlier} dashboard={dashboard} color={quietColor} />
+        <Change
+          field={field}
+          earlier={comparison.earlier}
+          dashboard={dashboard}
+          color={quietColor}
+          lineWidth={isNarrow ? width : undefined}
+        />
       )}
     </Tappable>
   );
@@ -85,6 +91,7 @@ function TilePair({ fields, width, ...tile }) {
           key={field}
           field={field}
           width={sideBySide ? halfWidth : width - CARD_INSET}
+          isNarrow={sideBySide}
           style={sideBySide ? styles.halfCard : styles.card}
           {...tile}
         />

@@ -23,20 +23,22 @@ export function linkBehind(field, range) {
   return [screen, { name, ...range }];
 }
 
-function sizeOfChange(field, percent, earlier, current) {
-  if (FIGURES[field].kind === 'count') return formatNumber(Math.abs(current - earlier));
-  const amount = formatMoney(earlier);
-  if (percent === null) return t('change.from', { amount });
-  return t('change.percentFrom', { percent: percent === 0 ? '<1' : formatNumber(percent), amount });
+function wordsOfChange(field, percent, earlier, current) {
+  if (FIGURES[field].kind === 'count') return { text: formatNumber(Math.abs(current - earlier)) };
+  const from = t('change.from', { amount: formatMoney(earlier) });
+  if (percent === null) return { text: from };
+  const brief = percent === 0 ? '<1%' : `${formatNumber(percent)}%`;
+  return { text: `${brief} ${from}`, brief };
 }
 
-/** A figure's change as `{ direction, text }`: "12% from ₹2,39,650" for an amount, and "2" for a count. */
+/**
+ * A figure's change as `{ direction, text }`: "12% from ₹2,39,650" for an amount, and "2" for a count.
+ * A percentage also comes alone, as `brief`.
+ */
 export function changeOf(field, earlierDashboard, dashboard) {
   const earlier = earlierDashboard[field];
   const current = dashboard[field];
   const { direction, percent } = changeSince(earlier, current);
-  return {
-    direction,
-    text: direction === 'same' ? t('change.same') : sizeOfChange(field, percent, earlier, current),
-  };
+  if (direction === 'same') return { direction, text: t('change.same') };
+  return { direction, ...wordsOfChange(field, percent, earlier, current) };
 }
