@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { seedCompany } from '../server/src/seed/books.js';
 import { TODAY } from './support/desktop.js';
-import { rowsInView, tapInView } from './support/inView.js';
 import { eventually } from './support/phone.js';
 import { useStage } from './support/stage.js';
 
@@ -14,8 +13,15 @@ const THIS_MONTH = "date between '2027-01-01' and '2027-01-31'";
 const THIS_YEAR = "date between '2026-04-01' and '2027-03-31'";
 
 let seeded;
+
+async function seed() {
+  await stage.server.db.write((trx) => seedCompany(trx, company));
+  // The generated firm is based in Pune, and so carries nothing there.
+  await stage.server.sql("update trips set destination = 'Pune' where destination = 'Nashik'");
+}
+
 async function openBooks() {
-  await (seeded ??= stage.server.db.write((trx) => seedCompany(trx, company)));
+  await (seeded ??= seed());
   return stage.open(company, { width: 360, height: 640 });
 }
 
@@ -31,10 +37,22 @@ const largestDebtors = () =>
      where total > paid group by 1, 2 order by sum(total - paid) desc limit 5`,
   );
 
+/** Taps each control, which must be on the screen already. */
+async function tapInView(phone, ...names) {
+  for (const name of names) {
+    const isReachable = await phone.control(name).evaluate((node) => {
+      const { x, y, width, height } = node.getBoundingClientRect();
+      return node.contains(document.elementFromPoint(x + width / 2, y + Math.min(height / 2, 16)));
+    });
+    assert.ok(isReachable, `${name} is out of view`);
+    await phone.tap(name);
+  }
+}
+
 /** Waits until the rows in view start with `beginnings`. */
 const seeAtTop = (phone, beginnings) =>
   eventually(async () => {
-    const rows = await rowsInView(phone);
+    const rows = await phone.rowsInView();
     assert.deepEqual(
       beginnings.map((text, index) => rows[index]?.slice(0, text.length)),
       beginnings,
@@ -49,7 +67,7 @@ async function seeRateToPune(phone, partyId, period) {
   );
   assert.ok(rate, 'The party sent nothing to Pune');
   await eventually(async () => {
-    const pune = (await rowsInView(phone)).find((row) => row.startsWith('Pune '));
+    const pune = (await phone.rowsInView()).find((row) => row.startsWith('Pune '));
     assert.ok(pune?.includes(` ${RUPEES.format(rate)}/t`), `${pune} lacks ${rate}`);
   });
 }
@@ -86,7 +104,6 @@ test('What did this party pay per tonne to Pune? From the Reports tab', async ()
   await phone.tap('Reports');
   await tapInView(phone, /^Destination Report /, 'All parties');
   await phone.page.keyboard.type(party.name);
-  await phone.seeNo(/^Search to find the others/);
   await eventually(async () => assert.equal(await phone.page.getByRole('radio').count(), 1));
   await tapInView(phone, party.name);
   await seeRateToPune(phone, party.id, THIS_MONTH);
@@ -122,7 +139,7 @@ test('every report shows four whole rows before any scrolling, or five summary l
   for (const [title, least] of Object.entries(LEAST_ROWS)) {
     await tapInView(phone, new RegExp(`^${title} `));
     await eventually(async () => {
-      const rows = await rowsInView(phone);
+      const rows = await phone.rowsInView();
       assert.ok(rows.length >= least, `${title} shows ${rows.length}`);
     });
     await phone.tap('Back');

@@ -15,6 +15,7 @@ import { AGEING_BUCKETS, BUCKET, PARTY, PAYEE, TRUCK } from './filters.js';
  * @property {import('./filters.js').Filter[]} [filters]
  * @property {string[]} [sorts] For a list. A report's follow from its groups and lines.
  * @property {boolean} [forOwners] Whether it is about truck owners, and so reached from Vouchers and not Reports
+ * @property {number} [unfoldsUpTo] The most rows that the app shows under their groups' headings, if not the usual
  * @property {boolean} [allDates] Whether it ignores the range
  * @property {Object<string, object>} [by] What each value of `by` changes in this declaration, the default first
  * @property {{columns: string[], keepsSearch?: boolean}} [drill] The records behind a line. They keep the search
@@ -146,6 +147,7 @@ export const REPORTS = {
     order: 'label',
     forOwners: true,
     allDates: true,
+    unfoldsUpTo: 4,
     figures: ['trips', 'net_wt', 'advance', 'hire', 'to_pay', 'trips_without_hire'],
     groupFigures: ['paid_unlinked'],
     groups: 'owner',

@@ -4,16 +4,16 @@ import { useScreenResource } from './useScreenResource';
 
 const MOST_ROWS_UNFOLDED = 20;
 
-const isWorthUnfolding = ({ row_count: rows, group_count: groups }) =>
-  rows > 0 && (rows <= MOST_ROWS_UNFOLDED || groups === 1);
+const isWorthUnfolding = ({ row_count: rows, group_count: groups }, mostRows) =>
+  rows > 0 && (rows <= mostRows || groups === 1);
 
 /**
  * A list's `query`, and the `resource` that it shows. One that `folds` is asked for as a line per group,
  * which is the cheaper request, and then with its rows if they are few or all in one group.
  */
-export function useFolding(resource, { folds }) {
+export function useFolding(resource, { folds, unfoldsUpTo = MOST_ROWS_UNFOLDED }) {
   const first = useLooseFallback(folds ? withParams(resource, { rows: 'none' }) : resource);
-  const unfolds = folds && Boolean(first.query.body) && isWorthUnfolding(first.query.body);
+  const unfolds = folds && Boolean(first.query.body) && isWorthUnfolding(first.query.body, unfoldsUpTo);
   const unfolded = unfolds ? withParams(first.resource, { rows: '' }) : null;
   const rowsQuery = useScreenResource(unfolded, { active: !first.query.outdated });
   if (!unfolds) return first;

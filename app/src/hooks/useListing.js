@@ -29,13 +29,14 @@ export function useListing(name) {
   const [routeParams, setParams] = useRouteParams();
   const search = useSearch();
   const chosenPeriod = usePeriod();
-  const period = DECLARATIONS[name].allDates ? undefined : chosenPeriod;
+  const { allDates, unfoldsUpTo } = DECLARATIONS[name];
+  const period = allDates ? undefined : chosenPeriod;
 
   const asked = { ...period?.range, q: search.q, ...listingParams(name, routeParams) };
   const folds = !asked.group && screenLayout(name, asked).parameters.includes('group');
   const { resource, query } = useFolding(
     (name in REPORTS ? resources.report : resources.list)(company.id, name, asked),
-    { folds },
+    { folds, unfoldsUpTo },
   );
 
   const { params } = resource;

@@ -1,4 +1,6 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { drawnHeight, overhang, space } from '../../theme/layout';
 import Chip from './Chip';
 
@@ -11,10 +13,37 @@ export function WrappingChips({ label, children }) {
   );
 }
 
-/** Chips in one row, which scrolls sideways so as to leave the screen to the list. */
-function ScrollingChips({ label, children }) {
+function OptionChip({ option, value, onChange, ...props }) {
+  const isChosen = option.value === value;
+  return (
+    <Chip
+      role="radio"
+      aria-checked={isChosen}
+      look={isChosen ? 'chosen' : 'plain'}
+      label={option.label}
+      onPress={() => onChange(option.value)}
+      {...props}
+    />
+  );
+}
+
+/** Chips in one row, which scrolls sideways so as to leave the screen to the list. The chosen one stays in view. */
+function ScrollingChips({ label, options, value, onChange }) {
+  const scroller = useRef(null);
+  const [rightEdges, setRightEdges] = useState({});
+  const overshoot = (rightEdges[value] ?? 0) - (useContentWidth() + space.gutter);
+
+  useEffect(() => {
+    scroller.current.scrollTo({ x: Math.max(0, overshoot), animated: false });
+  }, [overshoot]);
+
+  function noteEdge(option, { x, width }) {
+    setRightEdges((edges) => ({ ...edges, [option.value]: x + width }));
+  }
+
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       role="group"
       aria-label={label}
@@ -23,29 +52,29 @@ function ScrollingChips({ label, children }) {
       style={styles.scroller}
       contentContainerStyle={styles.row}
     >
-      {children}
+      {options.map((option) => (
+        <OptionChip
+          key={option.value}
+          option={option}
+          value={value}
+          onChange={onChange}
+          onLayout={({ nativeEvent }) => noteEdge(option, nativeEvent.layout)}
+          style={styles.stretched}
+        />
+      ))}
     </ScrollView>
   );
 }
 
-/** One choice among `options` of `{ value, label }`. Children follow the last chip. */
-export default function Chips({ label, options, value, onChange, wraps, children }) {
-  const Group = wraps ? WrappingChips : ScrollingChips;
+/** One choice among `options` of `{ value, label }`. */
+export default function Chips({ wraps, label, options, value, onChange }) {
+  if (!wraps) return <ScrollingChips label={label} options={options} value={value} onChange={onChange} />;
   return (
-    <Group label={label}>
+    <WrappingChips label={label}>
       {options.map((option) => (
-        <Chip
-          key={option.value}
-          role="radio"
-          aria-checked={option.value === value}
-          look={option.value === value ? 'chosen' : 'plain'}
-          label={option.label}
-          onPress={() => onChange(option.value)}
-          style={!wraps && styles.stretched}
-        />
+        <OptionChip key={option.value} option={option} value={value} onChange={onChange} />
       ))}
-      {children}
-    </Group>
+    </WrappingChips>
   );
 }
 

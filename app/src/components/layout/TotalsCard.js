@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
   beside: { gap: space.tight },
   inOneLine: { ...layout.row, justifyContent: 'space-between' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  cell: { minWidth: '30%', maxWidth: '100%' },
+  cell: { flexGrow: 1, minWidth: '30%', maxWidth: '100%' },
   label: { ...layout.row, gap: space.tight },
   ruled: { borderTopWidth: 1, borderColor: palette.darkRaised, paddingTop: space.gap },
   handle: { position: 'absolute', bottom: 0, alignSelf: 'center' },

@@ -18,13 +18,15 @@ const MemoisedRow = memo(ExpandableRow, readsTheSame);
 
 /** One of the entries that `toEntries` makes. `onExpand` gets the key of the row to expand, or null. */
 function ListEntry({ entry, outdated, expanded, onExpand }) {
+  // A row's own key is for RowCard; here the list has one for each entry.
+  const { key, ...row } = entry.heading ? {} : entry.toRow(entry.item);
   return (
     <View style={[styles.entry, entry.apart && styles.apart, outdated && styles.outdated]}>
       {entry.heading ? (
         <GroupHeading {...entry.heading} style={styles.heading} />
       ) : (
         <MemoisedRow
-          {...entry.toRow(entry.item)}
+          {...row}
           entryKey={entry.key}
           first={entry.first}
           last={entry.last}

@@ -29,7 +29,7 @@ function Title({ title, tags, quiet }) {
     <AppText
       variant={quiet ? 'body' : 'strong'}
       color={quiet && palette.muted}
-      style={tags.length > 0 ? layout.shrink : styles.left}
+      style={tags.length > 0 ? styles.beforeTags : styles.left}
     >
       {nameOrBlank(title)}
     </AppText>
@@ -135,7 +135,8 @@ const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1, borderColor: palette.border },
   pair: { ...layout.spread, alignItems: 'flex-start', columnGap: space.gap },
   // The text wraps beside the amount down to this width; below it, the amount takes its own line.
-  left: { flexGrow: 1, flexShrink: 1, flexBasis: '33%' },
+  left: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  beforeTags: { flexShrink: 1, maxWidth: '100%' },
   tagged: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.close },
   withArrow: { ...layout.row, gap: 2, marginLeft: 'auto', marginRight: -2, maxWidth: '100%' },
   bar: { height: 3, minWidth: 3, marginTop: 2, borderRadius: 2, backgroundColor: palette.accent },

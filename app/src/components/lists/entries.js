@@ -9,7 +9,7 @@ import { rowKey } from '../../api/pages';
  * @property {(item: object) => import('./RecordRow').Row} [toRow] Called only for the rows in view
  */
 
-const asItIs = ({ key, ...row }) => row;
+const asItIs = (row) => row;
 
 /** @param {Section[]} sections */
 export function toEntries(sections) {

@@ -30,11 +30,11 @@ export const reports = {
 
   'report.pending-challan.answers': 'Which trips are not billed yet?',
   'report.pending-challan.lead': 'Freight not billed',
-  'report.pending-challan.search': 'Truck, party, slip…',
+  'report.pending-challan.search': 'Truck, party…',
 
   'report.outstanding.answers': 'Who owes what, and for how long?',
   'report.outstanding.lead': 'Outstanding',
-  'report.outstanding.search': 'Party or invoice number',
+  'report.outstanding.search': 'Party or invoice',
 
   'report.transport-summary.answers': 'What did each truck carry and earn?',
   'report.transport-summary.lead': 'Freight',
@@ -55,6 +55,7 @@ export const reports = {
   'report.lines.day.other': '{count} days',
 
   'report.openGroup': 'Open {name}, {figure}',
+  'report.noMovement': 'Nothing invoiced or received in these dates',
   'report.receiptFor': 'Receipt for {invoice}',
   'report.receiptOnAccount': 'Receipt on account',
   'report.by': 'Grouping',

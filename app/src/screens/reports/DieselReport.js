@@ -9,9 +9,10 @@ import Report, { loneGroupOf } from './Report';
 const creditAndCash = (figures) =>
   joinWithDots(labelledUnlessZero('credit_amount', figures), labelledUnlessZero('cash_amount', figures));
 
+// A line has room for one of the two, and what is on credit is what a pump will bill.
 const fuelLine = (figures) => ({
   details: [joinWithDots(plural('count.fuels', figures.entries), unlessZero('litres', figures))],
-  note: creditAndCash(figures),
+  note: labelledUnlessZero('credit_amount', figures) || labelledUnlessZero('cash_amount', figures),
 });
 
 export default function DieselReport({ report }) {

@@ -10,7 +10,7 @@ const slipRow = (trip, { range }) => ({
   note: weighment(trip),
   details: [
     dateWithin(trip.date, range),
-    joinWithDots(trip.party_name, trip.destination, trip.material, labelled('challan_no', trip)),
+    joinWithDots(labelled('challan_no', trip), trip.party_name, trip.destination, trip.material),
   ],
 });
 

@@ -10,10 +10,11 @@ import { reportSections } from './reportSections';
 /** The group that a report shows alone, once it has loaded and if anything in it matches. */
 export const loneGroupOf = ({ params, query }) => query.body?.groups.find(({ key }) => key === params.group);
 
-/** "14 trucks" */
+/** "14 trucks". The line of trips with no truck number is no truck, as on the dashboard. */
 function lineCount({ isFolded, group, line }, body) {
   const [named, count] = isFolded ? [group, body.group_count] : [line, body.row_count];
-  return plural(`report.lines.${named.field}`, count);
+  const blanks = named.field === 'reg_no' && !isFolded ? (body.blank_count ?? 0) : 0;
+  return plural(`report.lines.${named.field}`, count - blanks);
 }
 
 /**

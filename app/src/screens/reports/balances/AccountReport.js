@@ -1,9 +1,14 @@
+import { t } from '../../../i18n/translate';
 import { joinWithDots, labelledUnlessZero } from '../../../utils/text';
 import Report from '../Report';
 import Ledger from './Ledger';
 
+// The opening balance is in the party's ledger, which leaves each party two lines here.
 const partyRow = (party) => ({
-  details: [joinWithDots(...['opening', 'debit', 'credit'].map((field) => labelledUnlessZero(field, party)))],
+  details: [
+    joinWithDots(labelledUnlessZero('debit', party), labelledUnlessZero('credit', party)) ||
+      t('report.noMovement'),
+  ],
 });
 
 export default function AccountReport({ report }) {
