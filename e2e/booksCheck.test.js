@@ -135,13 +135,13 @@ test('a ledger says why it differs from the party’s outstanding, and only then
   await phone.openReport('Account');
   await Promise.all([phone.page.waitForResponse(/reconciliation/), phone.tapRow('Shree Logistics')]);
   await phone.see(/INV-104/);
-  await phone.seeNo(/^Outstanding differs/);
+  await phone.seeNo(/^Outstanding Report shows/);
 
   await books.receipt({ amount: 6000 });
   await books.invoice({ invoice_no: 'CN-1', total: -1500 });
   await books.invoice({ invoice_no: 'INV-105', date: '2027-02-02', total: 7000 });
   await phone.tap('Refresh');
-  await phone.tapRow('Outstanding differs');
+  await phone.tapRow('Outstanding Report shows');
   await phone.see('Invoiced after these dates');
   assert.match(
     (await phone.rows())[0],

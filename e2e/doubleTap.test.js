@@ -7,7 +7,7 @@ const stage = useStage();
 
 /** Two taps on one spot. The second waits for `firstTapToShow`, so it meets whatever the first has put there. */
 async function doubleTap({ page, press }, control, firstTapToShow) {
-  await control.click({ trial: true });
+  await control.scrollIntoViewIfNeeded();
   const { x, y, width, height } = await control.boundingBox();
   await press(control);
   await firstTapToShow();

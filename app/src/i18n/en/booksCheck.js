@@ -68,7 +68,7 @@ export const booksCheck = {
   'finding.alsoWritten': 'Also written {others}',
   'finding.paidAndReceived': 'Marked paid {paid} · receipts {received}',
 
-  'difference.title': 'Outstanding differs from this balance',
+  'difference.title': 'Outstanding Report shows',
   'difference.closing': 'Closing balance',
   'difference.invoiced_later': 'Invoiced after these dates',
   'difference.received_later': 'Received after these dates',

@@ -81,7 +81,7 @@ const partyRow = (party, thisYear) => ({
   details: [
     t('finding.paidAndReceived', { paid: formatMoney(party.paid), received: formatMoney(party.received) }),
   ],
-  opens: ['report', { name: 'account', drill: party.id, ...thisYear }],
+  opens: ['report', { name: 'account', drill: party.id, label: party.name, ...thisYear }],
 });
 
 /** The row for one finding of a `check`. Trucks and parties have no date, and open up to the end of `thisYear`. */
