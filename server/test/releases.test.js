@@ -5,18 +5,20 @@ import { after, before, describe, it } from 'node:test';
 import { connectPglite } from '../src/db/embedded/index.js';
 import { connectPostgres } from '../src/db/postgres.js';
 import { BUSINESS_TABLES } from '../src/db/tables.js';
-import { createFolder } from './support/command.js';
+import { createFolder, runCommand } from './support/command.js';
 import { createTestDatabase } from './support/database.js';
 import { listOperations, urlOf, validValues } from './support/operations.js';
+import { samplePath } from './support/operator.js';
 import { startServer } from './support/server.js';
 import { PASSWORD } from './support/tenants.js';
 
 const RELEASES = new URL('releases/', import.meta.url);
 const TABLES = [...BUSINESS_TABLES, 'accounts.users', 'accounts.memberships', 'accounts.support_contact'];
+const SOURCE_TABLES = `select 'sources.' || tablename as name from pg_tables where schemaname = 'sources'`;
 const SCHEMA = `
   select concat_ws(' ', table_schema, table_name, column_name, data_type, numeric_scale, is_nullable) as part
-  from information_schema.columns where table_schema in ('public', 'accounts')
-  union all select indexdef from pg_indexes where schemaname in ('public', 'accounts')
+  from information_schema.columns where table_schema in ('public', 'accounts', 'sources')
+  union all select indexdef from pg_indexes where schemaname in ('public', 'accounts', 'sources')
   union all select proname || prosrc from pg_proc where proname like 'fleet%'
   order by 1`;
 
@@ -30,7 +32,8 @@ async function restore(dump, { databaseUrl, dataDir }) {
   try {
     await connection.writer.query(`${dump}; set search_path = public`);
     const tables = {};
-    for (const table of TABLES) {
+    const { rows } = await connection.writer.query(SOURCE_TABLES);
+    for (const table of [...TABLES, ...rows.map(({ name }) => name)]) {
       tables[table] = (await connection.writer.query(`select * from ${table}`)).rows;
     }
     return tables;
@@ -56,16 +59,32 @@ for (const file of readdirSync(RELEASES).filter((name) => name.endsWith('.sql'))
       await scratch.remove();
     });
 
-    it('opens with every row as it was', async () => {
+    async function assertUnchanged(tables) {
       const asSet = (rows) => new Set(rows.map((row) => JSON.stringify(row)));
-      for (const [table, rows] of Object.entries(kept)) {
+      for (const table of tables) {
+        const rows = kept[table];
         assert.ok(rows.length > 0, `${table} is empty`);
         assert.deepEqual(
           asSet(await server.sql(`select ${Object.keys(rows[0])} from ${table}`)),
           asSet(rows),
         );
       }
-    });
+    }
+
+    it('opens with every row as it was', () => assertUnchanged(Object.keys(kept)));
+
+    if (dump.includes('CREATE SCHEMA sources')) {
+      it('knows its imported records, and doubles none when their files come again', async () => {
+        const files = kept['sources.files'].map(({ name }) => samplePath(name));
+        const env = { DATABASE_URL: database?.url, DATA_DIR: scratch.folder };
+        const { code, stderr } = await runCommand(
+          ['import', ...files, '--company', kept.companies[0].id],
+          env,
+        );
+        assert.deepEqual([code, stderr], [0, '']);
+        await assertUnchanged(BUSINESS_TABLES);
+      });
+    }
 
     // Before a version is released, run releases/keep.js again after editing one of its migrations.
     it('reaches the schema of a new database, so no released migration has been edited', async (t) => {
