@@ -54,6 +54,13 @@ test('a plain http address is refused', () => {
   expect(introspect).toThrow('API_URL must start with https://, but it is http://fleet.example.com');
 });
 
+test('no command puts Expo offline, which would keep Expo Go on an iPhone from opening the app', () => {
+  const root = path.join(APP, '..');
+  const scripts = fs.readdirSync(path.join(root, 'scripts')).map((name) => `scripts/${name}`);
+  const goesOffline = (name) => /EXPO_OFFLINE|--offline/.test(fs.readFileSync(path.join(root, name), 'utf8'));
+  expect([...scripts, 'package.json', 'app/package.json'].filter(goesOffline)).toEqual([]);
+});
+
 describe('Android', () => {
   test('a release has a rising version code, and is not signed with the debug key', () => {
     const gradle = read('android/app/build.gradle');

@@ -50,6 +50,15 @@ test('a cancelled custom range puts the native control back on the earlier perio
   expect(selected()).toBe(0);
 });
 
+test('amounts do not depend on the phone’s own number formats, which vary', async () => {
+  const formatters = [jest.spyOn(Intl, 'NumberFormat'), jest.spyOn(Number.prototype, 'toLocaleString')];
+  await signIn();
+  await pickSegment('Financial year');
+  await see('₹33,000');
+  expect(formatters.flatMap(({ mock }) => mock.calls)).toEqual([]);
+  formatters.forEach((formatter) => formatter.mockRestore());
+});
+
 test('the splash stays until the first screen is drawn', async () => {
   launch();
   expect(SplashScreen.hide).not.toHaveBeenCalled();

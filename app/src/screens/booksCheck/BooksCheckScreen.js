@@ -1,4 +1,3 @@
-import { CHECKS } from '../../../../common/books/checks';
 import { formatNumber } from '../../../../common/format';
 import { resources } from '../../api/resources';
 import PeriodStepper from '../../components/controls/PeriodStepper';
@@ -8,8 +7,8 @@ import { useCompany } from '../../hooks/useCompany';
 import { usePeriod } from '../../hooks/usePeriod';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
+import { checksIn, findingCount } from './counts';
 import FailedCheck from './FailedCheck';
-import { findingCount } from './findingCount';
 import PassedChecks from './PassedChecks';
 
 export default function BooksCheckScreen() {
@@ -18,8 +17,7 @@ export default function BooksCheckScreen() {
   const query = useScreenResource(resources.checks(company.id, period.range));
   const { body, outdated } = query;
 
-  // A newer server may have checks that this app has no words for.
-  const checks = body?.items.filter(({ key }) => key in CHECKS) ?? [];
+  const checks = body ? checksIn(body) : [];
   const failed = checks.filter(({ count }) => count > 0);
   const passed = checks.filter(({ count }) => count === 0).map(({ key }) => key);
   const passedText = t('checks.passedOf', { passed: passed.length, all: checks.length });
@@ -27,7 +25,7 @@ export default function BooksCheckScreen() {
   return (
     <DataScreen query={query} title={t('checks.title')}>
       <TotalsCard
-        lead={{ label: t('checks.toLookAt'), value: body ? formatNumber(findingCount(checks)) : '—' }}
+        lead={{ label: t('checks.toLookAt'), value: body ? formatNumber(findingCount(body)) : '—' }}
         figures={[{ label: t('checks.passed'), value: body ? passedText : '—' }]}
         outdated={outdated}
       />

@@ -5,7 +5,7 @@ import { periodParamsIn } from '../../hooks/usePeriod';
 import { useResource } from '../../hooks/useResource';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
-import { findingCount } from '../booksCheck/findingCount';
+import { findingCount } from '../booksCheck/counts';
 
 /** The links under the chart. A clean year's books check is not under Needs attention, but other years may be wanted. */
 export default function OtherScreens({ hasRecords, thisYear }) {
@@ -13,7 +13,7 @@ export default function OtherScreens({ hasRecords, thisYear }) {
   const [params] = useRouteParams();
   // Needs attention fetches this.
   const checks = useResource(resources.checks(company.id, thisYear), { active: false });
-  const isClean = hasRecords && checks.body && !checks.error && findingCount(checks.body.items) === 0;
+  const isClean = hasRecords && checks.body && !checks.error && findingCount(checks.body) === 0;
 
   const rows = [
     isClean && { key: 'check', title: t('checks.open'), opens: ['booksCheck'] },

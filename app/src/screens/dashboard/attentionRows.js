@@ -1,7 +1,7 @@
 import { formatMoney, isZero } from '../../../../common/format';
 import { resources } from '../../api/resources';
 import { plural, t } from '../../i18n/translate';
-import { findingCount } from '../booksCheck/findingCount';
+import { findingCount } from '../booksCheck/counts';
 
 // Each row names its `resource` and the screen that it `opens`. `describe(body)` gives the rest of
 // the row, or null when there is nothing to say.
@@ -47,8 +47,8 @@ export const BOOKS_CHECK = {
   name: 'booksCheck',
   resource: (companyId, thisYear) => resources.checks(companyId, thisYear),
   opens: ['booksCheck'],
-  describe({ items }) {
-    const findings = findingCount(items);
+  describe(body) {
+    const findings = findingCount(body);
     if (findings === 0) return null;
     return {
       details: [t('range.thisYear')],

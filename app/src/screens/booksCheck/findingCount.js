@@ -1,1 +1,0 @@
-export const findingCount = (checks) => checks.reduce((sum, { count }) => sum + count, 0);
