@@ -1,5 +1,5 @@
 import { foldText } from '../../../../common/text.js';
-import { sumOf } from './amounts.js';
+import { sumOf } from '../amounts.js';
 import { daysBetween } from './days.js';
 import { isCounted } from './entries.js';
 import { numberKey } from './identity.js';

@@ -1,4 +1,4 @@
-import { sumOf } from './amounts.js';
+import { sumOf } from '../amounts.js';
 import { daysBetween } from './days.js';
 import { identityOf, recordId } from './identity.js';
 import { indexByNumber } from './links.js';

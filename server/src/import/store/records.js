@@ -1,9 +1,9 @@
-import { sumOf } from './amounts.js';
+import { sumOf } from '../amounts.js';
 import { addDays } from './days.js';
 import { isInImport } from './entries.js';
 import { groupBy, mapInBatches } from './lists.js';
 import { resolveNames } from './names.js';
-import { TABLES } from './tables.js';
+import { allColumns, TABLES } from './tables.js';
 
 // What the parties table gives a new party.
 const DEFAULT_CREDIT_DAYS = 30;
@@ -46,12 +46,17 @@ function derivedColumns({ entries, billOf, voucherOf, invoiceOf }, { trucks, dri
   };
 }
 
-function toRecord(table, entry, derived) {
-  const record = { id: entry.id, isInImport: isInImport(entry), ...derived };
-  for (const column of table.columns) {
-    if (!(column in derived)) record[column] = entry.row[column];
-  }
-  return record;
+/** Gives the function that makes a table's record of an entry. */
+function recordMaker(table, derive) {
+  // Copies of one object share its shape, and are much quicker to fill and to write as JSON.
+  const blank = Object.fromEntries(
+    ['id', 'isInImport', ...allColumns(table)].map((name) => [name, undefined]),
+  );
+  return (entry) => {
+    const record = { ...blank, id: entry.id, isInImport: isInImport(entry) };
+    for (const column of table.columns) record[column] = entry.row[column];
+    return Object.assign(record, derive(entry));
+  };
 }
 
 function toBillTrip([trip, bill]) {
@@ -78,7 +83,7 @@ export async function buildRecords(companyId, books, existing) {
   };
   const derive = derivedColumns(books, names, existing);
   for (const table of TABLES.filter(({ kind }) => kind)) {
-    const convert = (entry) => toRecord(table, entry, derive[table.name](entry));
+    const convert = recordMaker(table, derive[table.name]);
     records[table.name] = await mapInBatches(books.entries[table.kind], convert);
   }
   return records;

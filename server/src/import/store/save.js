@@ -53,11 +53,14 @@ function askingOnce(ask) {
   };
 }
 
-/** Writes a plan, unless another import has finished since `revision`. It gives whether it did. */
-async function commitPlan(db, companyId, request, plan, { revision, onProgress }) {
+async function packSources(sources) {
   const packed = new Map();
-  for (const source of request.put) packed.set(source, await packSheets(source.sheets));
+  for (const source of sources) packed.set(source, await packSheets(source.sheets));
+  return packed;
+}
 
+/** Writes a plan, unless another import has finished since `revision`. It gives whether it did. */
+function commitPlan(db, companyId, request, plan, { packed, revision, onProgress }) {
   return db.write(async (trx) => {
     if (!(await advanceRevision(trx, companyId, revision))) return false;
     await writeChanges(trx, companyId, plan.changes, onProgress);
@@ -77,10 +80,14 @@ async function trySaving(db, companyId, request, options) {
   await db.autocommit((trx) => refuseMissingCompany(trx, companyId, request));
   await db.autocommit((trx) => refuseUnknownSources(trx, companyId, request.remove));
   try {
-    const plan = await planImport(db, companyId, request, options);
+    // Compressing has a thread of its own, so it goes on while the plan is worked out.
+    const [plan, packed] = await Promise.all([
+      planImport(db, companyId, request, options),
+      packSources(options.dryRun ? [] : request.put),
+    ]);
     const isCurrent = options.dryRun
       ? revision === (await currentRevision())
-      : await commitPlan(db, companyId, request, plan, { ...options, revision });
+      : await commitPlan(db, companyId, request, plan, { ...options, packed, revision });
     return isCurrent ? { counts: countByKind(plan.changes), unlinked: plan.unlinked } : null;
   } catch (error) {
     if (isSumTooLarge(error)) throw sumTooLarge(request);

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import { sumOf } from '../../amounts.js';
 import { KINDS } from '../../kinds.js';
 import { freeColumns } from '../layout/columns.js';
 import { MAX_LISTED } from '../limits.js';
@@ -31,10 +31,6 @@ function findRepeats(rows, fields) {
     else firstRows.set(values, row.row);
   }
   return { count: repeats.length, rows: repeats.slice(0, MAX_LISTED) };
-}
-
-function sumOf(rows, field, places) {
-  return rows.reduce((sum, row) => sum.plus(row[field] ?? 0), new Big(0)).toFixed(places);
 }
 
 /** @returns {import('../types.js').SheetSummary} */
