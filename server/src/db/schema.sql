@@ -150,17 +150,17 @@ CREATE TABLE trips (
   CHECK ((gross_wt + tare_wt + net_wt + rate + freight + advance) <> 'NaN'::numeric),
   CHECK (hire <> 'NaN'::numeric)
 );
-CREATE INDEX trips_by_date ON trips USING btree (company_id, date, entry_no, id);
 CREATE INDEX trips_counted ON trips USING btree (company_id, date);
-CREATE INDEX trips_summed ON trips USING btree (company_id, date) INCLUDE (freight, net_wt, gross_wt, tare_wt);
-CREATE INDEX trips_by_truck ON trips USING btree (company_id, truck_id, date) INCLUDE (net_wt, freight);
 CREATE INDEX trips_by_driver ON trips USING btree (company_id, driver_id, date);
 CREATE INDEX trips_by_party ON trips USING btree (company_id, party_id, date);
 CREATE INDEX trips_by_destination ON trips USING btree (company_id, destination_key, date) INCLUDE (net_wt, freight, rate);
 CREATE INDEX trips_by_slip ON trips USING btree (company_id, slip_order, date, entry_no, id);
 CREATE INDEX trips_by_bill ON trips USING btree (bill_id);
-CREATE INDEX trips_by_voucher ON trips USING btree (company_id, voucher_id, truck_id);
 CREATE INDEX trips_unbilled ON trips USING btree (company_id, party_id, date, entry_no, id) INCLUDE (net_wt, freight) WHERE bill_id IS NULL;
+CREATE INDEX trips_by_date ON trips USING btree (company_id, date, entry_no, id) INCLUDE (bill_id);
+CREATE INDEX trips_by_truck ON trips USING btree (company_id, truck_id, date, net_wt) INCLUDE (freight);
+CREATE INDEX trips_by_voucher ON trips USING btree (company_id, voucher_id, truck_id, owner_key) INCLUDE (date);
+CREATE INDEX trips_summed ON trips USING btree (company_id, date) INCLUDE (freight, net_wt, gross_wt, tare_wt, advance);
 CREATE INDEX trips_by_text ON trips USING gin (compact_text gin_trgm_ops);
 CREATE INDEX trips_by_freight ON trips USING btree (freight);
 CREATE INDEX trips_by_owner ON trips USING btree (company_id, owner_key, date) WHERE owner_key IS NOT NULL;

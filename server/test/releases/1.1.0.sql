@@ -1,5 +1,5 @@
 -- Release 1.1.0, written by keep.js.
--- Refresh token: 71DY1VW-H1g8P7mSJbAnTHEQaBZ_QjtMp5WAZVhr0rs
+-- Refresh token: AShyaUuomNqqCD7aOBXtbWPf6vomav-E_J9g5YZsWbc
 SET statement_timeout = 0;
 SET lock_timeout = 0;
 SET idle_in_transaction_session_timeout = 0;
@@ -473,7 +473,7 @@ CREATE TABLE sources.row_batches (
     gzipped_json bytea NOT NULL
 );
 INSERT INTO accounts.known_networks (user_id, network, expires_at) VALUES
-	('4464178e-baac-4ae2-a99e-a481be500b02', '127.0.0.1', '2027-04-06 06:30:00+00');
+	('14d21191-4ef5-4ad9-84b9-e0d71414f861', '127.0.0.1', '2027-04-06 06:30:00+00');
 
 
 
@@ -481,12 +481,12 @@ INSERT INTO accounts.known_networks (user_id, network, expires_at) VALUES
 
 
 INSERT INTO accounts.memberships (user_id, company_id, role) VALUES
-	('4464178e-baac-4ae2-a99e-a481be500b02', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'owner');
+	('14d21191-4ef5-4ad9-84b9-e0d71414f861', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'owner');
 
 
 
 INSERT INTO accounts.sign_ins (id, user_id, expires_at) VALUES
-	('3256ed2a-0e1e-4285-9c41-02b4470b0286', '4464178e-baac-4ae2-a99e-a481be500b02', '2027-03-07 06:30:00+00');
+	('1fb06843-58ac-4c8a-8d1d-f072289329a2', '14d21191-4ef5-4ad9-84b9-e0d71414f861', '2027-03-07 06:30:00+00');
 
 
 
@@ -496,23 +496,23 @@ INSERT INTO accounts.support_contact (only_row, email, phone) VALUES
 
 
 INSERT INTO accounts.token_pairs (id, sign_in_id, parent_id, access_hash, refresh_hash, access_expires_at, retired) OVERRIDING SYSTEM VALUE VALUES
-	(2, '3256ed2a-0e1e-4285-9c41-02b4470b0286', 1, '625dc1486544ccaa65856b7d0aec68104856477d55c9619ed9ad706693951829', '9b9092b96adb62e165cd9f3f9c8bde0f2488baf8ec8a571317579075e14dcf38', '2027-01-06 06:45:00+00', false),
-	(1, '3256ed2a-0e1e-4285-9c41-02b4470b0286', NULL, '614b78dab375dffbe375ca279d1e8e101498d7bdd8d22ff155cb1ad9911f1a4c', '804f2ebfcf387e5e5da2ae40b08c32c59796f2d6d05aea7631a9527e32f78d99', '2027-01-06 06:45:00+00', true),
-	(3, '3256ed2a-0e1e-4285-9c41-02b4470b0286', 2, 'b6378ac01063b4855796314d3f5fadd125032b5e4b3a30e4e830c810095dc359', 'ad6c57b44dfd980335f408e305083ac0459f204c3fc8f304c9747c1829f7391a', '2027-01-06 06:45:00+00', false);
+	(2, '1fb06843-58ac-4c8a-8d1d-f072289329a2', 1, '7e5887d3c9678c7f9292274a46521233552dcf54bb8dd2629f85e4c148c75486', 'a14abbdffcd738a84dd29f2fdf000a457ee8ddcaeb6cd2e0fd38567b222a2474', '2027-01-06 06:45:00+00', false),
+	(1, '1fb06843-58ac-4c8a-8d1d-f072289329a2', NULL, '4ad57c9a95560615932254c03a96cabf2bac67c1979267fcf3f39a1b793ca9db', '8d372d56922a58c071e4f1468e308e454d61acc8e3c6cff16e5f8f2be7a34a56', '2027-01-06 06:45:00+00', true),
+	(3, '1fb06843-58ac-4c8a-8d1d-f072289329a2', 2, '9f3cc40bb6a5d3b1c13417c7cc01cc032535dc2500f5f678899ff6dd25944178', '1653d742534c41a3bb3078a2785bc69b6f4a26e5fcc59509f1fabb330f12ba80', '2027-01-06 06:45:00+00', false);
 
 
 
 INSERT INTO accounts.users (id, identifier, display_name, password_hash) VALUES
-	('4464178e-baac-4ae2-a99e-a481be500b02', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4@example.com', 'Test user', '$argon2id$v=19$m=19456,t=2,p=1$vt4XdjspBqHzUJPdytOGdg$tCQ004cGpdsnKlzFv3K/v3Gdqb047AUU66B4MPAREuk');
+	('14d21191-4ef5-4ad9-84b9-e0d71414f861', '9249518e-4faf-468f-bb19-64b23bfd4ba8@example.com', 'Test user', '$argon2id$v=19$m=19456,t=2,p=1$YJ7kRCkhlf/MlqtzOXYNxw$j2Nsvj9UijWKMx9IWFiMyu5lDC0eZj51Ak47TN+h/rU');
 
 
 
 INSERT INTO migrations.kysely_migration (name, "timestamp") VALUES
-	('001_books', '2027-01-11T06:52:05.847Z'),
-	('002_accounts', '2027-01-11T06:52:05.874Z'),
-	('003_books', '2027-01-11T06:52:05.930Z'),
-	('004_accounts', '2027-01-11T06:52:05.934Z'),
-	('005_sources', '2027-01-11T06:52:05.951Z');
+	('001_books', '2027-01-11T06:57:36.946Z'),
+	('002_accounts', '2027-01-11T06:57:37.102Z'),
+	('003_books', '2027-01-11T06:57:37.346Z'),
+	('004_accounts', '2027-01-11T06:57:37.406Z'),
+	('005_sources', '2027-01-11T06:57:37.480Z');
 
 
 
@@ -522,217 +522,209 @@ INSERT INTO migrations.kysely_migration_lock (id, is_locked) VALUES
 
 
 INSERT INTO public.bill_trips (bill_id, trip_id, quantity, rate, amount) VALUES
-	('b1ffa891-19b5-41db-883f-0a0b4f2ce71b', 'd567e1f9-5b5a-4dd4-8963-569106b66751', 21.185, 710.0000, 15041.35),
-	('9fde3fef-108c-44fc-81f6-8690d2a73d9b', '466a48da-a1b3-4251-8c39-aae41ba66904', 21.840, 565.0000, 12339.60),
-	('aeee8a5d-4246-4337-8ad8-4d021d513788', '53d825bf-e449-4008-8add-857601a3b1a6', 28.000, 710.0000, 19880.00),
-	('e0ef224f-64a0-4fc1-804b-bad9ccff493c', '6df9a1be-d3f6-4319-80bb-55c5a5475e60', 23.750, 660.0000, 15675.00),
-	('1eb4009c-c5bd-47fe-83bf-6f84eb3e7f62', '3e4e0321-e2b1-40dc-869d-b9b5c23f067a', 20.925, 625.0000, 13078.13),
-	('c40f369d-7de4-4f69-8cf6-fceb10ca3d06', 'ab155b51-56e1-43ec-8365-4c8249849d00', 26.605, 740.0000, 19687.70),
-	('63cf9883-5ba9-4cec-8f2f-4a56397ab7b9', 'f3318716-f575-45ac-861f-437150c2a0c5', 27.345, 840.0000, 22969.80),
-	('b4a37db0-7561-4fd2-823c-039e3e2c8179', '9613da4a-c602-4b8b-8279-f5a026e7bf7f', 25.990, 710.0000, 18452.90),
-	('18c36995-c493-441a-87b3-6658a443a125', '3659799e-f9fd-4018-8e22-65a0b6da3c8e', 27.790, 630.0000, 17507.70),
-	('56ab8014-5953-449c-8f3e-5bf61ffef3ac', 'bbbe4667-c799-45ea-839f-eecc5abadea6', 23.975, 710.0000, 17022.25),
-	('24698b19-24fb-4fa2-8e5e-5226d731687f', '07e44845-7139-4b17-87cc-c7dc97023f9b', 26.995, 625.0000, 16871.88),
-	('79a1b21f-f3fb-87bc-8a23-d38e1050a3ad', '2cf5daff-2c77-8573-8bdb-67fa40439a86', 24.000, 500.0000, 12000.00),
-	('79a1b21f-f3fb-87bc-8a23-d38e1050a3ad', '059fa025-f882-89d5-8163-0f5f02019ccd', 22.000, 500.0000, 11000.00);
+	('5cbca372-f65a-4fe9-8f02-a041ba266a28', '3d5411d9-8058-46ca-887c-c17b5eb2f878', 24.875, 920.0000, 22885.00),
+	('9f846e9e-2107-4792-8bee-6926c0efaaa2', 'fc22adcd-2cf1-45ec-89b2-3392cbe242ad', 18.790, 710.0000, 13340.90),
+	('c0ffe939-4896-4eb3-867d-85f9143bfd57', '12d6294e-4e89-47d7-8f68-cad683491dd3', 21.120, 540.0000, 11404.80),
+	('c681ce70-a435-4952-84a8-4410f79a6c35', 'ec52c12f-9ede-4c84-8085-1c2cafbf4276', 22.785, 605.0000, 13784.93),
+	('150fa243-0458-4bab-8999-941df04a4430', '0526f9df-9c04-44b0-8b4c-08dfab77dbdf', 23.110, 460.0000, 10630.60),
+	('492a7654-6a71-464a-8643-ebb65be5a7e7', '1440f7c1-cff8-465a-8453-e535f3623867', 22.825, 510.0000, 11640.75),
+	('cda2b38c-fe21-4907-889f-3a529b6e961d', '93075050-fa1a-4df9-8764-449622b5155b', 25.340, 865.0000, 21919.10),
+	('ff3639a0-201c-4643-87d2-ba1f4ae0258f', '1c95e27f-8fc9-49a7-80f7-1446fcc05fb5', 20.665, 715.0000, 14775.48),
+	('92bbde94-0496-4b2e-8e5b-115e30defaad', '9496bda3-741e-4cb1-897e-9a4319b6bd45', 26.620, 865.0000, 23026.30),
+	('ed326012-5f5d-4c0a-876d-cd0f33b7c9c0', '55534c10-8d89-4391-86fc-5c765ce94f87', 23.045, 920.0000, 21201.40),
+	('865c7ca7-ec58-445a-859f-a11bbc4733af', 'aac939eb-c4a3-400c-88b7-58712a5df1af', 21.520, 510.0000, 10975.20),
+	('39356bac-39d2-8c02-8d66-2ea402c7134f', '833428d0-ac43-855e-889b-12035d667cfb', 24.000, 500.0000, 12000.00),
+	('39356bac-39d2-8c02-8d66-2ea402c7134f', '0cdefea7-f14f-87d9-80b3-37912954f786', 22.000, 500.0000, 11000.00);
 
 
 
 INSERT INTO public.bills (id, company_id, bill_no, date, party_id, quantity, rate, gross, deductions, net, entry_no) VALUES
-	('b1ffa891-19b5-41db-883f-0a0b4f2ce71b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-001', '2025-12-17', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 21.185, 710.0000, 15041.35, 200.00, 14841.35, 1),
-	('9fde3fef-108c-44fc-81f6-8690d2a73d9b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-002', '2026-01-14', '74129bce-a810-4af4-8dcb-d90346eccf76', 21.840, 565.0000, 12339.60, 0.00, 12339.60, 2),
-	('aeee8a5d-4246-4337-8ad8-4d021d513788', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-003', '2026-02-18', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 28.000, 710.0000, 19880.00, 0.00, 19880.00, 3),
-	('e0ef224f-64a0-4fc1-804b-bad9ccff493c', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-004', '2026-03-25', '87bff634-755f-4d58-8a83-05c0d57d7ac9', 23.750, 660.0000, 15675.00, 0.00, 15675.00, 4),
-	('1eb4009c-c5bd-47fe-83bf-6f84eb3e7f62', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-005', '2026-04-22', '030cce93-dcdf-4113-87ab-7b8b3b1f2776', 20.925, 625.0000, 13078.13, 0.00, 13078.13, 5),
-	('c40f369d-7de4-4f69-8cf6-fceb10ca3d06', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-006', '2026-05-27', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', 26.605, 740.0000, 19687.70, 0.00, 19687.70, 6),
-	('63cf9883-5ba9-4cec-8f2f-4a56397ab7b9', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-007', '2026-07-08', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', 27.345, 840.0000, 22969.80, 450.00, 22519.80, 7),
-	('b4a37db0-7561-4fd2-823c-039e3e2c8179', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-008', '2026-09-02', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 25.990, 710.0000, 18452.90, 250.00, 18202.90, 8),
-	('18c36995-c493-441a-87b3-6658a443a125', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-009', '2026-10-14', '92de4492-745f-4cc7-8d3d-f399747419ab', 27.790, 630.0000, 17507.70, 0.00, 17507.70, 9),
-	('56ab8014-5953-449c-8f3e-5bf61ffef3ac', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-010', '2026-11-18', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 23.975, 710.0000, 17022.25, 0.00, 17022.25, 10),
-	('24698b19-24fb-4fa2-8e5e-5226d731687f', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-011', '2026-12-16', '030cce93-dcdf-4113-87ab-7b8b3b1f2776', 26.995, 625.0000, 16871.88, 0.00, 16871.88, 11),
-	('79a1b21f-f3fb-87bc-8a23-d38e1050a3ad', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'B-7', '2026-12-05', 'bad775f3-1caf-87e8-8adb-556fdf625cdd', 46.000, 500.0000, 23000.00, 0.00, 23000.00, -1099511562240);
+	('5cbca372-f65a-4fe9-8f02-a041ba266a28', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-001', '2025-12-17', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', 24.875, 920.0000, 22885.00, 0.00, 22885.00, 1),
+	('9f846e9e-2107-4792-8bee-6926c0efaaa2', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-002', '2026-01-14', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', 18.790, 710.0000, 13340.90, 350.00, 12990.90, 2),
+	('c0ffe939-4896-4eb3-867d-85f9143bfd57', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-003', '2026-02-18', '7158efac-8ad1-4400-82e8-0997da7f046f', 21.120, 540.0000, 11404.80, 0.00, 11404.80, 3),
+	('c681ce70-a435-4952-84a8-4410f79a6c35', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-004', '2026-03-25', '282c558c-bce8-467b-8dcb-364c33278f48', 22.785, 605.0000, 13784.93, 500.00, 13284.93, 4),
+	('150fa243-0458-4bab-8999-941df04a4430', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-005', '2026-04-22', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', 23.110, 460.0000, 10630.60, 300.00, 10330.60, 5),
+	('492a7654-6a71-464a-8643-ebb65be5a7e7', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-006', '2026-05-27', 'c805fef9-dbda-4628-8273-8fb694e61a30', 22.825, 510.0000, 11640.75, 0.00, 11640.75, 6),
+	('cda2b38c-fe21-4907-889f-3a529b6e961d', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-007', '2026-07-08', 'c805fef9-dbda-4628-8273-8fb694e61a30', 25.340, 865.0000, 21919.10, 0.00, 21919.10, 7),
+	('ff3639a0-201c-4643-87d2-ba1f4ae0258f', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-008', '2026-09-02', '5d52839b-3046-4034-8116-e63af2bc18c2', 20.665, 715.0000, 14775.48, 0.00, 14775.48, 8),
+	('92bbde94-0496-4b2e-8e5b-115e30defaad', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-009', '2026-10-14', 'c805fef9-dbda-4628-8273-8fb694e61a30', 26.620, 865.0000, 23026.30, 0.00, 23026.30, 9),
+	('ed326012-5f5d-4c0a-876d-cd0f33b7c9c0', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-010', '2026-11-18', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', 23.045, 920.0000, 21201.40, 0.00, 21201.40, 10),
+	('865c7ca7-ec58-445a-859f-a11bbc4733af', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-011', '2026-12-16', 'c805fef9-dbda-4628-8273-8fb694e61a30', 21.520, 510.0000, 10975.20, 0.00, 10975.20, 11),
+	('39356bac-39d2-8c02-8d66-2ea402c7134f', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'B-7', '2026-12-05', '44401b0b-b2d8-8725-8b9f-66df32af893b', 46.000, 500.0000, 23000.00, 0.00, 23000.00, -1099511562240);
 
 
 
 INSERT INTO public.companies (id, name, gstin, pan, address, phone, email, fy_start_month) VALUES
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Sahyadri Roadlines', '27AAAAA0000A1Z5', 'AAAAA0000A', 'Plot 14, Transport Nagar
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Sahyadri Roadlines', '27AAAAA0000A1Z5', 'AAAAA0000A', 'Plot 14, Transport Nagar
 Nigdi, Pune 411044
 Maharashtra', '+91 55501 00100', 'office@sahyadri-roadlines.example', 4);
 INSERT INTO public.drivers (id, company_id, name) VALUES
-	('e0a9f0a8-1654-4ee8-8fa1-50d56fc563d8', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 01'),
-	('e38d53d4-ce2b-4f60-8367-8ef7927c0bbf', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 15'),
-	('a441c075-4963-4669-8d49-e3df03aa4881', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 02'),
-	('d02a9a87-81e9-44bd-8afc-d4355d40b2bd', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 03'),
-	('903a7180-0df6-444b-838d-416ac6a8558a', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 04'),
-	('66471dd2-ccd9-4ede-8288-b013d233db42', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 05'),
-	('44d8d4f7-ffa7-4fbf-8b98-e8a5722575c7', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 06'),
-	('45c1710e-9e55-4986-8a8a-8a76e7944851', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 16'),
-	('97e26f70-4710-4107-8cdc-9382ee18c3f6', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 07'),
-	('7a60f577-4b78-4eba-89aa-4619983dfed1', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 08'),
-	('ba88b060-74ec-4409-8ef4-2ffdf5773fae', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 09'),
-	('c5460cb9-fdf5-4457-8aeb-6f1d3bb4d5c8', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 10'),
-	('ba9b6788-a7ea-43f1-8a19-63594c0d8c90', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 11'),
-	('96b113b4-c23d-4ce6-8e5a-c8cc9db4c638', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 17'),
-	('047ba0a5-f2db-40ab-8991-644edff054f7', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 12'),
-	('d3b587f6-d0a6-45da-8b44-251d9b29dcbd', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 13'),
-	('c08dd806-8d13-4f19-80a1-4594922b0c2b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Driver 14');
+	('50ec4824-9c46-43bb-8e1a-34eb6a5e13ce', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 01'),
+	('d6570975-692f-49c8-8325-1c2eba13e9c9', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 15'),
+	('612d6e70-1039-4f2b-8b61-7360cb7db4ce', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 02'),
+	('44248f03-881f-480b-888c-f201b94d5285', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 03'),
+	('950f597d-7941-4499-80ee-6ace2e7a60b6', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 04'),
+	('6e56e170-6298-46aa-870e-48d459ab1bfb', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 05'),
+	('b60ecb95-2079-48bf-8f6b-4f82fb04cf0b', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 06'),
+	('3e4ee40c-e6a5-4f01-80ef-30029eaed4b4', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 16'),
+	('4668ac37-2a6d-45f7-83f9-b5d707f75d6d', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 07'),
+	('81cd0c62-988b-4482-8f43-2728af27ccc6', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 08'),
+	('a73b1cd0-0a57-45aa-80dc-5f8fc3b4c15e', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 09'),
+	('223afa3c-9a82-43f4-85db-34c134d10b46', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 10'),
+	('29386a33-f767-45c2-8626-28d7e3d19026', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 11'),
+	('3b70395c-d502-4efc-81c7-aa33903bb069', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 17'),
+	('396e1088-a32d-4af0-8dec-42c2bc03cf9e', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 12'),
+	('c4945f7a-a727-479f-8262-f79c626a1b92', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 13'),
+	('a34bc9b8-ffe1-4442-8647-d3627cbb86d1', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Driver 14');
 
 
 
 INSERT INTO public.fuel_entries (id, company_id, date, truck_id, pump, litres, amount, mode, entry_no) VALUES
-	('b551ceda-5569-426c-8d22-8cebaf991c86', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2025-12-06', '4048d2b1-c1d4-47c7-8bc4-3a0d68f34b7c', 'Kisan Fuel Stop', 96.000, 8671.68, 'credit', 1),
-	('2af0cafa-4628-4023-8c42-c82ae257266d', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-01-06', 'dcd6943d-93d0-45a5-8cda-337f431822b2', 'Highway Fuels', 74.000, 6833.90, 'credit', 2),
-	('499369b7-16bd-40af-8744-692ef2692206', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-02-09', '1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', 'Kisan Fuel Stop', 83.000, 7544.70, 'cash', 3),
-	('b3157d19-50bc-431c-8059-392a9f07283d', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-03-13', '1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', 'Kisan Fuel Stop', 98.000, 8952.30, 'credit', 4),
-	('3cff9876-ede7-4ac3-8119-d5c8eb51b80a', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-04-14', '2ea488f6-f54c-4b5d-88db-d3ea85ab0bc0', 'Expressway Petroleum', 57.000, 5227.47, 'credit', 5),
-	('048416b4-9ac9-49ad-8ad2-a507c7af7595', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-05-19', '1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', 'Satara Auto Centre', 94.000, 8579.38, 'cash', 6),
-	('ee8069f9-6664-4b16-8626-68e27fa4c5eb', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2027-01-06', '408b6cf2-b41f-471e-869c-884d16df41b1', 'Chakan Diesel Point', 83.000, 7542.21, 'credit', 7);
+	('051fab00-860a-4ad2-8153-b57cf748927c', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-05-19', '37c87cb1-e064-4009-8699-af0194c85615', 'Kisan Fuel Stop', 92.000, 8440.08, 'credit', 1),
+	('cca75cd9-1e52-4adc-8447-b6f5914ca14e', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-10-04', 'fca4e164-b492-4613-82cf-9e27b7435c52', 'Expressway Petroleum', 99.000, 8938.71, 'credit', 2),
+	('cb4d33a4-95fb-4348-81f1-cc0f8bac9af3', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2027-01-06', '8d838469-a7eb-4129-82bb-fa7bd4b1e225', 'Nashik Phata Fuels', 54.000, 4979.88, 'credit', 3);
 
 
 
 INSERT INTO public.invoice_lines (invoice_id, description, hsn, quantity, rate, amount, gst_rate, entry_no) VALUES
-	('d92ad61e-71e9-4fb3-8ca5-655ddc033f62', 'Carriage of cement to Bhiwandi', '996511', 21.185, 710.0000, 15041.35, 18.0000, 1),
-	('d92ad61e-71e9-4fb3-8ca5-655ddc033f62', 'Loading and unloading', '996719', 1.000, 500.0000, 500.00, 18.0000, 2),
-	('48f7125d-8fa5-4c12-86ae-a40da7739882', 'Carriage of paper reels to Nagpur', '996511', 21.840, 565.0000, 12339.60, 5.0000, 3),
-	('48f7125d-8fa5-4c12-86ae-a40da7739882', 'Loading and unloading', '996719', 1.000, 1250.0000, 1250.00, 5.0000, 4),
-	('19572abc-6f98-4460-84ec-5eff8d62bf76', 'Carriage of cement to Bhiwandi', '996511', 28.000, 710.0000, 19880.00, 18.0000, 5),
-	('a91a9881-149b-45b3-8437-e4b4ac42b593', 'Carriage of urea to Hubballi', '996511', 23.750, 660.0000, 15675.00, 18.0000, 6),
-	('a91a9881-149b-45b3-8437-e4b4ac42b593', 'Loading and unloading', '996719', 1.000, 750.0000, 750.00, 18.0000, 7),
-	('f1798cf8-2976-4b01-8f6f-12129e047e31', 'Carriage of soya meal to Ratnagiri', '996511', 20.925, 625.0000, 13078.13, 5.0000, 8),
-	('f1798cf8-2976-4b01-8f6f-12129e047e31', 'Loading and unloading', '996719', 1.000, 1250.0000, 1250.00, 5.0000, 9),
-	('14efdf2a-32cf-4430-8dfa-b92b240a6d09', 'Carriage of sugar to Belagavi', '996511', 26.605, 740.0000, 19687.70, 18.0000, 10),
-	('2e16eb68-d5da-417d-8c18-dc930ec6f666', 'Carriage of sugar to Solapur', '996511', 27.345, 840.0000, 22969.80, 18.0000, 11),
-	('14d0eca4-7600-4346-852b-c0f497c46fb2', 'Carriage of cement to Bhiwandi', '996511', 25.990, 710.0000, 18452.90, 18.0000, 12),
-	('14d0eca4-7600-4346-852b-c0f497c46fb2', 'Loading and unloading', '996719', 1.000, 1250.0000, 1250.00, 18.0000, 13),
-	('8d8fba0a-560f-4b00-847c-cb70b6378501', 'Carriage of steel coils to Solapur', '996511', 27.790, 630.0000, 17507.70, 5.0000, 14),
-	('95cabd4f-5263-404b-8914-9296ba98c124', 'Carriage of cement to Bhiwandi', '996511', 23.975, 710.0000, 17022.25, 18.0000, 15),
-	('763a4e4c-db3f-4051-8bdd-48c30d2e150d', 'Carriage of soya meal to Ratnagiri', '996511', 26.995, 625.0000, 16871.88, 5.0000, 16),
-	('763a4e4c-db3f-4051-8bdd-48c30d2e150d', 'Loading and unloading', '996719', 1.000, 1750.0000, 1750.00, 5.0000, 17);
+	('055c1a0e-3c15-45f0-8699-aa53d9f59e52', 'Carriage of steel coils to Baramati', '996511', 24.875, 920.0000, 22885.00, 5.0000, 1),
+	('43f1560d-2c1b-4685-80f5-2bf2b0c04a72', 'Carriage of sugar to Ahilyanagar', '996511', 18.790, 710.0000, 13340.90, 18.0000, 2),
+	('b56764cd-ea6d-4fd4-8aa3-36c54195cada', 'Carriage of soya meal to Mumbai', '996511', 21.120, 540.0000, 11404.80, 5.0000, 3),
+	('4dace5fd-b856-436a-841f-7fde19556e5b', 'Carriage of urea to Kolhapur', '996511', 22.785, 605.0000, 13784.93, 18.0000, 4),
+	('e8419999-dc55-4e6f-806f-1369f8df9c03', 'Carriage of sugar to Surat', '996511', 23.110, 460.0000, 10630.60, 18.0000, 5),
+	('032ab793-e0d4-4a50-82b5-3a46ad720b22', 'Carriage of cement to Akola', '996511', 22.825, 510.0000, 11640.75, 18.0000, 6),
+	('dc3ce8c0-40c0-4ab3-88a5-ffbac4d6e845', 'Carriage of cement to Belagavi', '996511', 25.340, 865.0000, 21919.10, 18.0000, 7),
+	('177eb1aa-ff2f-4ddb-82cb-7456f74741f6', 'Carriage of paper reels to Nashik', '996511', 20.665, 715.0000, 14775.48, 5.0000, 8),
+	('177eb1aa-ff2f-4ddb-82cb-7456f74741f6', 'Loading and unloading', '996719', 1.000, 750.0000, 750.00, 5.0000, 9),
+	('f79a1ba6-5979-446c-8c8e-2767b09f158f', 'Carriage of cement to Belagavi', '996511', 26.620, 865.0000, 23026.30, 18.0000, 10),
+	('e2e1ea45-8621-4ec9-8c19-3aff62cd7341', 'Carriage of steel coils to Baramati', '996511', 23.045, 920.0000, 21201.40, 5.0000, 11),
+	('e2e1ea45-8621-4ec9-8c19-3aff62cd7341', 'Loading and unloading', '996719', 1.000, 500.0000, 500.00, 5.0000, 12),
+	('542b2f5d-f162-4ca8-897b-ded50f28f198', 'Carriage of cement to Akola', '996511', 21.520, 510.0000, 10975.20, 18.0000, 13);
 
 
 
 INSERT INTO public.invoices (id, company_id, invoice_no, date, due_date, party_id, customer_name, contact, status, taxable, cgst, sgst, igst, total, paid, entry_no) VALUES
-	('d92ad61e-71e9-4fb3-8ca5-655ddc033f62', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-001', '2025-12-17', '2026-01-16', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Manjara Cement', '55502 10000', 'billed', 15541.35, 1398.72, 1398.72, 0.00, 18338.79, 18338.79, 1),
-	('48f7125d-8fa5-4c12-86ae-a40da7739882', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-002', '2026-01-14', '2026-02-28', '74129bce-a810-4af4-8dcb-d90346eccf76', 'Koyna Paper Mills', NULL, 'billed', 13589.60, 0.00, 0.00, 679.48, 14269.08, 14269.08, 2),
-	('19572abc-6f98-4460-84ec-5eff8d62bf76', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-003', '2026-02-18', '2026-03-20', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Manjara Cement', '55502 10000', 'billed', 19880.00, 1789.20, 1789.20, 0.00, 23458.40, 23458.40, 3),
-	('a91a9881-149b-45b3-8437-e4b4ac42b593', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-004', '2026-03-25', '2026-04-24', '87bff634-755f-4d58-8a83-05c0d57d7ac9', 'Deccan Fertilisers', '55502 10004', 'billed', 16425.00, 0.00, 0.00, 2956.50, 19381.50, 19381.50, 4),
-	('f1798cf8-2976-4b01-8f6f-12129e047e31', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-005', '2026-04-22', '2026-06-06', '030cce93-dcdf-4113-87ab-7b8b3b1f2776', 'Konkan Agro Foods', '55502 10003', 'billed', 14328.13, 358.21, 358.21, 0.00, 15044.55, 15044.55, 5),
-	('14efdf2a-32cf-4430-8dfa-b92b240a6d09', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-006', '2026-05-27', '2026-06-17', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', 'Lonar Sugar Mills', '55502 10002', 'billed', 19687.70, 1771.90, 1771.90, 0.00, 23231.50, 23231.50, 6),
-	('2e16eb68-d5da-417d-8c18-dc930ec6f666', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-007', '2026-07-08', '2026-07-29', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', 'Lonar Sugar Mills', '55502 10002', 'billed', 22969.80, 2067.28, 2067.28, 0.00, 27104.36, 27104.36, 7),
-	('14d0eca4-7600-4346-852b-c0f497c46fb2', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-008', '2026-09-02', '2026-10-02', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Manjara Cement', '55502 10000', 'billed', 19702.90, 1773.26, 1773.26, 0.00, 23249.42, 0.00, 8),
-	('8d8fba0a-560f-4b00-847c-cb70b6378501', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-009', '2026-10-14', '2026-11-13', '92de4492-745f-4cc7-8d3d-f399747419ab', 'Pravara Steels', '55502 10001', 'billed', 17507.70, 0.00, 0.00, 875.39, 18383.09, 0.00, 9),
-	('95cabd4f-5263-404b-8914-9296ba98c124', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-010', '2026-11-18', '2026-12-18', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Manjara Cement', '55502 10000', 'billed', 17022.25, 1532.01, 1532.01, 0.00, 20086.27, 0.00, 10),
-	('763a4e4c-db3f-4051-8bdd-48c30d2e150d', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'INV-011', '2026-12-16', '2027-01-30', '030cce93-dcdf-4113-87ab-7b8b3b1f2776', 'Konkan Agro Foods', '55502 10003', 'billed', 18621.88, 465.55, 465.55, 0.00, 19552.98, 0.00, 11);
+	('055c1a0e-3c15-45f0-8699-aa53d9f59e52', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-001', '2025-12-17', '2026-01-16', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', 'Panchganga Steels', '55502 10001', 'billed', 22885.00, 0.00, 0.00, 1144.25, 24029.25, 24029.25, 1),
+	('43f1560d-2c1b-4685-80f5-2bf2b0c04a72', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-002', '2026-01-14', '2026-02-04', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', 'Jai Malhar Sugar Mills', '55502 10002', 'billed', 13340.90, 1200.68, 1200.68, 0.00, 15742.26, 15742.26, 2),
+	('b56764cd-ea6d-4fd4-8aa3-36c54195cada', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-003', '2026-02-18', '2026-04-04', '7158efac-8ad1-4400-82e8-0997da7f046f', 'Om Sai Agro Foods', '55502 10003', 'billed', 11404.80, 285.12, 285.12, 0.00, 11975.04, 11975.04, 3),
+	('4dace5fd-b856-436a-841f-7fde19556e5b', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-004', '2026-03-25', '2026-04-24', '282c558c-bce8-467b-8dcb-364c33278f48', 'Raigad Fertilisers', '55502 10004', 'billed', 13784.93, 0.00, 0.00, 2481.29, 16266.22, 16266.22, 4),
+	('e8419999-dc55-4e6f-806f-1369f8df9c03', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-005', '2026-04-22', '2026-05-13', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', 'Jai Malhar Sugar Mills', '55502 10002', 'billed', 10630.60, 956.76, 956.76, 0.00, 12544.12, 12544.12, 5),
+	('032ab793-e0d4-4a50-82b5-3a46ad720b22', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-006', '2026-05-27', '2026-06-26', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Ajanta Cement', '55502 10000', 'billed', 11640.75, 1047.67, 1047.67, 0.00, 13736.09, 13736.09, 6),
+	('dc3ce8c0-40c0-4ab3-88a5-ffbac4d6e845', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-007', '2026-07-08', '2026-08-07', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Ajanta Cement', '55502 10000', 'billed', 21919.10, 1972.72, 1972.72, 0.00, 25864.54, 25864.54, 7),
+	('177eb1aa-ff2f-4ddb-82cb-7456f74741f6', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-008', '2026-09-02', '2026-10-17', '5d52839b-3046-4034-8116-e63af2bc18c2', 'Shivneri Paper Mills', NULL, 'billed', 15525.48, 0.00, 0.00, 776.27, 16301.75, 0.00, 8),
+	('f79a1ba6-5979-446c-8c8e-2767b09f158f', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-009', '2026-10-14', '2026-11-13', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Ajanta Cement', '55502 10000', 'billed', 23026.30, 2072.37, 2072.37, 0.00, 27171.04, 0.00, 9),
+	('e2e1ea45-8621-4ec9-8c19-3aff62cd7341', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-010', '2026-11-18', '2026-12-18', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', 'Panchganga Steels', '55502 10001', 'billed', 21701.40, 0.00, 0.00, 1085.07, 22786.47, 0.00, 10),
+	('542b2f5d-f162-4ca8-897b-ded50f28f198', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'INV-011', '2026-12-16', '2027-01-15', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Ajanta Cement', '55502 10000', 'billed', 10975.20, 987.77, 987.77, 0.00, 12950.74, 0.00, 11);
 
 
 
 INSERT INTO public.parties (id, company_id, name, contact, credit_days) VALUES
-	('7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Manjara Cement', '55502 10000', 30),
-	('92de4492-745f-4cc7-8d3d-f399747419ab', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Pravara Steels', '55502 10001', 30),
-	('0b627971-afd5-4fe8-8ddd-bf0a47b92c74', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Lonar Sugar Mills', '55502 10002', 21),
-	('030cce93-dcdf-4113-87ab-7b8b3b1f2776', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Konkan Agro Foods', '55502 10003', 45),
-	('87bff634-755f-4d58-8a83-05c0d57d7ac9', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Deccan Fertilisers', '55502 10004', 30),
-	('127199d1-f487-4a41-85c0-3d4f43f2b9a1', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Godavari Minerals', '55502 10005', 30),
-	('37265bb3-1e30-4681-86dc-59f582cab92d', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Sinhagad Infra Projects', '55502 10006', 21),
-	('74129bce-a810-4af4-8dcb-d90346eccf76', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Koyna Paper Mills', NULL, 45),
-	('403f7aa1-7bc4-4948-8b8e-6e0c58ca3087', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Ajanta Cement', '55502 10008', 30),
-	('bad775f3-1caf-87e8-8adb-556fdf625cdd', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Konkan Cement', NULL, 30),
-	('1a7d8248-1084-8446-8115-84c67385ec20', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Shree Logistics', NULL, 30);
+	('c805fef9-dbda-4628-8273-8fb694e61a30', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Ajanta Cement', '55502 10000', 30),
+	('fe42d835-706a-4dff-8d2c-d6070ba5a709', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Panchganga Steels', '55502 10001', 30),
+	('0ad3100a-dfea-46f0-81cc-e8dd95c53b33', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Jai Malhar Sugar Mills', '55502 10002', 21),
+	('7158efac-8ad1-4400-82e8-0997da7f046f', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Om Sai Agro Foods', '55502 10003', 45),
+	('282c558c-bce8-467b-8dcb-364c33278f48', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Raigad Fertilisers', '55502 10004', 30),
+	('76975574-85ed-459d-885f-5ab6aee95686', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Bhima Minerals', '55502 10005', 30),
+	('79973618-f6b7-420d-8989-c5b294cbf890', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Varna Infra Projects', '55502 10006', 21),
+	('5d52839b-3046-4034-8116-e63af2bc18c2', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Shivneri Paper Mills', NULL, 45),
+	('88d8305f-996c-40ca-8d5e-76907b75f5f3', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Indrayani Cement', '55502 10008', 30),
+	('44401b0b-b2d8-8725-8b9f-66df32af893b', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Konkan Cement', NULL, 30),
+	('5d8b0087-80e6-88b9-8431-d126c645ac98', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Shree Logistics', NULL, 30);
 
 
 
 INSERT INTO public.receipts (id, company_id, date, party_id, invoice_id, amount, mode, entry_no) VALUES
-	('b9e1228e-0b64-4f9e-827a-5a49a51ee78a', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-01-12', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'd92ad61e-71e9-4fb3-8ca5-655ddc033f62', 18338.79, 'bank', 1),
-	('89b99f68-af44-4482-8a1f-c5b47c5b2655', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-02-16', '74129bce-a810-4af4-8dcb-d90346eccf76', '48f7125d-8fa5-4c12-86ae-a40da7739882', 14269.08, 'bank', 2),
-	('c6185160-4b4e-41a6-811d-1cfb27f6c6af', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-03-16', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', '19572abc-6f98-4460-84ec-5eff8d62bf76', 23458.40, 'bank', 3),
-	('df7e747a-2514-4bfe-8f60-4e28ba5c8ef3', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-04-21', '87bff634-755f-4d58-8a83-05c0d57d7ac9', 'a91a9881-149b-45b3-8437-e4b4ac42b593', 19381.50, 'bank', 4),
-	('4630f80b-1db2-46f3-8b33-f08a47089842', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-06-15', '030cce93-dcdf-4113-87ab-7b8b3b1f2776', 'f1798cf8-2976-4b01-8f6f-12129e047e31', 15044.55, 'bank', 5),
-	('4b0b6b35-ca9b-4d17-8888-f0990e15645a', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-06-15', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', '14efdf2a-32cf-4430-8dfa-b92b240a6d09', 22838.50, 'bank', 6),
-	('1820929b-36f1-4e82-8cff-5cfdf4865a52', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-07-27', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', '2e16eb68-d5da-417d-8c18-dc930ec6f666', 26645.36, 'cash', 7),
-	('2c4423f4-8839-4d3e-8a0b-a8bde4fc4ea5', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-23', '92de4492-745f-4cc7-8d3d-f399747419ab', NULL, 20000.00, 'bank', 8),
-	('fc7fba05-d601-480f-8087-a40340a73b7c', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-30', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', NULL, 10000.00, 'bank', 9),
-	('e787c172-f822-4217-89f8-a755d0f13397', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2027-01-06', '403f7aa1-7bc4-4948-8b8e-6e0c58ca3087', NULL, 5000.00, 'bank', 10);
+	('94423fe3-62a5-4521-8307-00628e520f6f', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-01-24', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', '055c1a0e-3c15-45f0-8699-aa53d9f59e52', 24029.25, 'bank', 1),
+	('0e6fb2c7-4f27-44b1-8ee3-09bd49bc466c', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-01-24', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', '43f1560d-2c1b-4685-80f5-2bf2b0c04a72', 15476.26, 'cash', 2),
+	('b499219b-577d-4a11-8e9c-7f99a14de5fc', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-04-15', '7158efac-8ad1-4400-82e8-0997da7f046f', 'b56764cd-ea6d-4fd4-8aa3-36c54195cada', 11975.04, 'bank', 3),
+	('679674a3-3044-4fb9-824b-9d65e65003d4', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-04-25', '282c558c-bce8-467b-8dcb-364c33278f48', '4dace5fd-b856-436a-841f-7fde19556e5b', 16266.22, 'bank', 4),
+	('9e133fc7-f065-4fd7-81ea-2189f23d5b88', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-05-06', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', 'e8419999-dc55-4e6f-806f-1369f8df9c03', 12332.12, 'bank', 5),
+	('a82f6571-1682-4ef5-8ba6-cd990e2d2139', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-06-17', 'c805fef9-dbda-4628-8273-8fb694e61a30', '032ab793-e0d4-4a50-82b5-3a46ad720b22', 13736.09, 'bank', 6),
+	('aa4b3f72-b049-424e-81e1-ae65fe95b8a6', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-08-12', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'dc3ce8c0-40c0-4ab3-88a5-ffbac4d6e845', 25864.54, 'bank', 7),
+	('6db2f9dd-dd8d-4909-8a06-0cce0a33302a', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-23', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', NULL, 15000.00, 'bank', 8),
+	('8352e5f9-fcdd-42e2-8658-be9945a017cd', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-30', 'c805fef9-dbda-4628-8273-8fb694e61a30', NULL, 5000.00, 'bank', 9),
+	('f5ad4e4b-5d62-4ba6-8bdd-9119c3118464', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2027-01-06', '88d8305f-996c-40ca-8d5e-76907b75f5f3', NULL, 5000.00, 'bank', 10);
 
 
 
 INSERT INTO public.trips (id, company_id, date, truck_id, driver_id, party_id, destination, material, gross_wt, tare_wt, net_wt, challan_no, slip_no, rate, freight, advance, bill_id, voucher_id, entry_no, owner, hire) VALUES
-	('d567e1f9-5b5a-4dd4-8963-569106b66751', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2025-12-06', '4048d2b1-c1d4-47c7-8bc4-3a0d68f34b7c', '97e26f70-4710-4107-8cdc-9382ee18c3f6', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Bhiwandi', 'Cement', 32.278, 11.093, 21.185, '4001', 'S-1', 710.0000, 15041.35, 500.00, 'b1ffa891-19b5-41db-883f-0a0b4f2ce71b', '0f97264e-cf6d-4648-8950-26e9388fd965', 1, 'Lonar Transport', 12700.00),
-	('466a48da-a1b3-4251-8c39-aae41ba66904', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-01-06', 'dcd6943d-93d0-45a5-8cda-337f431822b2', '45c1710e-9e55-4986-8a8a-8a76e7944851', '74129bce-a810-4af4-8dcb-d90346eccf76', 'Nagpur', 'Paper reels', 32.474, 10.634, 21.840, '4002', 'S-2', 565.0000, 12339.60, 0.00, '9fde3fef-108c-44fc-81f6-8690d2a73d9b', 'bc122f86-8e20-48f7-893a-10c7066407ac', 2, 'Pravara Logistics', 10400.00),
-	('3e4e0321-e2b1-40dc-869d-b9b5c23f067a', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-04-14', '2ea488f6-f54c-4b5d-88db-d3ea85ab0bc0', 'e0a9f0a8-1654-4ee8-8fa1-50d56fc563d8', '030cce93-dcdf-4113-87ab-7b8b3b1f2776', 'Ratnagiri', 'Soya meal', 31.764, 10.839, 20.925, '4005', 'S-5', 625.0000, 13078.13, 1500.00, '1eb4009c-c5bd-47fe-83bf-6f84eb3e7f62', 'b8d64927-39fb-44c9-872a-987d721a88d4', 5, 'Purna Transport', 11100.00),
-	('f3318716-f575-45ac-861f-437150c2a0c5', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-07-01', '0f3ddca0-ae87-47bc-880d-792cd24c31f4', 'a441c075-4963-4669-8d49-e3df03aa4881', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', 'Solapur', 'Sugar', 37.922, 10.577, 27.345, '4007', 'S-7', 840.0000, 22969.80, 1500.00, '63cf9883-5ba9-4cec-8f2f-4a56397ab7b9', '7f53ef88-431b-49d2-85b6-173fe88d717c', 7, 'Purna Transport', 19500.00),
-	('3659799e-f9fd-4018-8e22-65a0b6da3c8e', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-10-04', '408b6cf2-b41f-471e-869c-884d16df41b1', '903a7180-0df6-444b-838d-416ac6a8558a', '92de4492-745f-4cc7-8d3d-f399747419ab', 'Solapur', 'Steel coils', 38.431, 10.641, 27.790, '4009', 'S-9', 630.0000, 17507.70, 0.00, '18c36995-c493-441a-87b3-6658a443a125', '9707fa1b-6f3e-4d83-84f4-d7287852d74b', 9, 'Girna Roadways', 14800.00),
-	('bbbe4667-c799-45ea-839f-eecc5abadea6', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-11-06', '4da6f7a0-62bf-4b2d-8d99-d2ebe57c7c4b', 'd02a9a87-81e9-44bd-8afc-d4355d40b2bd', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Bhiwandi', 'Cement', 33.758, 9.783, 23.975, '4010', 'S-10', 710.0000, 17022.25, 2000.00, '56ab8014-5953-449c-8f3e-5bf61ffef3ac', 'ebe9ff2f-661a-4c54-83c1-6adca05cc230', 10, 'Torna Carriers', 14400.00),
-	('07e44845-7139-4b17-87cc-c7dc97023f9b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-06', '78895835-13ce-4a03-8976-5f221f3e7984', 'ba9b6788-a7ea-43f1-8a19-63594c0d8c90', '030cce93-dcdf-4113-87ab-7b8b3b1f2776', 'Ratnagiri', 'Soya meal', 36.402, 9.407, 26.995, '4011', 'S-11', 625.0000, 16871.88, 1000.00, '24698b19-24fb-4fa2-8e5e-5226d731687f', 'b955e489-fba7-4598-89f8-da2c3d4cf469', 11, 'Lonar Transport', NULL),
-	('53d825bf-e449-4008-8add-857601a3b1a6', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-02-09', '1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', '7a60f577-4b78-4eba-89aa-4619983dfed1', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Bhiwandi', 'Cement', 38.269, 10.269, 28.000, '4003', 'S-3', 710.0000, 19880.00, 2000.00, 'aeee8a5d-4246-4337-8ad8-4d021d513788', NULL, 3, 'D’Souza Roadways', 8000.50),
-	('6df9a1be-d3f6-4319-80bb-55c5a5475e60', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-03-13', '1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', '7a60f577-4b78-4eba-89aa-4619983dfed1', '87bff634-755f-4d58-8a83-05c0d57d7ac9', 'Hubballi', 'Urea', 34.001, 10.251, 23.750, '4004', 'S-4', 660.0000, 15675.00, 500.00, 'e0ef224f-64a0-4fc1-804b-bad9ccff493c', NULL, 4, 'D’Souza Roadways', 8000.50),
-	('ab155b51-56e1-43ec-8365-4c8249849d00', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-05-19', '1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', '7a60f577-4b78-4eba-89aa-4619983dfed1', '0b627971-afd5-4fe8-8ddd-bf0a47b92c74', 'Belagavi', 'Sugar', 36.929, 10.324, 26.605, '4006', 'S-6', 740.0000, 19687.70, 1500.00, 'c40f369d-7de4-4f69-8cf6-fceb10ca3d06', NULL, 6, 'D’Souza Roadways', 8000.50),
-	('9613da4a-c602-4b8b-8279-f5a026e7bf7f', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-08-22', '1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', '7a60f577-4b78-4eba-89aa-4619983dfed1', '7241eb8d-b6ca-40ac-8de0-ad00cebce7b5', 'Bhiwandi', 'Cement', 36.245, 10.255, 25.990, '4008', 'S-8', 710.0000, 18452.90, 1000.00, 'b4a37db0-7561-4fd2-823c-039e3e2c8179', NULL, 8, 'D’Souza Roadways', 8000.50),
-	('36ed1a3b-21ef-4916-8b6f-be0b392b5f80', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2027-01-06', '408b6cf2-b41f-471e-869c-884d16df41b1', '903a7180-0df6-444b-838d-416ac6a8558a', '92de4492-745f-4cc7-8d3d-f399747419ab', 'Solapur', 'Steel coils', 31.426, 10.716, 20.710, '4012', 'S-12', 630.0000, 13047.30, 1500.00, NULL, NULL, 12, 'D’Souza Roadways', 8000.50),
-	('2cf5daff-2c77-8573-8bdb-67fa40439a86', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-03', 'c9e8d59a-45e1-83f5-8430-656c3aee8c7a', NULL, 'bad775f3-1caf-87e8-8adb-556fdf625cdd', 'Pune', 'Cement', 0.000, 0.000, 24.000, '0012', '', 500.0000, 12000.00, 0.00, '79a1b21f-f3fb-87bc-8a23-d38e1050a3ad', '2907ec3f-c65c-80e4-860f-9d9692c23435', -1099511562240, 'Patil Transport', 10500.00),
-	('059fa025-f882-89d5-8163-0f5f02019ccd', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-05', 'c9e8d59a-45e1-83f5-8430-656c3aee8c7a', NULL, 'bad775f3-1caf-87e8-8adb-556fdf625cdd', 'Nashik', 'Cement', 0.000, 0.000, 22.000, '0013', '', 500.0000, 11000.00, 0.00, '79a1b21f-f3fb-87bc-8a23-d38e1050a3ad', '2907ec3f-c65c-80e4-860f-9d9692c23435', -1099511562240, 'Patil Transport', 9500.00),
-	('e89c8062-ffbd-8a9f-8de3-a1066dee5066', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-18', '2abef2e2-b5ee-8bba-81d3-6290bad487ea', NULL, '1a7d8248-1084-8446-8115-84c67385ec20', 'Satara', 'Steel', 0.000, 0.000, 12.000, '0014', '', 0.0000, 9000.00, 0.00, NULL, NULL, -1099511562240, 'Om Sai Carriers', 8000.00),
-	('9f5f339d-d8fc-870e-8478-a5b1b7599c9d', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-18', '2abef2e2-b5ee-8bba-81d3-6290bad487ea', NULL, '1a7d8248-1084-8446-8115-84c67385ec20', 'Satara', 'Pipes', 0.000, 0.000, 8.005, '0014', '', 485.0000, 3882.43, 0.00, NULL, NULL, -1099511496704, 'Om Sai Carriers', NULL),
-	('dbd1ea48-844c-83d6-8e5f-6b3070cae594', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '2026-12-28', 'e2c36db0-cf2d-812a-8632-c24e4be04086', NULL, '1a7d8248-1084-8446-8115-84c67385ec20', 'Karad', '', 0.000, 0.000, 0.000, '', '', 0.0000, 1500.00, 0.00, NULL, NULL, -1099511562240, NULL, NULL);
+	('12d6294e-4e89-47d7-8f68-cad683491dd3', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-02-09', '8ac7b97a-3079-4536-87c2-17e381596bb8', '50ec4824-9c46-43bb-8e1a-34eb6a5e13ce', '7158efac-8ad1-4400-82e8-0997da7f046f', 'Mumbai', 'Soya meal', 31.835, 10.715, 21.120, '4003', 'S-3', 540.0000, 11404.80, 0.00, 'c0ffe939-4896-4eb3-867d-85f9143bfd57', '0a9fe7b3-87f2-44f2-820e-cf5e49c50884', 3, 'Jai Malhar Transport', 9600.00),
+	('ec52c12f-9ede-4c84-8085-1c2cafbf4276', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-03-13', '711457f5-e434-4c70-85c1-8b760de75869', 'b60ecb95-2079-48bf-8f6b-4f82fb04cf0b', '282c558c-bce8-467b-8dcb-364c33278f48', 'Kolhapur', 'Urea', 34.147, 11.362, 22.785, '4004', 'S-4', 605.0000, 13784.93, 1000.00, 'c681ce70-a435-4952-84a8-4410f79a6c35', '2219404f-50cf-4536-8d5f-61f75c3ca219', 4, 'Varna Logistics', 11700.00),
+	('0526f9df-9c04-44b0-8b4c-08dfab77dbdf', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-04-14', '711457f5-e434-4c70-85c1-8b760de75869', '3e4ee40c-e6a5-4f01-80ef-30029eaed4b4', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', 'Surat', 'Sugar', 34.527, 11.417, 23.110, '4005', 'S-5', 460.0000, 10630.60, 2000.00, '150fa243-0458-4bab-8999-941df04a4430', '6d9ef7b0-aac6-4730-877f-aa8504bbe2b2', 5, 'Varna Logistics', 9000.00),
+	('1440f7c1-cff8-465a-8453-e535f3623867', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-05-19', '37c87cb1-e064-4009-8699-af0194c85615', '396e1088-a32d-4af0-8dec-42c2bc03cf9e', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Akola', 'Cement', 34.213, 11.388, 22.825, '4006', 'S-6', 510.0000, 11640.75, 0.00, '492a7654-6a71-464a-8643-ebb65be5a7e7', 'de0b53e4-81c9-4e44-8283-a8c2154bcc7b', 6, 'Indrayani Carriers', NULL),
+	('93075050-fa1a-4df9-8764-449622b5155b', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-07-01', '334445a1-85f3-4981-8048-05609ae66576', '4668ac37-2a6d-45f7-83f9-b5d707f75d6d', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Belagavi', 'Cement', 36.590, 11.250, 25.340, '4007', 'S-7', 865.0000, 21919.10, 1000.00, 'cda2b38c-fe21-4907-889f-3a529b6e961d', '929baf9d-0dde-4a03-8e26-b61b8ce16ff6', 7, 'Shivneri Transport', 18600.00),
+	('1c95e27f-8fc9-49a7-80f7-1446fcc05fb5', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-08-22', '8ac7b97a-3079-4536-87c2-17e381596bb8', 'd6570975-692f-49c8-8325-1c2eba13e9c9', '5d52839b-3046-4034-8116-e63af2bc18c2', 'Nashik', 'Paper reels', 31.282, 10.617, 20.665, '4008', 'S-8', 715.0000, 14775.48, 0.00, 'ff3639a0-201c-4643-87d2-ba1f4ae0258f', '8db1ae53-3def-4239-8040-0a6228791d72', 8, 'Jai Malhar Transport', 12500.00),
+	('aac939eb-c4a3-400c-88b7-58712a5df1af', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-06', '37c87cb1-e064-4009-8699-af0194c85615', '396e1088-a32d-4af0-8dec-42c2bc03cf9e', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Akola', 'Cement', 32.752, 11.232, 21.520, '4011', 'S-11', 510.0000, 10975.20, 500.00, '865c7ca7-ec58-445a-859f-a11bbc4733af', '49cbc025-3503-4880-8c5f-2b18ab62aa31', 11, 'Indrayani Carriers', NULL),
+	('3d5411d9-8058-46ca-887c-c17b5eb2f878', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2025-12-06', 'db05b066-a773-4103-8f29-3cad1ced35d6', '81cd0c62-988b-4482-8f43-2728af27ccc6', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', 'Baramati', 'Steel coils', 34.510, 9.635, 24.875, '4001', 'S-1', 920.0000, 22885.00, 1500.00, '5cbca372-f65a-4fe9-8f02-a041ba266a28', NULL, 1, 'D’Souza Roadways', 8000.50),
+	('fc22adcd-2cf1-45ec-89b2-3392cbe242ad', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-01-06', 'fca4e164-b492-4613-82cf-9e27b7435c52', 'a73b1cd0-0a57-45aa-80dc-5f8fc3b4c15e', '0ad3100a-dfea-46f0-81cc-e8dd95c53b33', 'Ahilyanagar', 'Sugar', 29.395, 10.605, 18.790, '4002', 'S-2', 710.0000, 13340.90, 2000.00, '9f846e9e-2107-4792-8bee-6926c0efaaa2', NULL, 2, 'D’Souza Roadways', 8000.50),
+	('9496bda3-741e-4cb1-897e-9a4319b6bd45', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-10-04', 'fca4e164-b492-4613-82cf-9e27b7435c52', 'a73b1cd0-0a57-45aa-80dc-5f8fc3b4c15e', 'c805fef9-dbda-4628-8273-8fb694e61a30', 'Belagavi', 'Cement', 37.187, 10.567, 26.620, '4009', 'S-9', 865.0000, 23026.30, 1500.00, '92bbde94-0496-4b2e-8e5b-115e30defaad', NULL, 9, 'D’Souza Roadways', 8000.50),
+	('55534c10-8d89-4391-86fc-5c765ce94f87', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-11-06', 'fca4e164-b492-4613-82cf-9e27b7435c52', 'a73b1cd0-0a57-45aa-80dc-5f8fc3b4c15e', 'fe42d835-706a-4dff-8d2c-d6070ba5a709', 'Baramati', 'Steel coils', 33.662, 10.617, 23.045, '4010', 'S-10', 920.0000, 21201.40, 1000.00, 'ed326012-5f5d-4c0a-876d-cd0f33b7c9c0', NULL, 10, 'D’Souza Roadways', 8000.50),
+	('2ca485bc-bffe-4668-8c07-ffcee12d71c7', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2027-01-06', '8d838469-a7eb-4129-82bb-fa7bd4b1e225', NULL, 'fe42d835-706a-4dff-8d2c-d6070ba5a709', 'Baramati', 'Steel coils', 29.984, 10.459, 19.525, '4012', 'S-12', 920.0000, 17963.00, 1000.00, NULL, NULL, 12, 'D’Souza Roadways', 8000.50),
+	('833428d0-ac43-855e-889b-12035d667cfb', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-03', 'e3e2ee59-721c-8c6b-831e-081b6a731841', NULL, '44401b0b-b2d8-8725-8b9f-66df32af893b', 'Pune', 'Cement', 0.000, 0.000, 24.000, '0012', '', 500.0000, 12000.00, 0.00, '39356bac-39d2-8c02-8d66-2ea402c7134f', '32399f3f-6c8e-805b-860b-71f3c49a96e4', -1099511562240, 'Patil Transport', 10500.00),
+	('0cdefea7-f14f-87d9-80b3-37912954f786', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-05', 'e3e2ee59-721c-8c6b-831e-081b6a731841', NULL, '44401b0b-b2d8-8725-8b9f-66df32af893b', 'Nashik', 'Cement', 0.000, 0.000, 22.000, '0013', '', 500.0000, 11000.00, 0.00, '39356bac-39d2-8c02-8d66-2ea402c7134f', '32399f3f-6c8e-805b-860b-71f3c49a96e4', -1099511562240, 'Patil Transport', 9500.00),
+	('f9bb7e9d-f1d7-8d51-8f1d-401950539ba1', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-18', 'f311f13f-702d-8bfd-87b1-6fc92ec1ef8d', NULL, '5d8b0087-80e6-88b9-8431-d126c645ac98', 'Satara', 'Steel', 0.000, 0.000, 12.000, '0014', '', 0.0000, 9000.00, 0.00, NULL, NULL, -1099511562240, 'Om Sai Carriers', 8000.00),
+	('da17db2d-b315-8d56-8393-0d13b4bfc1f5', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-18', 'f311f13f-702d-8bfd-87b1-6fc92ec1ef8d', NULL, '5d8b0087-80e6-88b9-8431-d126c645ac98', 'Satara', 'Pipes', 0.000, 0.000, 8.005, '0014', '', 485.0000, 3882.43, 0.00, NULL, NULL, -1099511496704, 'Om Sai Carriers', NULL),
+	('a1ae745d-3814-8f2b-8aca-9c43fd6228f0', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '2026-12-28', 'e57bc0e9-135b-8a96-81a1-57d856bedd9e', NULL, '5d8b0087-80e6-88b9-8431-d126c645ac98', 'Karad', '', 0.000, 0.000, 0.000, '', '', 0.0000, 1500.00, 0.00, NULL, NULL, -1099511562240, NULL, NULL);
 
 
 
 INSERT INTO public.trucks (id, company_id, reg_no) VALUES
-	('2ea488f6-f54c-4b5d-88db-d3ea85ab0bc0', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 12 AB 4892'),
-	('0f3ddca0-ae87-47bc-880d-792cd24c31f4', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 14 GD 7659'),
-	('4da6f7a0-62bf-4b2d-8d99-d2ebe57c7c4b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 09 EM 1426'),
-	('408b6cf2-b41f-471e-869c-884d16df41b1', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'KA 22 CK 4193'),
-	('f5e3e8e5-77c7-4247-803b-14fb882e3328', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 11 QW 6960'),
-	('dcd6943d-93d0-45a5-8cda-337f431822b2', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 19 LT 9727'),
-	('4048d2b1-c1d4-47c7-8bc4-3a0d68f34b7c', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'GJ 15 HN 3494'),
-	('1dd9688c-0ea0-4c0c-88e1-bf485914b3e0', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 12 RS 6261'),
-	('9b853dfc-a596-4b6d-8205-4e6d05ebeef9', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 14 BX 9028'),
-	('92bc1a92-4aeb-4d35-8998-576188774df6', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 09 FY 2795'),
-	('78895835-13ce-4a03-8976-5f221f3e7984', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'KA 22 JP 5562'),
-	('8b4f3253-a6a0-49ef-8ba5-8495b70e8f7d', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 11 AB 8329'),
-	('a32f9ff4-e7d7-4d9e-8769-7aff3f4e19b7', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 19 GD 2096'),
-	('cd3c7add-f5d4-42d7-8aa5-a3dea2a340ff', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'GJ 15 EM 4863'),
-	('c9e8d59a-45e1-83f5-8430-656c3aee8c7a', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH 12 AB 1234'),
-	('2abef2e2-b5ee-8bba-81d3-6290bad487ea', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'MH-14-GD-7702'),
-	('e2c36db0-cf2d-812a-8632-c24e4be04086', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', '');
+	('8ac7b97a-3079-4536-87c2-17e381596bb8', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 12 AB 1550'),
+	('81074c80-5c52-4319-8bd4-df76be6f8ccb', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 14 GD 4317'),
+	('8e066f64-1eb6-458d-8701-35ed8b785108', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 09 EM 7084'),
+	('7d88c0d8-270f-4fee-8374-8269a4476026', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'KA 22 CK 9851'),
+	('9ac1dd03-a8d7-46f1-808d-45c200d76c99', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 11 QW 3618'),
+	('711457f5-e434-4c70-85c1-8b760de75869', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 19 LT 6385'),
+	('334445a1-85f3-4981-8048-05609ae66576', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'GJ 15 HN 9152'),
+	('db05b066-a773-4103-8f29-3cad1ced35d6', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 12 RS 2919'),
+	('fca4e164-b492-4613-82cf-9e27b7435c52', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 14 BX 5686'),
+	('c28d0358-be01-44de-8912-e83db9c62b78', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 09 FY 8453'),
+	('535c721a-235e-42bd-8e80-8b88ba33ff28', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'KA 22 JP 2220'),
+	('37c87cb1-e064-4009-8699-af0194c85615', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 11 AB 4987'),
+	('8d838469-a7eb-4129-82bb-fa7bd4b1e225', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 19 GD 7754'),
+	('4ed456b2-9a35-42dc-82fc-917cb63dda74', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'GJ 15 EM 1521'),
+	('e3e2ee59-721c-8c6b-831e-081b6a731841', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH 12 AB 1234'),
+	('f311f13f-702d-8bfd-87b1-6fc92ec1ef8d', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'MH-14-GD-7702'),
+	('e57bc0e9-135b-8a96-81a1-57d856bedd9e', '9249518e-4faf-468f-bb19-64b23bfd4ba8', '');
 
 
 
 INSERT INTO public.vouchers (id, company_id, voucher_no, date, payee, gross, tds, diesel_deduction, net, mode, entry_no, payee_pan) VALUES
-	('4b72656c-dbb4-4065-87b8-d7752b7de00e', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-001', '2025-11-27', 'Highway Tyres and Repairs', 10500.00, 210.00, 0.00, 10290.00, 'bank', 1, 'AAAAA0000A'),
-	('0f97264e-cf6d-4648-8950-26e9388fd965', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-002', '2025-12-17', 'Lonar Transport', 12200.00, 244.00, 8671.68, 3284.32, 'bank', 2, 'AAAAA0000A'),
-	('84194362-9564-40c4-832d-4b96ebd0f211', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-003', '2025-12-25', 'Highway Tyres and Repairs', 4000.00, 80.00, 0.00, 3920.00, 'bank', 3, 'AAAAA0000A'),
-	('bc122f86-8e20-48f7-893a-10c7066407ac', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-004', '2026-01-14', 'Pravara Logistics', 10400.00, 104.00, 6833.90, 3462.10, 'cash', 4, 'AAAAA0000A'),
-	('a15e7714-3ca8-48ae-85db-fc5ccea40f4b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-005', '2026-01-22', 'Highway Tyres and Repairs', 13000.00, 260.00, 0.00, 12740.00, 'bank', 5, 'AAAAA0000A'),
-	('e0b7a576-326d-43af-89b3-9314254ec97c', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-006', '2026-02-19', 'Highway Tyres and Repairs', 4500.00, 90.00, 0.00, 4410.00, 'bank', 6, 'AAAAA0000A'),
-	('c4cc87fc-b196-4487-8dce-f3f75832717c', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-007', '2026-03-19', 'Highway Tyres and Repairs', 5500.00, 110.00, 0.00, 5390.00, 'cash', 7, 'AAAAA0000A'),
-	('fbfd799e-8faf-4f92-8f45-2ffb04089b4b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-008', '2026-04-16', 'Highway Tyres and Repairs', 6500.00, 130.00, 0.00, 6370.00, 'bank', 8, 'AAAAA0000A'),
-	('b8d64927-39fb-44c9-872a-987d721a88d4', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-009', '2026-04-22', 'Purna Transport', 9600.00, 96.00, 5227.47, 4276.53, 'bank', 9, 'AAAAA0000A'),
-	('7a65f10e-fc7e-45dc-8114-2de874d39209', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-010', '2026-05-14', 'Highway Tyres and Repairs', 8000.00, 160.00, 0.00, 7840.00, 'cash', 10, 'AAAAA0000A'),
-	('9e7c5a2c-9d14-4812-810c-ada53840f7c2', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-011', '2026-06-11', 'Highway Tyres and Repairs', 13500.00, 270.00, 0.00, 13230.00, 'bank', 11, 'AAAAA0000A'),
-	('7f53ef88-431b-49d2-85b6-173fe88d717c', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-012', '2026-07-08', 'Purna Transport', 18000.00, 180.00, 0.00, 17920.00, 'bank', 12, 'AAAAA0000A'),
-	('b534053e-6c55-4c0b-8270-5eaf5e4e893f', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-013', '2026-07-09', 'Highway Tyres and Repairs', 9000.00, 180.00, 0.00, 8820.00, 'bank', 13, 'AAAAA0000A'),
-	('06e3edeb-2be0-4061-8b83-bebf59ab4bda', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-014', '2026-08-06', 'Highway Tyres and Repairs', 17500.00, 350.00, 0.00, 17150.00, 'cash', 14, 'AAAAA0000A'),
-	('a3cb5974-90ac-4952-8774-715fbccbdc77', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-015', '2026-09-03', 'Highway Tyres and Repairs', 18500.00, 370.00, 0.00, 18130.00, 'bank', 15, 'AAAAA0000A'),
-	('52b6e2fe-af4b-46b6-8423-4f5fff52adcc', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-016', '2026-10-01', 'Highway Tyres and Repairs', 8500.00, 170.00, 0.00, 8330.00, 'bank', 16, 'AAAAA0000A'),
-	('9707fa1b-6f3e-4d83-84f4-d7287852d74b', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-017', '2026-10-14', 'Girna Roadways', 14800.00, 148.00, 0.00, 14652.00, 'cash', 17, 'AAAAA0000A'),
-	('887cf179-b649-4362-8313-4f6669f934bf', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-018', '2026-10-29', 'Highway Tyres and Repairs', 10000.00, 200.00, 0.00, 9800.00, 'bank', 18, 'AAAAA0000A'),
-	('ebe9ff2f-661a-4c54-83c1-6adca05cc230', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-019', '2026-11-18', 'Torna Carriers', 12400.00, 248.00, 0.00, 12152.00, 'cash', 19, 'AAAAA0000A'),
-	('16203810-8501-4c06-8566-d194df29f0ee', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-020', '2026-11-26', 'Highway Tyres and Repairs', 14500.00, 290.00, 0.00, 14210.00, 'bank', 20, 'AAAAA0000A'),
-	('b955e489-fba7-4598-89f8-da2c3d4cf469', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-021', '2026-12-16', 'Lonar Transport', 13300.00, 266.00, 0.00, 13034.00, 'bank', 21, 'AAAAA0000A'),
-	('e3b7ae30-3033-4c38-8368-8be93d3d06c3', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-022', '2026-12-24', 'Highway Tyres and Repairs', 6000.00, 120.00, 0.00, 5880.00, 'bank', 22, 'AAAAA0000A'),
-	('2907ec3f-c65c-80e4-860f-9d9692c23435', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-212', '2026-12-30', 'Patil Transport', 20000.00, 200.00, 5000.00, 14800.00, 'bank', -1099511562240, 'AAAPZ0000A'),
-	('2f89f690-361c-8061-8fb8-c92440a2a0df', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'PV-214', '2026-12-31', 'Om Sai Carriers', 3000.00, 30.00, 0.00, 3000.00, 'cash', -1099511562240, NULL);
+	('22440616-1d11-4008-84c6-cdd9820f38f2', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-001', '2025-11-27', 'Highway Tyres and Repairs', 8500.00, 170.00, 0.00, 8330.00, 'cash', 1, 'AAAAA0000A'),
+	('40fccc94-1e07-4867-8c2b-a8945b46c1a7', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-002', '2025-12-25', 'Highway Tyres and Repairs', 5000.00, 100.00, 0.00, 4900.00, 'bank', 2, 'AAAAA0000A'),
+	('b894ecb2-75b2-4d87-83b2-49c1e1770e58', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-003', '2026-01-22', 'Highway Tyres and Repairs', 13500.00, 270.00, 0.00, 13230.00, 'bank', 3, 'AAAAA0000A'),
+	('0a9fe7b3-87f2-44f2-820e-cf5e49c50884', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-004', '2026-02-18', 'Jai Malhar Transport', 9600.00, 96.00, 0.00, 9504.00, 'bank', 4, 'AAAAA0000A'),
+	('a635ada8-8290-4c06-8535-44a659bf01df', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-005', '2026-02-19', 'Highway Tyres and Repairs', 18500.00, 370.00, 0.00, 18130.00, 'bank', 5, 'AAAAA0000A'),
+	('faab15de-21d5-486f-8f18-daf71b555b41', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-006', '2026-03-19', 'Highway Tyres and Repairs', 6500.00, 130.00, 0.00, 6370.00, 'bank', 6, 'AAAAA0000A'),
+	('2219404f-50cf-4536-8d5f-61f75c3ca219', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-007', '2026-03-25', 'Varna Logistics', 10700.00, 107.00, 0.00, 10593.00, 'bank', 7, 'AAAAA0000A'),
+	('7ae9585d-35bb-4360-824d-b0b91214bc0f', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-008', '2026-04-16', 'Highway Tyres and Repairs', 11000.00, 220.00, 0.00, 10780.00, 'bank', 8, 'AAAAA0000A'),
+	('6d9ef7b0-aac6-4730-877f-aa8504bbe2b2', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-009', '2026-04-22', 'Varna Logistics', 7000.00, 70.00, 0.00, 6930.00, 'bank', 9, 'AAAAA0000A'),
+	('de889803-3837-423b-8709-977d90dc9bdf', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-010', '2026-05-14', 'Highway Tyres and Repairs', 18000.00, 360.00, 0.00, 17640.00, 'bank', 10, 'AAAAA0000A'),
+	('de0b53e4-81c9-4e44-8283-a8c2154bcc7b', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-011', '2026-05-27', 'Indrayani Carriers', 9800.00, 98.00, 8440.08, 1261.92, 'bank', 11, 'AAAAA0000A'),
+	('519cd7f0-ad07-4359-8d38-a2ba8d58cf2d', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-012', '2026-06-11', 'Highway Tyres and Repairs', 6500.00, 130.00, 0.00, 6370.00, 'bank', 12, 'AAAAA0000A'),
+	('929baf9d-0dde-4a03-8e26-b61b8ce16ff6', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-013', '2026-07-08', 'Shivneri Transport', 17600.00, 352.00, 0.00, 17348.00, 'bank', 13, 'AAAAA0000A'),
+	('ada03675-81c1-47e9-82f6-aaefea3e7ec6', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-014', '2026-07-09', 'Highway Tyres and Repairs', 4500.00, 90.00, 0.00, 4410.00, 'bank', 14, 'AAAAA0000A'),
+	('ff8d53da-a631-4a9e-891a-a21d085e6101', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-015', '2026-08-06', 'Highway Tyres and Repairs', 16000.00, 320.00, 0.00, 15680.00, 'cash', 15, 'AAAAA0000A'),
+	('8db1ae53-3def-4239-8040-0a6228791d72', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-016', '2026-09-02', 'Jai Malhar Transport', 12500.00, 125.00, 0.00, 12375.00, 'cash', 16, 'AAAAA0000A'),
+	('9955661f-fdd0-4078-83be-c62f5efc22eb', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-017', '2026-09-03', 'Highway Tyres and Repairs', 13000.00, 260.00, 0.00, 12740.00, 'cash', 17, 'AAAAA0000A'),
+	('c489f314-46be-4609-8337-11d44ceffe02', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-018', '2026-10-01', 'Highway Tyres and Repairs', 6500.00, 130.00, 0.00, 6370.00, 'bank', 18, 'AAAAA0000A'),
+	('85ca5f09-4e67-4128-8937-5a28a902dc27', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-019', '2026-10-29', 'Highway Tyres and Repairs', 16000.00, 320.00, 0.00, 15680.00, 'bank', 19, 'AAAAA0000A'),
+	('8f5f57ba-40c4-4537-85db-e490d390c5d8', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-020', '2026-11-26', 'Highway Tyres and Repairs', 15500.00, 310.00, 0.00, 15190.00, 'cash', 20, 'AAAAA0000A'),
+	('49cbc025-3503-4880-8c5f-2b18ab62aa31', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-021', '2026-12-16', 'Indrayani Carriers', 8800.00, 88.00, 0.00, 8712.00, 'bank', 21, 'AAAAA0000A'),
+	('471205bb-4949-4ce5-8547-43c339fe41bb', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-022', '2026-12-24', 'Highway Tyres and Repairs', 18500.00, 370.00, 0.00, 18130.00, 'bank', 22, 'AAAAA0000A'),
+	('32399f3f-6c8e-805b-860b-71f3c49a96e4', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-212', '2026-12-30', 'Patil Transport', 20000.00, 200.00, 5000.00, 14800.00, 'bank', -1099511562240, 'AAAPZ0000A'),
+	('de88151b-d1fe-8dc6-8e67-83ee4b0e8352', '9249518e-4faf-468f-bb19-64b23bfd4ba8', 'PV-214', '2026-12-31', 'Om Sai Carriers', 3000.00, 30.00, 0.00, 3000.00, 'cash', -1099511562240, NULL);
 
 
 
 INSERT INTO sources.companies (company_id, revision, layouts) VALUES
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 1, '{"3c12c363bfc75c8f84091453a984eb12": {"maps": {"vouchers": {}}, "dates": "dmy", "kinds": {"vouchers": "vouchers"}}, "c5cd2939924d2cd50b40dabf33e72678": {"maps": {"trips": {}}, "dates": "dmy", "kinds": {"trips": "trips"}}}');
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 1, '{"3c12c363bfc75c8f84091453a984eb12": {"maps": {"vouchers": {}}, "dates": "dmy", "kinds": {"vouchers": "vouchers"}}, "c5cd2939924d2cd50b40dabf33e72678": {"maps": {"trips": {}}, "dates": "dmy", "kinds": {"trips": "trips"}}}');
 
 
 
 INSERT INTO sources.files (company_id, name, saved_at, imported_at, records, has_left, answers, keep, dropped_ids, kept_ids) VALUES
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Trip register.csv', '2027-01-11 06:52:06.656+00', '2027-01-11 06:52:09.448611+00', 5, false, '{"chosen": [], "sheets": [{"kind": "trips", "name": "", "values": {}, "columns": [{"id": "lrdate:1", "field": "date", "header": "LR Date", "letter": "B"}, {"id": "lorryno:1", "field": "truck", "header": "Lorry No", "letter": "D"}, {"id": "partyname:1", "field": "party", "header": "Party Name", "letter": "E"}, {"id": "to:1", "field": "destination", "header": "To", "letter": "F"}, {"id": "material:1", "field": "material", "header": "Material", "letter": "G"}, {"id": "netweightkgs:1", "field": "net_wt", "header": "Net Weight (Kgs)", "letter": "H"}, {"id": "lrno:1", "field": "challan_no", "header": "LR No.", "letter": "C"}, {"id": "rate:1", "field": "rate", "header": "Rate", "letter": "I"}, {"id": "freight:1", "field": "freight", "header": "Freight", "letter": "J"}, {"id": "truckowner:1", "field": "owner", "header": "Truck Owner", "letter": "K"}, {"id": "lorryhire:1", "field": "hire", "header": "Lorry Hire", "letter": "L"}, {"id": "billno:1", "field": "bill_no", "header": "Bill No", "letter": "M"}, {"id": "voucherno:1", "field": "voucher_no", "header": "Voucher No", "letter": "N"}], "signature": "c5cd2939924d2cd50b40dabf33e72678"}], "values": {"trips": {}}, "leftOut": []}', false, '{}', '{}'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Vouchers.csv', '2027-01-11 06:52:06.658+00', '2027-01-11 06:52:09.451412+00', 2, false, '{"chosen": [], "sheets": [{"kind": "vouchers", "name": "", "values": {}, "columns": [{"id": "date:1", "field": "date", "header": "Date", "letter": "A"}, {"id": "vchno:1", "field": "voucher_no", "header": "Vch No.", "letter": "B"}, {"id": "paidto:1", "field": "payee", "header": "Paid To", "letter": "C"}, {"id": "pan:1", "field": "payee_pan", "header": "PAN", "letter": "D"}, {"id": "grossamount:1", "field": "gross", "header": "Gross Amount", "letter": "E"}, {"id": "tdsamount:1", "field": "tds", "header": "TDS Amount", "letter": "F"}, {"id": "diesel:1", "field": "diesel_deduction", "header": "Diesel", "letter": "G"}, {"id": "netpaid:1", "field": "net", "header": "Net Paid", "letter": "H"}, {"id": "mode:1", "field": "mode", "header": "Mode", "letter": "I"}, {"id": "status:1", "field": "status", "header": "Status", "letter": "J"}], "signature": "3c12c363bfc75c8f84091453a984eb12"}], "values": {"vouchers": {}}, "leftOut": []}', false, '{}', '{}');
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Trip register.csv', '2027-01-11 06:57:39.529+00', '2027-01-11 06:57:44.386562+00', 5, false, '{"chosen": [], "sheets": [{"kind": "trips", "name": "", "values": {}, "columns": [{"id": "lrdate:1", "field": "date", "header": "LR Date", "letter": "B"}, {"id": "lorryno:1", "field": "truck", "header": "Lorry No", "letter": "D"}, {"id": "partyname:1", "field": "party", "header": "Party Name", "letter": "E"}, {"id": "to:1", "field": "destination", "header": "To", "letter": "F"}, {"id": "material:1", "field": "material", "header": "Material", "letter": "G"}, {"id": "netweightkgs:1", "field": "net_wt", "header": "Net Weight (Kgs)", "letter": "H"}, {"id": "lrno:1", "field": "challan_no", "header": "LR No.", "letter": "C"}, {"id": "rate:1", "field": "rate", "header": "Rate", "letter": "I"}, {"id": "freight:1", "field": "freight", "header": "Freight", "letter": "J"}, {"id": "truckowner:1", "field": "owner", "header": "Truck Owner", "letter": "K"}, {"id": "lorryhire:1", "field": "hire", "header": "Lorry Hire", "letter": "L"}, {"id": "billno:1", "field": "bill_no", "header": "Bill No", "letter": "M"}, {"id": "voucherno:1", "field": "voucher_no", "header": "Voucher No", "letter": "N"}], "signature": "c5cd2939924d2cd50b40dabf33e72678"}], "values": {"trips": {}}, "leftOut": []}', false, '{}', '{}'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Vouchers.csv', '2027-01-11 06:57:39.529+00', '2027-01-11 06:57:44.393169+00', 2, false, '{"chosen": [], "sheets": [{"kind": "vouchers", "name": "", "values": {}, "columns": [{"id": "date:1", "field": "date", "header": "Date", "letter": "A"}, {"id": "vchno:1", "field": "voucher_no", "header": "Vch No.", "letter": "B"}, {"id": "paidto:1", "field": "payee", "header": "Paid To", "letter": "C"}, {"id": "pan:1", "field": "payee_pan", "header": "PAN", "letter": "D"}, {"id": "grossamount:1", "field": "gross", "header": "Gross Amount", "letter": "E"}, {"id": "tdsamount:1", "field": "tds", "header": "TDS Amount", "letter": "F"}, {"id": "diesel:1", "field": "diesel_deduction", "header": "Diesel", "letter": "G"}, {"id": "netpaid:1", "field": "net", "header": "Net Paid", "letter": "H"}, {"id": "mode:1", "field": "mode", "header": "Mode", "letter": "I"}, {"id": "status:1", "field": "status", "header": "Status", "letter": "J"}], "signature": "3c12c363bfc75c8f84091453a984eb12"}], "values": {"vouchers": {}}, "leftOut": []}', false, '{}', '{}');
 
 
 
@@ -740,45 +732,45 @@ INSERT INTO sources.folder_files (folder, name, fingerprint, problem) VALUES
 	('/office/Sahyadri Roadlines', 'Broken trips.csv', NULL, 'Broken trips.csv has 2 cells that cannot be read:
   cell A3: "31/02/2026" is not a date
   cell D4: "#N/A" is an error, not a value'),
-	('/office/Sahyadri Roadlines', 'Trip register.csv', '806 1799650326656.1272/1799650326656.1272', NULL),
-	('/office/Sahyadri Roadlines', 'Vouchers.csv', '271 1799650326657.5513/1799650326657.5513', NULL);
+	('/office/Sahyadri Roadlines', 'Trip register.csv', '806 1799650659528.514/1799650659528.514', NULL),
+	('/office/Sahyadri Roadlines', 'Vouchers.csv', '271 1799650659529.0261/1799650659529.0261', NULL);
 
 
 
 INSERT INTO sources.folders (folder, name, company_id, problem) VALUES
-	('/office/Sahyadri Roadlines', 'Sahyadri Roadlines', '3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', NULL);
+	('/office/Sahyadri Roadlines', 'Sahyadri Roadlines', '9249518e-4faf-468f-bb19-64b23bfd4ba8', NULL);
 
 
 
 INSERT INTO sources.records (company_id, table_name, key) VALUES
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trucks', '2abef2e2-b5ee-8bba-81d3-6290bad487ea'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trucks', 'c9e8d59a-45e1-83f5-8430-656c3aee8c7a'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trucks', 'e2c36db0-cf2d-812a-8632-c24e4be04086'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'parties', '1a7d8248-1084-8446-8115-84c67385ec20'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'parties', 'bad775f3-1caf-87e8-8adb-556fdf625cdd'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'bills', '79a1b21f-f3fb-87bc-8a23-d38e1050a3ad'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'vouchers', '2907ec3f-c65c-80e4-860f-9d9692c23435'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'vouchers', '2f89f690-361c-8061-8fb8-c92440a2a0df'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trips', '059fa025-f882-89d5-8163-0f5f02019ccd'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trips', '2cf5daff-2c77-8573-8bdb-67fa40439a86'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trips', '9f5f339d-d8fc-870e-8478-a5b1b7599c9d'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trips', 'dbd1ea48-844c-83d6-8e5f-6b3070cae594'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'trips', 'e89c8062-ffbd-8a9f-8de3-a1066dee5066'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'bill_trips', '79a1b21f-f3fb-87bc-8a23-d38e1050a3ad 059fa025-f882-89d5-8163-0f5f02019ccd'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'bill_trips', '79a1b21f-f3fb-87bc-8a23-d38e1050a3ad 2cf5daff-2c77-8573-8bdb-67fa40439a86');
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trucks', 'e3e2ee59-721c-8c6b-831e-081b6a731841'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trucks', 'e57bc0e9-135b-8a96-81a1-57d856bedd9e'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trucks', 'f311f13f-702d-8bfd-87b1-6fc92ec1ef8d'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'parties', '44401b0b-b2d8-8725-8b9f-66df32af893b'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'parties', '5d8b0087-80e6-88b9-8431-d126c645ac98'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'bills', '39356bac-39d2-8c02-8d66-2ea402c7134f'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'vouchers', '32399f3f-6c8e-805b-860b-71f3c49a96e4'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'vouchers', 'de88151b-d1fe-8dc6-8e67-83ee4b0e8352'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trips', '0cdefea7-f14f-87d9-80b3-37912954f786'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trips', '833428d0-ac43-855e-889b-12035d667cfb'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trips', 'a1ae745d-3814-8f2b-8aca-9c43fd6228f0'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trips', 'da17db2d-b315-8d56-8393-0d13b4bfc1f5'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'trips', 'f9bb7e9d-f1d7-8d51-8f1d-401950539ba1'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'bill_trips', '39356bac-39d2-8c02-8d66-2ea402c7134f 0cdefea7-f14f-87d9-80b3-37912954f786'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'bill_trips', '39356bac-39d2-8c02-8d66-2ea402c7134f 833428d0-ac43-855e-889b-12035d667cfb');
 
 
 
 INSERT INTO sources.row_batches (company_id, name, batch_no, sheet, kind, gzipped_json) VALUES
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Trip register.csv', 0, '', 'trips', '\x1f8b0800000000000403cd95516fda301485ff4a749e1d641b28216f2dab56894191a8f6324dd56d70898571906340d3b4ff3e990085aa6981f5616fe4caf6d53ddf39971fbfe18a35d23643463653c6a809d26732a5629890574821b9bc8a858c79130cde2db319520cee2221a3eb9b48c8660b0c0b72fe1752f40b3b231bf5d45c590f8689d32be59022fc56a5d796bc2e2c528c965681614e5e394d0629f697a6ae28cbc7b5470adee09c87bee4d471c52a5f15646b7b26cbc918b28fb60817b99060288d5e540530b86aa036dfbc1a9e7d764a4ff3d04848be29838126aba0c5b63b188ab5ddcc3022af4df4e0c8968bc285f172edc239c1ab37c1f0a48da91adec49ddd77a5a45d1ac3b02a9659ae5c7566f43d9642e20fdb72b83a8543fb80c33c17929e5e43b81ff6af8751d4bb1ddc0e1fdea530a432d7b3cfe1206b3804df9cce41fc0387ee2761484ec02092030c83bb58b4e2af5fe24e8707dbede230ce9d52d1b762aa4bafb3f25d1463f2e4e818c5d82b65c0705e22441d8990d4b748bc9187eec718eee7d19874d423e7b47261b86d1c92fddd97347c1885971074ff17f5477aa1c258e7a99f34380f117dbd8eeac46f25ed109ce375d44c12d96885e4d46ea33af9ab357391f2829f20bd3c34fe855eef93a3c9b1d5cfd679f7d770a4f3e90617fb5d51a7702564e5e90b44fdf917273af34f5d070000'),
-	('3fdc5851-bcbc-4239-8f55-2af7ba2bd8d4', 'Vouchers.csv', 0, '', 'vouchers', '\x1f8b080000000000040395d1cd4ac4301405e05729679d4a9a5691ec8a0f604171a148b936d109669292a48a88ef2eb5ed94ca08e332b93f9c8ffbf089e0df21054347aed3d66a05f94c366a064549434270719117222f3918defcd0ed74689d874473978b4280a1a70f3db636948ccd6e03b9d8fb90964adb9383445dd7cd3de79cd76078093ec69fed9cf3333eee4e6afe989ecae8a86dabb41aba64fcb8e1fcd0eb748244515d2ec37bafc6044fe45ef1c56656b961a5309cac2a97ec90b8de673764b22b0ac1e81097caa47283b5aba63a049c30b3ec0865ae4c8e756c667414772ba3da30feb84e71f43ad592f67f8ef297a33c11b2ce6d208fdf8776509a68020000');
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Trip register.csv', 0, '', 'trips', '\x1f8b0800000000000403cd95516fda301485ff4a749e1d641b28216f2dab56894191a8f6324dd56d70898571906340d3b4ff3e990085aa6981f5616fe4caf6d53ddf39971fbfe18a35d23643463653c6a809d26732a5629890574821b9bc8a858c79130cde2db319520cee2221a3eb9b48c8660b0c0b72fe1752f40b3b231bf5d45c590f8689d32be59022fc56a5d796bc2e2c528c965681614e5e394d0629f697a6ae28cbc7b5470adee09c87bee4d471c52a5f15646b7b26cbc918b28fb60817b99060288d5e540530b86aa036dfbc1a9e7d764a4ff3d04848be29838126aba0c5b63b188ab5ddcc3022af4df4e0c8968bc285f172edc239c1ab37c1f0a48da91adec49ddd77a5a45d1ac3b02a9659ae5c7566f43d9642e20fdb72b83a8543fb80c33c17929e5e43b81ff6af8751d4bb1ddc0e1fdea530a432d7b3cfe1206b3804df9cce41fc0387ee2761484ec02092030c83bb58b4e2af5fe24e8707dbede230ce9d52d1b762aa4bafb3f25d1463f2e4e818c5d82b65c0705e22441d8990d4b748bc9187eec718eee7d19874d423e7b47261b86d1c92fddd97347c1885971074ff17f5477aa1c258e7a99f34380f117dbd8eeac46f25ed109ce375d44c12d96885e4d46ea33af9ab357391f2829f20bd3c34fe855eef93a3c9b1d5cfd679f7d770a4f3e90617fb5d51a7702564e5e90b44fdf917273af34f5d070000'),
+	('9249518e-4faf-468f-bb19-64b23bfd4ba8', 'Vouchers.csv', 0, '', 'vouchers', '\x1f8b080000000000040395d1cd4ac4301405e05729679d4a9a5691ec8a0f604171a148b936d109669292a48a88ef2eb5ed94ca08e332b93f9c8ffbf089e0df21054347aed3d66a05f94c366a064549434270719117222f3918defcd0ed74689d874473978b4280a1a70f3db636948ccd6e03b9d8fb90964adb9383445dd7cd3de79cd76078093ec69fed9cf3333eee4e6afe989ecae8a86dabb41aba64fcb8e1fcd0eb748244515d2ec37bafc6044fe45ef1c56656b961a5309cac2a97ec90b8de673764b22b0ac1e81097caa47283b5aba63a049c30b3ec0865ae4c8e756c667414772ba3da30feb84e71f43ad592f67f8ef297a33c11b2ce6d208fdf8776509a68020000');
 
 
 
 SELECT pg_catalog.setval('accounts.token_pairs_id_seq', 3, true);
 SELECT pg_catalog.setval('public.bills_entry_no_seq', 11, true);
-SELECT pg_catalog.setval('public.fuel_entries_entry_no_seq', 7, true);
-SELECT pg_catalog.setval('public.invoice_lines_entry_no_seq', 17, true);
+SELECT pg_catalog.setval('public.fuel_entries_entry_no_seq', 3, true);
+SELECT pg_catalog.setval('public.invoice_lines_entry_no_seq', 13, true);
 SELECT pg_catalog.setval('public.invoices_entry_no_seq', 11, true);
 SELECT pg_catalog.setval('public.receipts_entry_no_seq', 10, true);
 SELECT pg_catalog.setval('public.trips_entry_no_seq', 12, true);
@@ -999,7 +991,7 @@ CREATE INDEX trips_by_party ON public.trips USING btree (company_id, party_id, d
 CREATE INDEX trips_by_slip ON public.trips USING btree (company_id, slip_order, date, entry_no, id);
 CREATE INDEX trips_by_text ON public.trips USING gin (compact_text public.gin_trgm_ops);
 CREATE INDEX trips_by_truck ON public.trips USING btree (company_id, truck_id, date, net_wt) INCLUDE (freight);
-CREATE INDEX trips_by_voucher ON public.trips USING btree (company_id, voucher_id, truck_id);
+CREATE INDEX trips_by_voucher ON public.trips USING btree (company_id, voucher_id, truck_id, owner_key) INCLUDE (date);
 CREATE INDEX trips_counted ON public.trips USING btree (company_id, date);
 CREATE INDEX trips_summed ON public.trips USING btree (company_id, date) INCLUDE (freight, net_wt, gross_wt, tare_wt, advance);
 CREATE INDEX trips_unbilled ON public.trips USING btree (company_id, party_id, date, entry_no, id) INCLUDE (net_wt, freight) WHERE (bill_id IS NULL);

@@ -1,10 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { appendFile, chown, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { appendFile, chown, mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
+
+const INITDB_OPTIONS = ['--username=postgres', '--auth=trust', '--encoding=UTF8', '--locale=C', '--no-sync'];
 
 const run = promisify(execFile);
 const output = async (command, ...args) => (await run(command, args)).stdout.trim();
@@ -31,10 +34,14 @@ async function freePort() {
   return port;
 }
 
-/** A throwaway cluster on a loopback port. `settings` are postgresql.conf names and values. */
-export async function startPostgres({ settings = {} } = {}) {
+/**
+ * A cluster on a loopback port. `settings` are postgresql.conf names and values. It is thrown away,
+ * unless `keepIn` names a folder in which it lasts from one start to the next.
+ */
+export async function startPostgres({ settings = {}, keepIn } = {}) {
   const owner = await clusterOwner();
-  const folder = await mkdtemp(path.join(tmpdir(), 'fleet-postgres-'));
+  const folder = keepIn ? path.resolve(keepIn) : await mkdtemp(path.join(tmpdir(), 'fleet-postgres-'));
+  await mkdir(folder, { recursive: true });
   if (owner) await chown(folder, owner.uid, owner.gid);
   const data = path.join(folder, 'data');
   const log = path.join(folder, 'log');
@@ -46,14 +53,7 @@ export async function startPostgres({ settings = {} } = {}) {
   }
   const control = (...args) => asOwner('pg_ctl', '--wait', '--log', log, ...args);
 
-  await asOwner(
-    'initdb',
-    '--username=postgres',
-    '--auth=trust',
-    '--encoding=UTF8',
-    '--locale=C',
-    '--no-sync',
-  );
+  if (!existsSync(data)) await asOwner('initdb', ...INITDB_OPTIONS);
   const port = await freePort();
   const configuration = { listen_addresses: '127.0.0.1', port, unix_socket_directories: '', ...settings };
   const lines = Object.entries(configuration).map(([name, value]) => `${name} = '${value}'\n`);
@@ -73,8 +73,8 @@ export async function startPostgres({ settings = {} } = {}) {
       }
     },
     async stop() {
-      await control('stop', '--mode', 'immediate');
-      await rm(folder, { recursive: true });
+      await control('stop', '--mode', keepIn ? 'fast' : 'immediate');
+      if (!keepIn) await rm(folder, { recursive: true });
     },
   };
 }

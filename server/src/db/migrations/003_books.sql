@@ -101,7 +101,7 @@ update trips set destination = destination, material = material, challan_no = ch
 where concat(destination, material, challan_no, slip_no) ~ '[^ -~]';
 
 -- These come back below, with the columns that let totals and the books check read an index alone.
-drop index trips_by_date, trips_by_truck, trips_summed;
+drop index trips_by_date, trips_by_truck, trips_by_voucher, trips_summed;
 
 -- compact_text holds the searched columns. A document's are each between line breaks, its own numbers first.
 -- Whatever is in search_text is in it too, so one trigram index serves exact and loose searches.
@@ -147,6 +147,7 @@ alter table trips
 
 create index trips_by_date on trips (company_id, date, entry_no, id) include (bill_id);
 create index trips_by_truck on trips (company_id, truck_id, date, net_wt) include (freight);
+create index trips_by_voucher on trips (company_id, voucher_id, truck_id, owner_key) include (date);
 create index trips_summed on trips (company_id, date) include (freight, net_wt, gross_wt, tare_wt, advance);
 
 create index trips_by_text on trips using gin (compact_text gin_trgm_ops);
