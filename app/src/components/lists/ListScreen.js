@@ -1,5 +1,4 @@
 import { DASH } from '../../../../common/books/columns';
-import { formatDate } from '../../../../common/format';
 import { useCompany } from '../../hooks/useCompany';
 import { hasNoRows } from '../../hooks/useLooseFallback';
 import { useNumberMatches } from '../../hooks/useNumberMatches';
@@ -56,7 +55,6 @@ export default function ListScreen({
     <DataScreen
       query={query}
       others={search.q ? [...others, byNumber.query] : others}
-      afterTime={layout.allDates && body && t('range.asOf', { date: formatDate(body.as_of) })}
       actions={
         <>
           {actions}
@@ -69,7 +67,7 @@ export default function ListScreen({
     >
       {switcher}
       {totals && <TotalsCard {...totals} outdated={outdated} />}
-      <SearchRow search={search} hint={hint} period={period}>
+      <SearchRow search={search} hint={hint} period={period} asOf={layout.allDates && body?.as_of}>
         <FilterButton listing={listing} />
       </SearchRow>
       {children}
