@@ -28,7 +28,7 @@ test('2. Empty company', async () => {
   await phone.see('Nothing recorded yet for New Carriers');
   const chart = await phone.page.getByRole('img', { name: /^Trips per month/ }).getAttribute('aria-label');
   assert.equal(chart.match(/20\d\d: 0/g).length, 12);
-  assert.match(chart, /February 2026: 0.*January 2027: 0$/);
+  assert.match(chart, /February 2026: 0.*January 2027: 0 so far$/);
 
   await phone.tap('Transactions');
   for (const list of ['Bills', 'Invoices', 'Vouchers', 'Trips']) {
@@ -139,8 +139,8 @@ test('9. Voucher detail', async () => {
   const phone = await stage.open(books);
   await phone.tap('Transactions', 'Vouchers');
   await phone.tapRow('PV-212');
-  await phone.seeTotals({ 'Net paid to Patil Transport': '₹14,800', Mode: 'Bank' });
-  await phone.seeRows(/Pune ₹12,000/, /Nashik ₹11,000/, /Freight on these trips ₹23,000/);
+  await phone.seeTotals({ 'Net paid': '₹14,800', Mode: 'Bank' });
+  await phone.seeRows(/^Patil Transport/, /Pune ₹12,000/, /Nashik ₹11,000/, /Freight on these trips ₹23,000/);
 });
 
 test('10. Outstanding Report', async () => {

@@ -102,5 +102,10 @@ test('a debtor’s page leads to a ledger, which says why it closes at another a
   await phone.see('Received on account, not set off: ₹4,000');
   await phone.tap('Ledger of Shree Logistics');
   await phone.seeTotals({ 'Closing balance': '₹6,000 Dr', Opening: '₹10,000 Dr' });
-  await phone.seeRows(/₹10,000 .*not set off: ₹4,000/, /^Opening/, /^Receipt on account/, /^Closing/);
+  await phone.seeRows(
+    /^Outstanding differs .* ₹10,000 .*: ₹4,000$/,
+    /^Opening/,
+    /^Receipt on account/,
+    /^Closing/,
+  );
 });

@@ -14,7 +14,7 @@ async function openReport(title, fill) {
 
 test('Month end: send a party its statement', async () => {
   const phone = await openReport('Account', async (books) => {
-    const { id } = await books.invoice({ invoice_no: 'INV-1', date: '2026-11-20', total: 10000 });
+    const { id } = await books.invoice({ invoice_no: 'INV-1', date: '2026-11-20', total: 10000, paid: 4000 });
     await books.receipt({ date: '2026-12-05', amount: 4000, invoice_id: id });
     await books.invoice({ invoice_no: 'INV-2', date: '2026-12-09', total: 2500 });
     await books.invoice({ invoice_no: 'INV-3', date: '2026-11-21', total: 7000, party: 'Konkan Cement' });
