@@ -42,13 +42,13 @@ test('diesel is carried forward, down to its entries and their running balance',
     await books.fuel({ date: '2026-12-04', amount: 2000, litres: 22 });
     await books.voucher({ date: '2026-12-30' });
   });
-  await phone.seeRows(/^Patil Transport ₹3,000 Earlier ₹6,000 · Given ₹2,000 · Deducted ₹5,000$/);
+  await phone.seeRows(/^Patil Transport ₹3,000 B\/f ₹6,000 · Given ₹2,000 · Less ₹5,000$/);
   await phone.tapRow('Patil Transport');
   await phone.tapRow('Not yet deducted');
-  await phone.seeTotals({ 'Not yet deducted': '₹3,000', 'Brought forward': '₹6,000' });
+  await phone.seeTotals({ 'Not yet deducted': '₹3,000', 'Balance b/f': '₹6,000' });
   await phone.seeRows(
     /^Opening balance ₹6,000$/,
-    /^MH 12 AB 1234 · Highway Fuels ₹2,000 4 Dec · 22 L Balance ₹8,000$/,
+    /^MH 12 AB 1234 · 22 L ₹2,000 4 Dec · Highway Fuels Balance ₹8,000$/,
     /^Voucher PV-212 −₹5,000 30 Dec Balance ₹3,000$/,
     /^Closing balance ₹3,000$/,
   );
@@ -66,12 +66,12 @@ test('only the last 30 days’ fuel of an own truck that was sold is the buyer�
     await books.fuel({ date: '2026-12-20', amount: 20 });
     await paidTrip(books, 'Khan Roadways', '2026-12-20');
   });
-  await phone.seeRows(/^Khan Roadways ₹320 Earlier ₹300 · Given ₹20$/);
+  await phone.seeRows(/^Khan Roadways ₹320 B\/f ₹300 · Given ₹20$/);
 });
 
 test('a deduction on a voucher with no payee has its line, which opens no payee’s page', async () => {
   const phone = await openView('Diesel', (books) => books.voucher({ date: '2026-12-30', payee: ' ' }));
-  await phone.seeRows(/^\(blank\) Over-deducted −₹5,000 Deducted ₹5,000$/);
+  await phone.seeRows(/^\(blank\) Over-deducted −₹5,000 Less ₹5,000$/);
   await phone.tapRow('(blank)');
   await phone.seeRows(/^Opening balance ₹0$/, /^Voucher PV-212 −₹5,000/, /^Closing balance −₹5,000$/);
 });
@@ -133,7 +133,7 @@ test('an office’s three registers: Om Sai’s 8,000 to pay is never shown with
   });
   await phone.seeGroups(/^Om Sai Carriers ₹8,000 .* ₹3,000 paid against no trip$/);
   await phone.tap('Diesel');
-  await phone.seeRows(/^Patil Transport ₹2,200 Given ₹7,200 · Deducted ₹5,000$/);
+  await phone.seeRows(/^Patil Transport ₹2,200 Given ₹7,200 · Less ₹5,000$/);
 
   await phone.tap('To pay', 'Dues and statement of Om Sai Carriers');
   await phone.see('TDS was deducted, but none of their vouchers has a PAN.');

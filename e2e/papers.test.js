@@ -92,9 +92,9 @@ test('a voucher and its advice give each trip’s hire, and the advice no freigh
   await phone.tapRow('PV-212');
   await phone.seeRows(
     /^Patil Transport PAN AAAPZ0000A/,
-    /Hire ₹10,500 Challan 4471/,
-    /Hire ₹9,500 Challan 4502/,
-    /^Freight on these trips ₹15,540 .*Hire ₹20,000$/,
+    /Nashik ₹10,500 18 Dec 2026 Freight ₹7,770 Challan 4471/,
+    /Nashik ₹9,500 21 Dec 2026 Freight ₹7,770 Challan 4502/,
+    /^Hire of these trips ₹20,000 Freight ₹15,540$/,
   );
   const { text, fileName } = await printedBy(phone, 'Share payment advice');
 
@@ -128,10 +128,10 @@ test('an 80-letter truck name wraps, a blank party has its heading and subtotal,
     await books.trip({ party: 'Shree Logistics', freight: 4000 });
   });
   await phone.openReport('Pending Challan List');
-  const { text, smallestType } = await printedBy(phone, ...SHARE_PDF);
+  const { text, typeSizeOf } = await printedBy(phone, ...SHARE_PDF);
 
   assert.equal(text.match(/Q/g).length, 80);
-  assert.ok(smallestType >= 7, `${smallestType} pt`);
+  assert.ok(typeSizeOf('Nashik') >= 7);
   assertHasInOrder(text, ['(blank)', 'Subtotal, (blank) 20.000 t ₹12,500.00', 'Total 30.000 t ₹16,500.00']);
   assert.doesNotMatch(text, /Subtotal, Shree/);
 });

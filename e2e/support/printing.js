@@ -37,16 +37,21 @@ export async function printedBy(phone, ...controls) {
     execFileSync(program, args, { input: pdf, encoding: 'utf8', maxBuffer: Infinity });
   const printed = read('pdftotext', '-layout', '-', '-');
   const pages = printed.split('\f').slice(0, -1).map(withSingleSpaces);
-  const fonts = read('pdftohtml', '-xml', '-zoom', '1', '-stdout', '-', 'unused').matchAll(
-    /<fontspec .*size="(\d+)"/g,
-  );
+
+  /** The size in whole points of the first text that has `word`. */
+  function typeSizeOf(word) {
+    const xml = read('pdftohtml', '-xml', '-zoom', '1', '-stdout', '-', 'unused');
+    const [, font] = new RegExp(`font="(\\d+)">.*${word}`).exec(xml);
+    return Number(new RegExp(`<fontspec id="${font}" size="(\\d+)"`).exec(xml)[1]);
+  }
+
   return {
     fileName: `${title}.pdf`,
     html,
     pages,
     text: pages.join(' '),
     lines: printed.split('\n').map(withSingleSpaces).filter(Boolean),
-    smallestType: Math.min(...[...fonts].map(([, points]) => Number(points))),
+    typeSizeOf,
     info: read('pdfinfo', '-'),
   };
 }

@@ -1,7 +1,7 @@
-import { column } from '../../../common/books/columns';
 import { formatDeduction, formatMoney, formatNumber, isZero } from '../../../common/format';
+import { fromPaise, toPaise } from '../../../common/paise';
 import { t } from '../i18n/translate';
-import { factsOf } from './text';
+import { factsOf, fieldTitle } from './text';
 
 // How each record's amounts add up, line by line, for its screen and its paper alike.
 
@@ -24,7 +24,7 @@ export function voucherSum(voucher, options) {
   const hasPercent = voucher.tds_percent !== null && !isZero(voucher.tds_percent);
   const tdsLabel = hasPercent
     ? t('sum.tdsPercent', { percent: formatNumber(voucher.tds_percent) })
-    : column('tds').title;
+    : fieldTitle('tds');
   return [
     { label: t('sum.gross'), value: formatMoney(voucher.gross, options) },
     deduction(voucher, 'tds', tdsLabel, options),
@@ -33,9 +33,19 @@ export function voucherSum(voucher, options) {
   ];
 }
 
+const roundOff = (amount, options) =>
+  isZero(amount) ? [] : factsOf(['round_off'], { round_off: amount }, options);
+
+/** What is left between a bill's net and its formula is a round off, unless the API calls it a mismatch. */
+function billRoundOff({ gross, deductions, net, mismatches }) {
+  if (mismatches.some(({ field }) => field === 'net')) return [];
+  return roundOff(fromPaise(toPaise(net) - toPaise(gross) + toPaise(deductions)));
+}
+
 export const billSum = (bill) => [
   { label: t('sum.gross'), value: formatMoney(bill.gross) },
-  deduction(bill, 'deductions', column('deductions').title),
+  deduction(bill, 'deductions', fieldTitle('deductions')),
+  ...billRoundOff(bill),
   ...result(bill, 'net', t('sum.netAmount')),
 ];
 
@@ -45,7 +55,7 @@ export function invoiceSum(invoice, options) {
   const taxes = [...(withinState ? ['cgst', 'sgst'] : []), ...(charged('igst') ? ['igst'] : [])];
   return [
     ...factsOf(['taxable', ...taxes], invoice, options),
-    ...(charged('round_off') ? factsOf(['round_off'], invoice, options) : []),
-    ...result(invoice, 'total', column('total').title, options),
+    ...roundOff(invoice.round_off, options),
+    ...result(invoice, 'total', fieldTitle('total'), options),
   ];
 }

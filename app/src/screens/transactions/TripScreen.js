@@ -6,7 +6,7 @@ import Facts from '../../components/layout/Facts';
 import { useOpen } from '../../hooks/useOpen';
 import { t } from '../../i18n/translate';
 import { factOf, factsOf, isRecorded } from '../../utils/text';
-import { recordLink } from '../records/rows';
+import { recordLink } from '../../components/records/recordHeads';
 import { payeeLink } from '../vouchers/links';
 
 const headline = (trip) => ({

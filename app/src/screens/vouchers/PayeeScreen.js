@@ -15,6 +15,7 @@ import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
 import { fieldTitle, joinWithDots } from '../../utils/text';
 import { voucherCard } from './layouts';
+import { isPayeeName } from './links';
 import { payeeSections } from './payeeSections';
 import StatementButton from './StatementButton';
 
@@ -27,7 +28,7 @@ export default function PayeeScreen() {
   const query = useScreenResource(key ? resources.payee(company.id, key, period.range) : null);
   const payee = query.body;
 
-  if (!key || payee?.name === null) {
+  if (!key || (payee && !isPayeeName(payee.name))) {
     return (
       <DataScreen query={query} title={fieldTitle('payee')}>
         <StateCard icon="search" title={t('payee.unknown')} />

@@ -2,7 +2,6 @@ import ListScreen from '../../components/lists/ListScreen';
 import { useListing } from '../../hooks/useListing';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
-import { nameOrBlank } from '../../utils/text';
 import { voucherRow } from '../records/rows';
 import DieselRecoveryReport from '../reports/owners/DieselRecoveryReport';
 import UnpaidTripsReport from '../reports/owners/UnpaidTripsReport';
@@ -18,7 +17,7 @@ function Vouchers({ report: list, ...screen }) {
     const behind = (narrowing) => ['vouchers', { ...params, sort: '', match: '', ...narrowing }];
     if (by !== 'payee') return behind({ from: line.from, to: line.to, label });
     if (isWholePayee(line, list)) return payeeLink(line, list.period.range);
-    return behind({ payee: line.key, label: nameOrBlank(line.label) });
+    return behind({ payee: line.key, label: line.label });
   }
 
   const toRow = by ? (line) => summaryRow(line, linkOf(line)) : voucherRow;

@@ -3,6 +3,7 @@ import { monthRange } from '../../../../common/ranges';
 import { foldText } from '../../../../common/text';
 import RowCard from '../../components/lists/RowCard';
 import Card from '../../components/layout/Card';
+import { linkedRow, tripTitle } from '../../components/records/recordHeads';
 import RecordScreen from '../records/RecordScreen';
 import Facts from '../../components/layout/Facts';
 import SplitBar from '../../components/layout/SplitBar';
@@ -10,9 +11,16 @@ import { t } from '../../i18n/translate';
 import { advicePdf } from './advicePdf';
 import { palette } from '../../theme/palette';
 import { voucherSum } from '../../utils/sums';
-import { factsOf, fieldText, joinWithDots, labelled } from '../../utils/text';
-import { linkedRow } from '../records/rows';
-import { hireAndAdvance } from '../reports/owners/unpaidRows';
+import {
+  factsOf,
+  fieldText,
+  isRecorded,
+  joinWithDots,
+  labelled,
+  labelledUnlessZero,
+  unlessZero,
+} from '../../utils/text';
+
 import { payeeLink } from './links';
 
 const PART_COLOURS = { net: palette.green, tds: palette.dark, diesel_deduction: palette.accent };
@@ -28,34 +36,46 @@ function payeeRow({ payee, payee_key: key, date, ...voucher }) {
   return { ...row, note: t('payee.open'), opens: payeeLink({ key, label: payee }, monthRange(date)) };
 }
 
-const paidTripRow = (trip) => ({
-  ...linkedRow('trip', trip),
-  title: joinWithDots(trip.reg_no, trip.destination),
-  figure: fieldText('freight', trip),
-  details: [fieldText('date', trip), joinWithDots(labelled('challan_no', trip), fieldText('net_wt', trip))],
-  note: hireAndAdvance(trip),
-});
+/** A voucher pays the hire, so that is the figure where its trips have one. Otherwise it is the freight. */
+function amountsOf(figures, showsHire) {
+  const advance = labelledUnlessZero('advance', figures);
+  if (!showsHire) return { figure: fieldText('freight', figures), note: advance };
+  return {
+    figure: unlessZero('hire', figures) || t('owners.amountUnknown'),
+    note: joinWithDots(labelledUnlessZero('freight', figures), advance),
+  };
+}
 
-const tripTotalsRow = (totals) => ({
-  key: 'totals',
-  title: t('voucher.freight'),
-  figure: fieldText('freight', totals),
-  note: hireAndAdvance(totals),
-  details: [t('voucher.information')],
-});
+function tripRows({ trips, trip_totals: totals }) {
+  if (trips.length === 0) return [{ key: 'none', title: t('voucher.noTrips'), quiet: true }];
+  const showsHire = isRecorded('hire', totals);
+  const tripRow = (trip) => ({
+    ...linkedRow('trip', trip),
+    ...amountsOf(trip, showsHire),
+    title: tripTitle(trip),
+    details: [
+      fieldText('date', trip),
+      joinWithDots(labelled('challan_no', trip), unlessZero('net_wt', trip)),
+    ],
+  });
+  const totalsRow = {
+    ...amountsOf(totals, showsHire),
+    key: 'totals',
+    title: t(showsHire ? 'voucher.hire' : 'voucher.freight'),
+    details: [!showsHire && t('voucher.information')],
+  };
+  return [...trips.map(tripRow), totalsRow];
+}
 
-const sections = ({ trips, trip_totals: totals }) => [
-  {
-    key: 'trips',
-    heading: {
-      label: t('voucher.trips', { count: totals.count }),
-      figure: trips.length ? fieldText('net_wt', totals) : '',
-    },
-    rows: trips.length
-      ? [...trips.map(paidTripRow), tripTotalsRow(totals)]
-      : [{ key: 'none', title: t('voucher.noTrips'), quiet: true }],
-  },
-];
+function sections(voucher) {
+  const totals = voucher.trip_totals;
+  const label = t(isRecorded('hire', totals) ? 'voucher.tripsWithHire' : 'voucher.trips', {
+    count: totals.count,
+  });
+  return [
+    { key: 'trips', heading: { label, figure: unlessZero('net_wt', totals) }, rows: tripRows(voucher) },
+  ];
+}
 
 export default function VoucherScreen({ route }) {
   return (

@@ -51,12 +51,12 @@ function dieselRows(payee) {
     title,
     quiet: true,
     figure: fieldText(field, diesel),
-    opens: isRecorded(field, diesel) && opens,
+    opens,
   });
   // What is brought forward is the closing balance of the period before.
   const before = steppedRange(rangeOf(payee), -1);
   return [
-    step('signed_opening', t('owners.broughtForward'), isAllowedRange(before) && entries(before)),
+    step('signed_opening', t('payee.broughtForward'), isAllowedRange(before) && entries(before)),
     step('given', t('payee.given'), entries(rangeOf(payee))),
     {
       ...step('deducted', t('payee.deducted'), vouchersLink(payee, { has: 'diesel' })),

@@ -18,20 +18,28 @@ import Report from '../Report';
 
 const card = (totals) => ({
   figures: [
-    { ...factOf('signed_opening', totals), label: t('owners.broughtForward') },
+    { ...factOf('signed_opening', totals), label: t('owners.balanceForward') },
     ...factsOf(['given', 'deducted'], totals),
   ],
   more: [],
 });
 
-const movements = (totals) =>
+/** In a bookkeeper's short words, so that three amounts with paise fit on one line. */
+const sumInBrief = (owner) =>
+  joinWithDots(
+    ...['signed_opening', 'given', 'deducted']
+      .filter((field) => isRecorded(field, owner))
+      .map((field) => t(`owners.brief.${field}`, { amount: fieldText(field, owner) })),
+  );
+
+const monthNote = (totals) =>
   joinWithDots(labelledUnlessZero('given', totals), labelledUnlessZero('deducted', totals));
 
 const ENTRIES = {
   fuel: (entry, date) => ({
-    title: joinWithDots(entry.reg_no, entry.pump),
+    title: joinWithDots(entry.reg_no, unlessZero('litres', entry)),
     figure: fieldText('given', entry),
-    details: [joinWithDots(date, unlessZero('litres', entry))],
+    details: [joinWithDots(date, entry.pump)],
   }),
   voucher: (voucher, date) => ({
     title: t('record.voucher', { number: voucher.voucher_no }),
@@ -46,7 +54,7 @@ const entryRow = (entry, { range }) => ({
   note: labelled('signed_balance', entry),
 });
 
-const monthHeading = ({ totals }) => ({ figure: '', note: movements(totals) });
+const monthHeading = ({ totals }) => ({ figure: '', note: monthNote(totals) });
 
 /** Diesel given against diesel deducted: a line for each owner, or one owner's entries. */
 export default function DieselRecoveryReport(props) {
@@ -67,13 +75,7 @@ export default function DieselRecoveryReport(props) {
 
   const ownerRow = (owner) => ({
     tags: [isNegative(owner.closing) && { label: t('owners.overDeducted') }],
-    details: [
-      joinWithDots(
-        isRecorded('signed_opening', owner) &&
-          t('owners.earlier', { amount: fieldText('signed_opening', owner) }),
-        movements(owner),
-      ),
-    ],
+    details: [sumInBrief(owner)],
     ...(isWholePayee(owner, report) && {
       opens: payeeLink({ key: owner.payee, label: owner.label }, report.period.range),
     }),

@@ -18,7 +18,7 @@ function toPayText(totals) {
   return t(totals.trips_without_hire > 0 ? 'owners.amountUnknown' : 'owners.paidInAdvance');
 }
 
-export const hireAndAdvance = (figures) =>
+const hireAndAdvance = (figures) =>
   joinWithDots(labelledUnlessZero('hire', figures), labelledUnlessZero('advance', figures));
 
 function tripCountText(totals) {
