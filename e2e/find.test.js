@@ -7,7 +7,8 @@ import { useStage } from './support/stage.js';
 const stage = useStage();
 
 test('“where is that ₹14,800?” takes three taps and no scrolling, among 30,000 trips', async () => {
-  const books = await stage.books();
+  // The id seeds the books.
+  const books = await stage.books('Sahyadri Roadlines', { id: '00000000-0000-4000-8000-000000014800' });
   await stage.server.db.write((trx) =>
     seedCompany(trx, { id: books.id, profile: 0, trips: 30000, today: TODAY }),
   );

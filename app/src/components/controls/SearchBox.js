@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_SEARCH_LENGTH } from '../../../../common/limits';
+import { useContentWidth } from '../../hooks/useContentWidth';
 import { useTypedSearch } from '../../hooks/useTypedSearch';
 import { t } from '../../i18n/translate';
 import { drawnBehind, drawnHeight, layout, outline, radius, space, TOUCH_SIZE } from '../../theme/layout';
@@ -16,7 +17,9 @@ const SHORT_HINT = 8;
 export default function SearchBox({ search, hint, isNarrow, autoFocus }) {
   const [text, setText] = useTypedSearch(search);
   const [focused, setFocused] = useState(false);
-  const placeholder = isNarrow && hint.length > SHORT_HINT ? t('search.placeholder') : hint;
+  const widestText = useContentWidth() - TOUCH_SIZE;
+  const hintFits = isNarrow ? hint.length <= SHORT_HINT : textWidth(type.input, hint) <= widestText;
+  const placeholder = hintFits ? hint : t('search.placeholder');
   const wantedWidth =
     TOUCH_SIZE +
     (text ? textWidth(type.input, text) + space.wide : textWidth(type.body, t('search.placeholder')));
