@@ -138,6 +138,7 @@ test('an office’s three registers: Om Sai’s 8,000 to pay is never shown with
   await phone.tap('To pay', 'Dues and statement of Om Sai Carriers');
   await phone.see('TDS was deducted, but none of their vouchers has a PAN.');
   const statement = await printedBy(phone, 'Share statement');
+  assert.match(statement.text, /Om Sai Carriers No PAN/);
   assert.match(statement.text, /Not taken off above: Paid against no trip ₹3,000.00/);
 
   await phone.tapRow('To pay');

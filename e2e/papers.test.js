@@ -165,8 +165,8 @@ test('TDS by quarter for November and December prints as a part of Q3', async ()
   const { text } = await printedBy(phone, ...SHARE_PDF);
 
   assertHasInOrder(text, [
-    'Quarter Vouchers Gross TDS Diesel Net TDS % From To Partial',
-    '2026-27 Q3 1 ₹20,000.00 ₹200.00 ₹5,000.00 ₹14,800.00 1% 1 Nov 2026 31 Dec 2026 Yes',
+    'Quarter From To Partial Vouchers Gross TDS Diesel Net TDS %',
+    '2026-27 Q3 1 Nov 2026 31 Dec 2026 Yes 1 ₹20,000.00 ₹200.00 ₹5,000.00 ₹14,800.00 1%',
   ]);
 });
 

@@ -31,14 +31,15 @@ export function groupName(layout, group, range, t) {
 export const knowsNoHire = (totals) =>
   totals.trips_without_hire > 0 && totals.trips_without_hire === totals.trips;
 
+/** Whether a column's zero in `totals` stands for an amount that the books do not record. */
+export const isUnknown = ({ key }, totals) => ['hire', 'to_pay'].includes(key) && knowsNoHire(totals);
+
 /** The columns that `totals` has a figure for. */
-export function totalledColumns(columns, totals) {
-  const unknown = knowsNoHire(totals) ? ['hire', 'to_pay'] : [];
-  return columns.filter(
-    ({ key, isFigure, ofGroup }) =>
-      isFigure && !ofGroup && totals[key] !== undefined && !unknown.includes(key),
+export const totalledColumns = (columns, totals) =>
+  columns.filter(
+    (column) =>
+      column.isFigure && !column.ofGroup && totals[column.key] !== undefined && !isUnknown(column, totals),
   );
-}
 
 /** Whether a voucher or a payee had TDS deducted with no PAN to report it under, in books that record PANs. */
 export const lacksPan = (row, recordsPans) => recordsPans && row.pan === null && !isZero(row.tds);

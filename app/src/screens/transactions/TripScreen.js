@@ -9,6 +9,8 @@ import { factOf, factsOf, isRecorded } from '../../utils/text';
 import { recordLink } from '../../components/records/recordHeads';
 import { payeeLink } from '../vouchers/links';
 
+const WEIGHING = ['gross_wt', 'tare_wt', 'net_wt', 'rate'];
+
 const headline = (trip) => ({
   lead: factOf('freight', trip),
   figures: factsOf(['date', 'reg_no', 'advance'], trip),
@@ -46,7 +48,9 @@ export default function TripScreen({ route }) {
             />
           </Card>
           <Card>
-            <Facts facts={factsOf(['gross_wt', 'tare_wt', 'net_wt', 'rate', 'freight'], trip)} />
+            <Facts
+              facts={factsOf([...WEIGHING.filter((field) => isRecorded(field, trip)), 'freight'], trip)}
+            />
           </Card>
         </>
       )}

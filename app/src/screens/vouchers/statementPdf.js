@@ -1,6 +1,5 @@
 import { column, formatField } from '../../../../common/books/columns';
 import { describedFileName } from '../../../../common/exports/fileName';
-import { nameOrBlank } from '../../../../common/exports/rows';
 import { formatRange, isZero } from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
 import { factStrip, paragraph, subheading } from '../../services/pdf/blocks';
@@ -89,9 +88,9 @@ function unpaidBlocks({ unpaid, unpaid_trips: trips }) {
 }
 
 export function statementPdf(statement, { company, fetchedAt }) {
-  const { key, from, to, pan, totals, diesel, unpaid } = statement;
+  const { key, name: payee, from, to, pan, totals, diesel, unpaid } = statement;
   const title = t('statement.title');
-  const payee = nameOrBlank(statement.name, t);
+
   const period = formatRange({ from, to });
   const figures = [
     ...printedFacts(columnsOf('voucher_count', 'gross', 'tds', 'diesel_deduction', 'net'), totals),
@@ -113,7 +112,10 @@ export function statementPdf(statement, { company, fetchedAt }) {
     ),
     blocks: [
       factStrip([
-        ...printedFacts(columnsOf('payee', 'pan'), { payee, pan }),
+        ...printedFacts(columnsOf('payee', 'pan'), {
+          payee,
+          pan: statement.pan_missing ? t('export.noPan') : pan,
+        }),
         { label: t('export.period'), value: period },
       ]),
       factStrip(figures),

@@ -9,9 +9,11 @@ import { table } from './table';
  */
 function printedColumns({ columns, group, lead, isFolded }) {
   const isSaidOnce = (column) => column === group || column.ofGroup || column.key === 'mismatch';
-  return columns
+  const printed = columns
     .filter((column) => isFolded || !isSaidOnce(column))
     .map((column) => ({ ...column, showsZero: column.key === lead.key && lead.key !== 'to_pay' }));
+  // Text comes first, since it would run into a right-aligned figure before it.
+  return [...printed.filter(({ isFigure }) => !isFigure), ...printed.filter(({ isFigure }) => isFigure)];
 }
 
 function printedRows(columns, row, scope) {
@@ -34,6 +36,9 @@ function groupRows(layout, columns, group, { scope, groups }) {
   const repeatsTotal = isPeriod && groups.length === 1;
   if (group.rows.length > 1 && !repeatsTotal) {
     rows.push(totalRow(columns, t('pdf.subtotal', { group: name }), group.totals));
+  } else if (isPeriod) {
+    // Without its own rule, a day's only row would look like a part of the next day's subtotal.
+    rows.push({ ...rows.pop(), endsGroup: true });
   }
   // Such as a party's money on account, which its subtotal does not take off.
   const note = factsInLine(unlessZero(layout.groupFigures, group.totals), group.totals);

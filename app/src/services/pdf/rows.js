@@ -11,6 +11,7 @@ import { joinWithDots } from '../../utils/text';
  * @property {string} [label] Text across the columns before the first cell
  * @property {'total'|'note'|'detail'} [style]
  * @property {boolean} [isBold]
+ * @property {boolean} [endsGroup] Whether it is ruled off as a total is
  * @property {boolean} [keepsWithPrevious] Whether it must not begin a page
  * @property {Row} [continuation] What goes above it when it is the first on a page
  */

@@ -35,7 +35,7 @@ export const STYLE = markup`
   th, td, .sum-line { padding: ${CELL.paddingY}pt ${CELL.paddingX}pt; border-bottom: ${CELL.rule}pt solid ${palette.border}; }
   th, td { text-align: left; vertical-align: top; }
   th { vertical-align: bottom; }
-  th, .total td, .sum-line.total { border-color: ${palette.text}; }
+  th, .total td, .ruled td, .sum-line.total { border-color: ${palette.text}; }
   .bold, .total { font-weight: bold; }
   .detail td { padding-left: ${DETAIL_INDENT}pt; }
   .figure { text-align: right; }

@@ -27,7 +27,7 @@ function frameOf(columns, { fontSize, widths }) {
 }
 
 /** A row's label spans the columns before its first cell. */
-function drawRow({ label, cells = {}, style, isBold }, columns, { fontSize, widths }) {
+function drawRow({ label, cells = {}, style, isBold, endsGroup }, columns, { fontSize, widths }) {
   const firstCell = columns.findIndex(({ key }) => key in cells);
   const labelSpan = firstCell === -1 ? columns.length : firstCell;
   const span = label ? labelSpan : 0;
@@ -45,7 +45,7 @@ function drawRow({ label, cells = {}, style, isBold }, columns, { fontSize, widt
     lines.push(lineCount(text, widths[index], isBold));
   }
   return {
-    html: markup`<tr class="${style} ${isBold && 'bold'}">${drawn}</tr>`,
+    html: markup`<tr class="${style} ${isBold && 'bold'} ${endsGroup && 'ruled'}">${drawn}</tr>`,
     height: rowHeight(lines, fontSize),
   };
 }

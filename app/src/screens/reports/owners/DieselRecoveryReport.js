@@ -32,9 +32,6 @@ const sumInBrief = (owner) =>
       .map((field) => t(`owners.brief.${field}`, { amount: fieldText(field, owner) })),
   );
 
-const monthNote = (totals) =>
-  joinWithDots(labelledUnlessZero('given', totals), labelledUnlessZero('deducted', totals));
-
 const ENTRIES = {
   fuel: (entry, date) => ({
     title: joinWithDots(entry.reg_no, unlessZero('litres', entry)),
@@ -54,7 +51,10 @@ const entryRow = (entry, { range }) => ({
   note: labelled('signed_balance', entry),
 });
 
-const monthHeading = ({ totals }) => ({ figure: '', note: monthNote(totals) });
+const monthHeading = ({ totals }) => ({
+  figure: '',
+  note: joinWithDots(labelledUnlessZero('given', totals), labelledUnlessZero('deducted', totals)),
+});
 
 /** Diesel given against diesel deducted: a line for each owner, or one owner's entries. */
 export default function DieselRecoveryReport(props) {

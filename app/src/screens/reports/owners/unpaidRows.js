@@ -13,9 +13,9 @@ import {
 
 // "₹0 to pay" would tell an owner that nothing is due, so a zero is always put in words.
 
-function toPayText(totals) {
-  if (isRecorded('to_pay', totals)) return fieldText('to_pay', totals);
-  return t(totals.trips_without_hire > 0 ? 'owners.amountUnknown' : 'owners.paidInAdvance');
+function toPayText(figures, lacksHire) {
+  if (isRecorded('to_pay', figures)) return fieldText('to_pay', figures);
+  return t(lacksHire ? 'owners.amountUnknown' : 'owners.paidInAdvance');
 }
 
 const hireAndAdvance = (figures) =>
@@ -35,13 +35,13 @@ export const unlinkedText = (totals) =>
 
 /** The totals of one owner's unpaid trips, as a row. */
 export const ownerLine = (totals) => ({
-  figure: toPayText(totals),
+  figure: toPayText(totals, totals.trips_without_hire > 0),
   details: [tripCountText(totals)],
   note: hireAndAdvance(totals),
 });
 
 export const unpaidTripRow = (trip) => ({
-  figure: toPayText({ ...trip, trips_without_hire: trip.to_pay === null ? 1 : 0 }),
+  figure: toPayText(trip, trip.to_pay === null),
   note: hireAndAdvance(trip),
   details: [fieldText('date', trip), joinWithDots(labelled('challan_no', trip), unlessZero('net_wt', trip))],
 });
