@@ -138,7 +138,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
     await phone.see('Compared with 31 Dec 2026');
     await phone.seeTotals({ Trips: '1' });
     await phone.tap('Transactions');
-    await phone.seeRows(/ 1 Jan 2027 /);
+    await phone.seeRows(/ 1 Jan · /);
   });
 }
 
