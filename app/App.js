@@ -10,20 +10,19 @@ import { sessionStore } from './src/api/session';
 import DoubleTapGuard from './src/components/controls/DoubleTapGuard';
 import CrashGuard from './src/components/states/CrashGuard';
 import Snackbar from './src/components/states/Snackbar';
-import CompanyGate from './src/navigation/CompanyGate';
+import SessionGate from './src/navigation/SessionGate';
 import { watchDevice } from './src/offline/connection';
-import SignInScreen from './src/screens/signIn/SignInScreen';
 import { watchSession } from './src/services/session';
 import { layout } from './src/theme/layout';
 import { palette } from './src/theme/palette';
-import { fontFiles } from './src/theme/type';
+import { fontFiles } from './src/theme/fonts';
 
 // The splash stays until the first screen can be drawn, so that no blank page shows in between.
 SplashScreen.preventAutoHideAsync();
 
 export default function App() {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const { restored, session } = sessionStore.useValue();
+  const { restored } = sessionStore.useValue();
 
   useEffect(() => watchSession(), []);
   useEffect(() => watchDevice(), []);
@@ -39,7 +38,9 @@ export default function App() {
       <QueryClientProvider client={queryClient}>
         <View style={styles.column}>
           <DoubleTapGuard>
-            <CrashGuard>{ready && (session ? <CompanyGate /> : <SignInScreen />)}</CrashGuard>
+            <CrashGuard>
+              <SessionGate ready={ready} />
+            </CrashGuard>
           </DoubleTapGuard>
           <Snackbar />
         </View>

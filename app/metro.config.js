@@ -7,6 +7,8 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.join(__dirname, '../common')];
 config.resolver.nodeModulesPaths = [path.join(__dirname, 'node_modules')];
 
+config.resolver.assetExts.push('woff2');
+
 // Only this switch leads to the stand-in, so no release bundle can hold it.
 if (process.env.STAND_IN) {
   config.resolver.resolveRequest = (context, name, platform) => {

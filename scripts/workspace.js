@@ -26,9 +26,6 @@ export function run(program, args, { env, ...options } = {}) {
   if (result.status !== 0) process.exit(result.status ?? 1);
 }
 
-export const expo = (args, env) =>
-  run(process.execPath, [expoCli, ...args], { cwd: appDir, env: { EXPO_NO_TELEMETRY: '1', ...env } });
-
 function filesUnder(name) {
   if (!statSync(name).isDirectory()) return [name];
   const children = readdirSync(name).filter((child) => child !== '__tests__');
@@ -62,12 +59,24 @@ export function install(folder) {
   );
 }
 
+export function expo(args, env) {
+  const subsetFonts = path.join(appDir, 'webBuild/subsetFonts.mjs');
+  unlessCurrent(
+    path.join(appDir, 'assets/webFonts/.built'),
+    [subsetFonts, path.join(appDir, 'package-lock.json')],
+    () => run(process.execPath, [subsetFonts]),
+  );
+  run(process.execPath, [expoCli, ...args], { cwd: appDir, env: { EXPO_NO_TELEMETRY: '1', ...env } });
+}
+
 export function buildWeb() {
   const inputs = [
     'App.js',
     'index.js',
     'src',
-    'assets',
+    'assets/icon.png',
+    'public',
+    'webBuild',
     'app.config.js',
     'babel.config.js',
     'metro.config.js',
@@ -82,6 +91,7 @@ export function buildWeb() {
       install(appDir);
       const exported = path.join(appDir, 'dist/web');
       expo(['export', '--platform', 'web', '--output-dir', exported], { STAND_IN: '' });
+      run(process.execPath, [path.join(appDir, 'webBuild/finish.mjs'), exported]);
       // Expo writes only inside the app's folder.
       rmSync(output, { recursive: true, force: true });
       renameSync(exported, output);

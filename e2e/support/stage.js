@@ -32,6 +32,7 @@ export function useStage() {
       const context = await browser.newContext({
         viewport: { width, height },
         timezoneId,
+        serviceWorkers: 'block',
         permissions: ['clipboard-read', 'clipboard-write'],
       });
       contexts.push(context);

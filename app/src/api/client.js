@@ -1,23 +1,25 @@
-import { bearer, bodyOf, http, RequestError } from './http';
-import { endSession, saveRenewedTokens, sessionStore, startSession } from './session';
+import { otherTabs } from '../offline/otherTabs';
+import { bearer, bodyOf, http, postExpectingNoContent, RequestError } from './http';
+import { adoptSavedTokens, endSession, saveRenewedTokens, sessionStore, startSession } from './session';
 
 const isCurrent = (session) => session !== null && sessionStore.get().session === session;
 
-export async function signIn(identifier, password) {
+/** Unless `keep` is true, a sign-in in a browser ends with its tab. */
+export async function signIn(identifier, password, { keep }) {
   const reply = await http.post('/auth/login', { identifier, password });
-  await startSession(bodyOf(reply, 'refresh_token'));
+  await startSession(bodyOf(reply, 'refresh_token'), { keep });
 }
 
-async function renew(session) {
+/** Tabs that share a sign-in take turns, and those that come later find the renewal done. */
+function renew(session) {
   const { tokens } = session;
-  try {
+  const isStillNeeded = () => isCurrent(session) && session.tokens === tokens;
+  return otherTabs.takeTurn(`renewal:${tokens.signInId}`, async () => {
+    await adoptSavedTokens(session);
+    if (!isStillNeeded()) return;
     const reply = await http.post('/auth/refresh', { refresh_token: tokens.refresh_token });
-    const renewedElsewhere = session.tokens !== tokens;
-    if (isCurrent(session) && !renewedElsewhere)
-      await saveRenewedTokens(session, bodyOf(reply, 'refresh_token'));
-  } finally {
-    session.renewal = null;
-  }
+    if (isStillNeeded()) await saveRenewedTokens(session, bodyOf(reply, 'refresh_token'));
+  });
 }
 
 async function sendRenewing(session, send) {
@@ -29,7 +31,7 @@ async function sendRenewing(session, send) {
   }
   // Requests refused together share one renewal; a straggler finds it already done.
   if (session.tokens === tokens) {
-    session.renewal ??= renew(session);
+    session.renewal ??= renew(session).finally(() => (session.renewal = null));
     await session.renewal;
   }
   return send(bearer(session.tokens.token));
@@ -50,4 +52,10 @@ export async function sendSignedIn(send) {
     if (isCurrent(session)) await endSession({ expired: true });
   }
   throw new RequestError('cancelled');
+}
+
+/** Also ends the user's sign-ins on other devices. */
+export function changePassword(currentPassword, newPassword) {
+  const body = { current_password: currentPassword, new_password: newPassword };
+  return sendSignedIn((headers) => postExpectingNoContent('/auth/password', body, headers));
 }

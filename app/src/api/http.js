@@ -42,3 +42,7 @@ export function bodyOf({ data }, expects) {
   if (data?.[expects] === undefined) throw new RequestError('offline');
   return data;
 }
+
+/** Only a 204 counts as done, since a Wi-Fi sign-in page answers 200. */
+export const postExpectingNoContent = (path, body, headers) =>
+  http.post(path, body, { headers, validateStatus: (status) => status === 204 });

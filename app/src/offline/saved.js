@@ -1,5 +1,5 @@
-import { storage } from './storage';
-import { vault } from './vault';
+import { setKept, storage } from './storage';
+import { lastingVault, vault } from './vault';
 
 // Whatever is saved can be fetched or typed again, so a full or damaged store must not stop the app.
 // Calls take turns, so that a slow write cannot land after the removal that followed it.
@@ -23,3 +23,7 @@ export const saved = {
   keys: async () => (await enqueue(() => storage.getAllKeys())) ?? [],
 };
 export const savedSecrets = jsonIn(vault);
+
+/** Whether what is saved from now on outlasts a browser's tab. `lastingSecrets` always do. */
+export const keepSaved = (kept) => enqueue(() => setKept(kept));
+export const lastingSecrets = jsonIn(lastingVault);

@@ -8,3 +8,5 @@ export const vault = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value, options),
   removeItem: (key) => SecureStore.deleteItemAsync(key, options),
 };
+
+export const lastingVault = vault;

@@ -26,8 +26,23 @@ export async function receiveFile(url, { headers, signal, onProgress }) {
 
 export const takeText = (file) => file.text();
 
+/** Resolves to whether the system's share sheet opened. */
+async function offerInShareSheet(blob, fileName) {
+  // Chrome knows a type only without its character set.
+  const files = [new File([blob], fileName, { type: blob.type.split(';')[0] })];
+  if (!navigator.canShare?.({ files })) return false;
+  try {
+    await navigator.share({ files });
+    return true;
+  } catch (error) {
+    // Closing the sheet is the user's choice. A browser also refuses some types, and a tap that is too long ago.
+    return error.name === 'AbortError';
+  }
+}
+
 export async function shareFile({ file, fileName }) {
   await deleteExports();
+  if (await offerInShareSheet(file, fileName)) return;
   downloadUrl = URL.createObjectURL(file);
   Object.assign(document.createElement('a'), { href: downloadUrl, download: fileName }).click();
 }

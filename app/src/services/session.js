@@ -1,14 +1,15 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { restoreSession, sessionStore } from '../api/session';
-import { resendSignOuts } from '../api/signOut';
+import { followOtherTabs, keepSession, restoreSession, sessionStore } from '../api/session';
+import { resendSignOuts } from '../api/unsentSignOuts';
+import { onInstalled } from '../offline/installation';
 import { deleteExports } from './files';
 import { toastStore } from './toast';
 
 // A server can be away while the phone stays connected, and then no event tells of its return.
 const RESEND_EVERY_MS = 60000;
 
-function clearUpAfterSignOut({ restored, session }) {
-  if (!restored || session) return;
+function clearUpAfterSignOut({ session }) {
+  if (session) return;
   toastStore.set(null);
   deleteExports();
 }
@@ -18,6 +19,8 @@ export function watchSession() {
   const timer = setInterval(resendSignOuts, RESEND_EVERY_MS);
   const subscriptions = [
     sessionStore.subscribe(clearUpAfterSignOut),
+    ...followOtherTabs(),
+    onInstalled(keepSession),
     onlineManager.subscribe((online) => online && resendSignOuts()),
     focusManager.subscribe((focused) => focused && resendSignOuts()),
   ];

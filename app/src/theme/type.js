@@ -1,18 +1,15 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { PixelRatio } from 'react-native';
 import { browserTextScale } from './browserTextScale';
+import { fontFamily } from './fonts';
 
-export const fontFiles = { Inter_400Regular, Inter_600SemiBold, SpaceGrotesk_700Bold };
 export const fonts = {
-  regular: 'Inter_400Regular',
-  strong: 'Inter_600SemiBold',
-  display: 'SpaceGrotesk_700Bold',
+  regular: fontFamily('Inter_400Regular'),
+  strong: fontFamily('Inter_600SemiBold'),
+  display: fontFamily('SpaceGrotesk_700Bold'),
 };
 export const SMALLEST_TEXT = 11;
 
-const face = (fontFamily, size) => ({ fontFamily, fontSize: size * browserTextScale });
+const face = (family, size) => ({ fontFamily: family, fontSize: size * browserTextScale });
 
 export const type = {
   lead: face(fonts.display, 28),

@@ -1,7 +1,7 @@
 import fastifyStatic from '@fastify/static';
 
 // Expo puts a digest of the content into the name of each script, font and image.
-const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+(\.br|\.gz)?$/;
 
 export const SECURITY_HEADERS = {
   contentSecurityPolicy: {
@@ -29,6 +29,7 @@ export async function serveWebBuild(app, { webDir }) {
   await app.register(fastifyStatic, {
     root: webDir,
     cacheControl: false,
+    preCompressed: true,
     acceptRanges: false,
     dotfiles: 'ignore',
     setHeaders: (reply, file) =>

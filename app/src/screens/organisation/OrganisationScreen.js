@@ -1,16 +1,13 @@
 import { resources } from '../../api/resources';
-import { sessionStore } from '../../api/session';
-import { signOut } from '../../api/signOut';
-import ActionButton from '../../components/controls/ActionButton';
-import AppText from '../../components/layout/AppText';
 import Card from '../../components/layout/Card';
 import Facts from '../../components/layout/Facts';
 import DataScreen from '../../components/layout/DataScreen';
 import { useCompany } from '../../hooks/useCompany';
 import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
-import { joinWithDots } from '../../utils/text';
+import AccountCard from './AccountCard';
 import HelpCard from './HelpCard';
+import InstallCard from './InstallCard';
 import SourcesCard from './SourcesCard';
 
 const PROFILE = ['gstin', 'pan', 'address', 'phone', 'email'];
@@ -18,7 +15,6 @@ const PROFILE = ['gstin', 'pan', 'address', 'phone', 'email'];
 export default function OrganisationScreen() {
   const { company } = useCompany();
   const query = useScreenResource(resources.profile(company.id));
-  const user = sessionStore.useValue().session?.user;
   const profile = query.body;
   return (
     <DataScreen query={query}>
@@ -36,10 +32,8 @@ export default function OrganisationScreen() {
           <HelpCard support={profile.support} />
         </>
       )}
-      <Card title={user?.display_name}>
-        <AppText variant="small">{joinWithDots(user?.identifier, t(`role.${company.role}`))}</AppText>
-        <ActionButton outlined icon="log-out" label={t('action.signOut')} onPress={signOut} />
-      </Card>
+      <InstallCard />
+      <AccountCard role={company.role} />
     </DataScreen>
   );
 }

@@ -1,11 +1,12 @@
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
-import { signOut } from '../../api/signOut';
-import ActionButton from '../../components/controls/ActionButton';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import RetryCard from '../../components/states/RetryCard';
 import StateCard from '../../components/states/StateCard';
 import { t } from '../../i18n/translate';
 import { space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
+import AccountCard from '../organisation/AccountCard';
+import HelpCard from '../organisation/HelpCard';
 
 function Reason({ query }) {
   if (query.loading)
@@ -23,16 +24,17 @@ function Reason({ query }) {
 
 /** What a signed-in user sees until there is a company to show. */
 export default function NoCompanyScreen({ query }) {
+  const insets = useSafeAreaInsets();
+  const margins = { paddingTop: insets.top + space.gutter, paddingBottom: insets.bottom + space.gutter };
   return (
-    <ScrollView contentContainerStyle={styles.screen}>
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.screen, margins]}>
       <Reason query={query} />
-      {(query.body || query.error) && (
-        <ActionButton outlined icon="log-out" label={t('action.signOut')} onPress={signOut} />
-      )}
+      {(query.body || query.error) && <AccountCard />}
+      {query.body && <HelpCard support={query.body.support} />}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flexGrow: 1, justifyContent: 'center', padding: space.gutter, gap: space.wide },
+  screen: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: space.gutter, gap: space.wide },
 });

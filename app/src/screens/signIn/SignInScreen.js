@@ -7,17 +7,19 @@ import { normaliseIdentifier } from '../../../../common/identifier';
 import { signIn } from '../../api/client';
 import { sessionStore } from '../../api/session';
 import ActionButton from '../../components/controls/ActionButton';
+import Checkbox from '../../components/controls/Checkbox';
+import LabelledInput from '../../components/controls/LabelledInput';
+import PasswordInput from '../../components/controls/PasswordInput';
 import AppText from '../../components/layout/AppText';
 import BrandMark from '../../components/layout/BrandMark';
 import Callout from '../../components/states/Callout';
-import IconButton from '../../components/controls/IconButton';
 import { apiAddress } from '../../constants/apiAddress';
 import { useTask } from '../../hooks/useTask';
 import { t } from '../../i18n/translate';
+import { isAlwaysKept } from '../../offline/storage';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { failureText } from '../../utils/failureText';
-import LabelledInput from './LabelledInput';
 
 function problemsWith(identifier, password) {
   const expected = /[a-z@]/i.test(identifier) ? 'email' : 'phone';
@@ -31,7 +33,7 @@ export default function SignInScreen() {
   const { expired } = sessionStore.useValue();
   const [identifier, setIdentifier] = useState('');
   const [password, setPassword] = useState('');
-  const [revealed, setRevealed] = useState(false);
+  const [keep, setKeep] = useState(false);
   const [tried, setTried] = useState(false);
   const [failure, setFailure] = useState(null);
   const passwordInput = useRef(null);
@@ -45,7 +47,7 @@ export default function SignInScreen() {
     if (problems.identifier || problems.password) return;
     task.run(
       'signIn',
-      () => signIn(identifier.trim(), password),
+      () => signIn(identifier.trim(), password, { keep: keep || isAlwaysKept() }),
       (error) => setFailure(failureText(error)),
     );
   }
@@ -80,24 +82,24 @@ export default function SignInScreen() {
             enterKeyHint="next"
             onSubmitEditing={() => passwordInput.current.focus()}
           />
-          <LabelledInput
+          <PasswordInput
             ref={passwordInput}
             label={t('signIn.password')}
             problem={tried && problems.password}
             value={password}
             onChangeText={setPassword}
-            secureTextEntry={!revealed}
             autoComplete="current-password"
             enterKeyHint="go"
             onSubmitEditing={submit}
-          >
-            <IconButton
-              icon={revealed ? 'eye-off' : 'eye'}
-              color={palette.muted}
-              label={t(revealed ? 'signIn.hide' : 'signIn.reveal')}
-              onPress={() => setRevealed(!revealed)}
+          />
+          {!isAlwaysKept() && (
+            <Checkbox
+              label={t('signIn.keep')}
+              hint={t('signIn.keepHint')}
+              checked={keep}
+              onChange={setKeep}
             />
-          </LabelledInput>
+          )}
           {failure && <Callout tone="red" message={failure} />}
           <ActionButton label={t('signIn.submit')} busy={Boolean(task.running)} onPress={submit} />
           <AppText variant="small">{t('signIn.help')}</AppText>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import AppText from '../../components/layout/AppText';
+import AppText from '../layout/AppText';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { type } from '../../theme/type';
