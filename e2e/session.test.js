@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eventually, phoneOn } from './support/phone.js';
+import { eventually } from './support/phone.js';
+import { renewAt, seeNothingSaved, statusWith, tokensOf } from './support/signIns.js';
 import { useStage } from './support/stage.js';
 
 const stage = useStage();
@@ -52,7 +53,7 @@ test('a refused renewal clears the cache and asks to sign in again', async () =>
   stage.server.setNow('2029-01-01T00:00:00Z');
   await phone.tap('Refresh');
   await phone.see('Please sign in again');
-  await eventually(async () => assert.equal(await phone.storage(), '{}'));
+  await seeNothingSaved(phone);
 });
 
 const RENEWAL_FAILURES = {
@@ -121,14 +122,11 @@ test('sign-out works offline with a reply pending, and the next user sees nothin
   assert.doesNotMatch(await phone.storage(), new RegExp(`${a.id}|A Roadways`));
 });
 
-const tokensOf = ({ page }) => page.evaluate(() => JSON.parse(sessionStorage.tokens));
-const statusWith = async (token) => (await stage.server.get('/companies', token)).status;
-
 test('sign-out ends the tokens on the server', async () => {
   const phone = await stage.open(await stage.books());
   const { token } = await tokensOf(phone);
   await phone.tap('Organisation', 'Sign out');
-  await eventually(async () => assert.equal(await statusWith(token), 401));
+  await eventually(async () => assert.equal(await statusWith(stage, token), 401));
 });
 
 test('a sign-out made offline reaches the server on reconnecting', async () => {
@@ -137,11 +135,11 @@ test('a sign-out made offline reaches the server on reconnecting', async () => {
   await phone.page.context().setOffline(true);
   await phone.tap('Organisation', 'Sign out');
   await phone.see('Email or phone number');
-  assert.equal(await statusWith(token), 200);
+  assert.equal(await statusWith(stage, token), 200);
 
   await phone.page.context().setOffline(false);
-  await eventually(async () => assert.equal(await statusWith(token), 401));
-  await eventually(async () => assert.equal(await phone.storage(), '{}'));
+  await eventually(async () => assert.equal(await statusWith(stage, token), 401));
+  await seeNothingSaved(phone);
 });
 
 const NEXT_CHANCES = {
@@ -157,47 +155,11 @@ for (const [when, comeBack] of Object.entries(NEXT_CHANCES)) {
       times: 1,
     });
     await Promise.all([phone.page.waitForResponse('**/auth/logout'), phone.tap('Organisation', 'Sign out')]);
-    assert.equal(await statusWith(token), 200);
+    assert.equal(await statusWith(stage, token), 200);
     await comeBack(phone);
-    await eventually(async () => assert.equal(await statusWith(token), 401));
+    await eventually(async () => assert.equal(await statusWith(stage, token), 401));
   });
 }
-
-/** Lets the access token expire, and refreshes until the screen shows one more trip. */
-async function renewAt(hour, phone, books) {
-  stage.server.setNow(`2027-01-06T${hour}:00:00Z`);
-  await books.trip();
-  const [{ count }] = await stage.server.sql('select count(*)::text from trips where company_id = $1', [
-    books.id,
-  ]);
-  await phone.tap('Refresh');
-  await phone.seeTotals({ Trips: count });
-}
-
-/** What a browser's Duplicate does: a new tab that starts with a copy of a tab's `storage`. */
-async function duplicateTab(phone, storage) {
-  const page = await phone.page.context().newPage();
-  await page.addInitScript((copy) => void Object.assign(sessionStorage, JSON.parse(copy)), storage);
-  await page.goto(stage.server.url);
-  const duplicate = phoneOn(page);
-  await duplicate.see(/Updated /);
-  return duplicate;
-}
-
-test('a duplicated tab never sends a retired refresh token', async () => {
-  const books = await booksWithTrip();
-  const first = await stage.open(books);
-  const storageAtSignIn = await first.storage();
-  const second = await duplicateTab(first, storageAtSignIn);
-  await renewAt('08', first, books);
-  await renewAt('10', first, books);
-  await renewAt('12', second, books);
-
-  // A tab that the browser had put to sleep has missed every renewal.
-  const woken = await duplicateTab(first, storageAtSignIn);
-  await renewAt('14', woken, books);
-  await renewAt('16', first, books);
-});
 
 test('tokens that could not be saved leave no retired one to be sent after a restart', async () => {
   const books = await booksWithTrip();
@@ -208,8 +170,8 @@ test('tokens that could not be saved leave no retired one to be sent after a res
       throw new DOMException('The store is full', 'QuotaExceededError');
     };
   });
-  await renewAt('08', phone, books);
-  await renewAt('10', phone, books);
+  await renewAt(stage, '08', phone, books);
+  await renewAt(stage, '10', phone, books);
   assert.ok(!(await phone.storage()).includes(firstRefreshToken));
 });
 
@@ -222,5 +184,5 @@ test('a sign-in saved by 1.0.0 opens and renews', async () => {
     refresh_token,
   });
   await phone.page.reload();
-  await renewAt('08', phone, books);
+  await renewAt(stage, '08', phone, books);
 });

@@ -4,9 +4,18 @@ import { chromium } from 'playwright-core';
 
 export const WEB_DIR = path.join(import.meta.dirname, '../../web');
 
-export function launchBrowser() {
+function launchOptions() {
   const onPath = process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, 'chromium'));
   const executablePath = process.env.CHROMIUM ?? onPath.find(existsSync);
   if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM to its path.');
-  return chromium.launch({ executablePath, args: ['--disable-quic'] });
+  return { executablePath, args: ['--disable-quic'] };
+}
+
+export const launchBrowser = () => chromium.launch(launchOptions());
+
+/** A browser that keeps its storage in `folder` between runs. With `appUrl`, it opens as an installed app does. */
+export function launchProfile(folder, { appUrl, ...options }) {
+  const { executablePath, args } = launchOptions();
+  if (appUrl) args.push(`--app=${appUrl}`);
+  return chromium.launchPersistentContext(folder, { executablePath, args, ...options });
 }

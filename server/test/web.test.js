@@ -2,16 +2,23 @@ import assert from 'node:assert/strict';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, before, it } from 'node:test';
+import { brotliCompressSync } from 'node:zlib';
 import { createFolder } from './support/command.js';
 import { startServer } from './support/server.js';
 
 const DIGEST = '0123456789abcdef0123456789abcdef';
 const SCRIPT = `/_expo/static/js/web/index-${DIGEST}.js`;
 const FONT = `/assets/node_modules/@expo-google-fonts/inter/Inter_400Regular.${DIGEST}.ttf`;
+const CHUNK = `/_expo/static/js/web/Chart-${DIGEST}.js`;
 const FILES = {
   '/index.html': '<!doctype html><title>Fleet</title>',
   [SCRIPT]: 'void 0;'.repeat(1000),
   [FONT]: 'font',
+  [CHUNK]: 'as written',
+  [`${CHUNK}.br`]: brotliCompressSync('compressed by the build'),
+  '/service-worker.js': 'void 0;',
+  '/service-worker.js.br': brotliCompressSync('void 0;'),
+  '/manifest.webmanifest': '{}',
   '/.hidden': 'private',
   '/../outside.txt': 'private',
 };
@@ -52,6 +59,24 @@ it('lets hashed files be cached for good, and compresses scripts', async () => {
   }
   const { headers } = await server.request(SCRIPT, { headers: { 'accept-encoding': 'gzip' } });
   assert.equal(headers['content-encoding'], 'gzip');
+});
+
+it('sends the copy that the build compressed, to a browser that takes it', async () => {
+  const fetchWith = (encoding) => server.request(CHUNK, { headers: { 'accept-encoding': encoding } });
+  const { headers, body } = await fetchWith('gzip, br');
+  assert.deepEqual(
+    [body, headers['content-encoding'], headers['cache-control']],
+    ['compressed by the build', 'br', 'public, max-age=31536000, immutable'],
+  );
+  assert.match(headers['content-type'], /javascript/);
+  assert.equal((await fetchWith('identity')).body, 'as written');
+});
+
+it('serves the service worker and the manifest fresh, so that a new release is noticed', async () => {
+  for (const name of ['/service-worker.js', '/manifest.webmanifest']) {
+    const { status, headers } = await server.request(name, { headers: { 'accept-encoding': 'br' } });
+    assert.deepEqual([status, headers['cache-control']], [200, 'no-cache']);
+  }
 });
 
 it('serves nothing else, and never answers 403', async () => {
