@@ -144,7 +144,7 @@ function publishNextRelease() {
     rmSync(file);
     writeFileSync(renamed(file), renamed(text));
   }
-  execFileSync(process.execPath, [path.join(WEB_DIR, '../app/webBuild/finish.mjs'), webDir]);
+  execFileSync(process.execPath, [path.join(WEB_DIR, '../app/webBuild/finish.js'), webDir]);
 }
 
 test('a new release replaces the old one by itself and as a whole, but not under an open form', async () => {

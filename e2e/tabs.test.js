@@ -69,6 +69,19 @@ test('two tabs whose token expires at once share one renewal', async () => {
   await renewAt(stage, '12', tabs[0], books);
 });
 
+test('a tab that slept through renewals carries on from the kept tokens, though they have expired', async () => {
+  const books = await booksWithTrip();
+  const [awake, asleep] = await twoKeptTabs(books);
+  await asleep.page.waitForLoadState('networkidle');
+  await awake.page.evaluate(() => {
+    BroadcastChannel.prototype.postMessage = () => {};
+  });
+  await renewAt(stage, '08', awake, books);
+  await renewAt(stage, '10', awake, books);
+  await awake.page.close();
+  await renewAt(stage, '12', asleep, books);
+});
+
 test('a duplicated tab never sends a retired refresh token', async () => {
   const books = await booksWithTrip();
   const first = await stage.open(books);

@@ -60,7 +60,7 @@ export function install(folder) {
 }
 
 export function expo(args, env) {
-  const subsetFonts = path.join(appDir, 'webBuild/subsetFonts.mjs');
+  const subsetFonts = path.join(appDir, 'webBuild/subsetFonts.js');
   unlessCurrent(
     path.join(appDir, 'assets/webFonts/.built'),
     [subsetFonts, path.join(appDir, 'package-lock.json')],
@@ -91,7 +91,7 @@ export function buildWeb() {
       install(appDir);
       const exported = path.join(appDir, 'dist/web');
       expo(['export', '--platform', 'web', '--output-dir', exported], { STAND_IN: '' });
-      run(process.execPath, [path.join(appDir, 'webBuild/finish.mjs'), exported]);
+      run(process.execPath, [path.join(appDir, 'webBuild/finish.js'), exported]);
       // Expo writes only inside the app's folder.
       rmSync(output, { recursive: true, force: true });
       renameSync(exported, output);

@@ -2,6 +2,9 @@ import { otherTabs } from '../offline/otherTabs';
 import { bearer, bodyOf, http, postExpectingNoContent, RequestError } from './http';
 import { adoptSavedTokens, endSession, saveRenewedTokens, sessionStore, startSession } from './session';
 
+// Tokens that come from another tab may have expired too, so one more attempt is not enough.
+const MAX_ATTEMPTS = 4;
+
 const isCurrent = (session) => session !== null && sessionStore.get().session === session;
 
 /** Unless `keep` is true, a sign-in in a browser ends with its tab. */
@@ -22,23 +25,23 @@ function renew(session) {
   });
 }
 
-async function sendRenewing(session, send) {
+async function sendRenewing(session, send, attempt = 1) {
   const { tokens } = session;
   try {
     return await send(bearer(tokens.token));
   } catch (error) {
-    if (error.code !== 'session_expired' || !isCurrent(session)) throw error;
+    if (error.code !== 'session_expired' || !isCurrent(session) || attempt === MAX_ATTEMPTS) throw error;
   }
   // Requests refused together share one renewal; a straggler finds it already done.
   if (session.tokens === tokens) {
     session.renewal ??= renew(session).finally(() => (session.renewal = null));
     await session.renewal;
   }
-  return send(bearer(session.tokens.token));
+  return sendRenewing(session, send, attempt + 1);
 }
 
 /**
- * Calls `send(headers)` as the signed-in user, and once more if the token had to be renewed.
+ * Calls `send(headers)` as the signed-in user, and again if the token had to be renewed.
  * Whatever comes back for a sign-in that has since ended is treated as cancelled.
  */
 export async function sendSignedIn(send) {

@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 
-// The build makes these files with webBuild/subsetFonts.mjs.
+// The build makes these files with webBuild/subsetFonts.js.
 export const fontFiles = {
   Inter_400Regular: require('../../assets/webFonts/regular.woff2'),
   Inter_600SemiBold: require('../../assets/webFonts/strong.woff2'),
