@@ -24,8 +24,6 @@ import {
  * @property {string} [today]
  */
 
-export { linkedRow, recordLink } from '../../components/records/recordHeads';
-
 const dateOf = (record, context) => dateWithin(record.date, context?.range);
 
 /** "24.000 t at ₹485", or whichever of the two is recorded. */
