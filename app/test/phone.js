@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import App from '../App';
 import { http } from '../src/api/http';
 import { sessionStore } from '../src/api/session';
@@ -37,11 +37,17 @@ beforeEach(async () => {
 export const eventually = (check) => waitFor(check, patience);
 export const see = async (text) => (await screen.findAllByText(text, undefined, patience)).at(-1);
 
+// Outdated rows take no taps, so a user waits for the fresh ones.
+const isUntouchable = (node) =>
+  Boolean(node) &&
+  (StyleSheet.flatten(node.props.style)?.pointerEvents === 'none' || isUntouchable(node.parent));
+
 export async function tap(...names) {
   for (const name of names) {
     const found = await eventually(() => {
       const control = screen.queryAllByLabelText(name).at(-1) ?? screen.queryAllByText(name).at(-1);
       if (!control) throw new Error(`Nothing called ${name} is on screen`);
+      if (isUntouchable(control)) throw new Error(`${name} takes no taps`);
       return control;
     });
     await act(async () => fireEvent.press(found));
