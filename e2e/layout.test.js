@@ -26,7 +26,11 @@ function textCutOff() {
     if (!node.data.trim() || !parent.checkVisibility() || parent.closest('[aria-hidden=true], noscript'))
       continue;
     const box = parent.getBoundingClientRect();
-    const [left, right] = [Math.max(0, box.left) - 1, Math.min(innerWidth, box.right) + 1];
+    // A row of chips scrolls sideways, so it may run past the screen.
+    const chips = parent.closest('[role=group]');
+    const scrolls = chips && getComputedStyle(chips).overflowX === 'auto';
+    const left = (scrolls ? box.left : Math.max(0, box.left)) - 1;
+    const right = (scrolls ? box.right : Math.min(innerWidth, box.right)) + 1;
     if (
       rectsOf(node, 0, node.length).some(
         (rect) => rect.left < left || rect.right > right + (/\s/.test(node.data) ? 8 : 0),

@@ -34,7 +34,10 @@ export default function ExportSheet({ name, resource, onClose }) {
   const task = useTask();
   const [progress, setProgress] = useState('');
   const [problem, setProblem] = useState(null);
-  const [rows, setRows] = useState(resource.params.rows ?? '');
+  const [detail, setDetail] = useState('none');
+  // A report may unfold while this sheet is open.
+  const isFolded = resource.params.rows === 'none';
+  const rows = isFolded ? detail : '';
 
   // What a party is sent must hold its whole account, whatever is being searched for.
   const ignoresSearch = isStatement(name, resource.params);
@@ -60,7 +63,7 @@ export default function ExportSheet({ name, resource, onClose }) {
 
   return (
     <Sheet title={t('export.title', { title: titleOf(name, exported.params, t) })} onClose={onClose}>
-      {resource.params.rows === 'none' && (
+      {isFolded && (
         <Chips
           label={t('export.detail')}
           options={[
@@ -68,7 +71,7 @@ export default function ExportSheet({ name, resource, onClose }) {
             { value: '', label: t('export.inFull') },
           ]}
           value={rows}
-          onChange={setRows}
+          onChange={setDetail}
         />
       )}
       <AppText variant="small">{t(ignoresSearch ? 'export.statementHint' : 'export.hint')}</AppText>

@@ -24,6 +24,9 @@ import Tag from '../layout/Tag';
  * @property {object[]} [facts] What a tap shows in place, for a record that has no screen
  */
 
+// A detail of fewer letters keeps only its own width, which leaves the rest of the line to the note.
+const SHORT_DETAIL = 24;
+
 function Title({ title, tags, quiet }) {
   const text = (
     <AppText
@@ -95,7 +98,10 @@ export default function RecordRow({ first, last, expanded, onPress, ...row }) {
         </View>
         {Boolean(firstDetail || note) && (
           <View style={styles.pair}>
-            <AppText variant="small" style={styles.left}>
+            <AppText
+              variant="small"
+              style={firstDetail?.length < SHORT_DETAIL ? styles.shortLeft : styles.left}
+            >
               {firstDetail}
             </AppText>
             {Boolean(note) && <Note note={note} tone={noteTone} />}
@@ -135,7 +141,8 @@ const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1, borderColor: palette.border },
   pair: { ...layout.spread, alignItems: 'flex-start', columnGap: space.gap },
   // The text wraps beside the amount down to this width; below it, the amount takes its own line.
-  left: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  left: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  shortLeft: { flexGrow: 1, flexShrink: 1 },
   beforeTags: { flexShrink: 1, maxWidth: '100%' },
   tagged: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.close },
   withArrow: { ...layout.row, gap: 2, marginLeft: 'auto', marginRight: -2, maxWidth: '100%' },
