@@ -34,7 +34,7 @@ export const reports = {
 
   'report.outstanding.answers': 'Who owes what, and for how long?',
   'report.outstanding.lead': 'Outstanding',
-  'report.outstanding.search': 'Party or invoice',
+  'report.outstanding.search': 'Party, invoice',
 
   'report.transport-summary.answers': 'What did each truck carry and earn?',
   'report.transport-summary.lead': 'Freight',

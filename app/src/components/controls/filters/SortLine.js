@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n/translate';
-import { layout, overhang, space } from '../../../theme/layout';
+import { layout, overhang, space, TOUCH_SIZE } from '../../../theme/layout';
 import { palette } from '../../../theme/palette';
 import AppText from '../../layout/AppText';
 import Icon from '../../layout/Icon';
@@ -20,7 +20,9 @@ export default function SortLine({ listing, count }) {
   const reversed = { key: sort.key, falls: !sort.falls };
   return (
     <View style={styles.line}>
-      <AppText variant="strong">{count}</AppText>
+      <AppText variant="strong" style={styles.count}>
+        {count}
+      </AppText>
       <View style={styles.controls}>
         <Tappable
           aria-label={t('sort.change', { order })}
@@ -48,6 +50,8 @@ export default function SortLine({ listing, count }) {
 
 const styles = StyleSheet.create({
   line: { ...layout.spread, ...overhang(DRAWN_HEIGHT), paddingLeft: 2 },
+  // It keeps clear of what is above when large text sends the controls to the next line.
+  count: { paddingVertical: (TOUCH_SIZE - DRAWN_HEIGHT) / 2 },
   controls: { flexDirection: 'row', marginLeft: 'auto', marginRight: -2, maxWidth: '100%' },
   order: { ...layout.row, ...layout.shrink, gap: space.tight },
 });
