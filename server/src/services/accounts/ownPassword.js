@@ -1,9 +1,8 @@
 import { ApiError } from '../../errors.js';
-import { DEMO_ACCOUNT } from '../../seed/demo.js';
 import { hashPassword, passwordMatches } from './secrets.js';
 import { countAttempt, recordSuccess } from './throttle.js';
 import { sessionExpired } from './tokens.js';
-import { parseIdentifier, storePassword } from './users.js';
+import { DEMO_IDENTIFIER, parseIdentifier, storePassword } from './users.js';
 
 const wrongPassword = () => new ApiError('wrong_password', 'The current password is wrong.');
 
@@ -13,7 +12,7 @@ const selectUser = (trx, id) => trx.selectFrom('accounts.users').selectAll().whe
 export async function changeOwnPassword(db, { caller, currentPassword, newPassword, network }, now) {
   const user = await db.autocommit((connection) => selectUser(connection, caller.id).executeTakeFirst());
   if (!user) throw sessionExpired();
-  if (user.identifier === DEMO_ACCOUNT.identifier) {
+  if (user.identifier === DEMO_IDENTIFIER) {
     throw new ApiError('invalid_request', 'The demo account is shared, so its password cannot be changed.');
   }
   const attempt = { identifier: parseIdentifier(user.identifier), network };

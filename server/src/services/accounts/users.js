@@ -5,6 +5,8 @@ import { ApiError } from '../../errors.js';
 import { hashPassword } from './secrets.js';
 import { resetThrottling } from './throttle.js';
 
+export const DEMO_IDENTIFIER = 'demo@example.com';
+
 export function parseIdentifier(text) {
   const identifier = normaliseIdentifier(text);
   if (identifier) return identifier;
