@@ -40,12 +40,7 @@ function RefreshLine({ subtitle, runningTotal, fetchedAt, afterTime, onRefresh }
   const updated = fetchedAt && t('state.updated', { time: recentMoment(fetchedAt) });
   const text = joinWithDots(!runningTotal && subtitle, updated, updated && afterTime);
   return (
-    <Tappable
-      aria-label={t('action.refresh')}
-      accessibilityHint={text}
-      onPress={onRefresh}
-      style={styles.refresh}
-    >
+    <View style={styles.refresh}>
       <View style={styles.subtitle}>
         {Boolean(runningTotal) && (
           <HeaderSubtitle variant="tag" color={palette.accentText}>
@@ -57,7 +52,11 @@ function RefreshLine({ subtitle, runningTotal, fetchedAt, afterTime, onRefresh }
           <Icon name="refresh-cw" size={10} color={palette.accentText} />
         </View>
       </View>
-    </Tappable>
+      {/* It lies over the text, which a screen reader would skip inside a button with a name of its own. */}
+      <Tappable aria-label={t('action.refresh')} onPress={onRefresh} style={StyleSheet.absoluteFill}>
+        {({ pressed }) => pressed && <View style={styles.veil} />}
+      </Tappable>
+    </View>
   );
 }
 
@@ -101,6 +100,7 @@ const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
   // Its target reaches up behind the title, since one line of small text is too thin for a thumb.
   refresh: { marginTop: SUBTITLE_HEIGHT - TOUCH_SIZE, paddingTop: TOUCH_SIZE - SUBTITLE_HEIGHT },
+  veil: { flex: 1, backgroundColor: palette.card },
   subtitle: {
     flexDirection: 'row',
     flexWrap: 'wrap',
