@@ -12,6 +12,7 @@ export const SESSION_SETTINGS = {
   client_encoding: 'UTF8',
   datestyle: 'ISO, YMD',
   timezone: 'UTC',
+  default_transaction_isolation: 'read committed',
   jit: 'off',
   work_mem: '32MB',
 };
@@ -31,8 +32,8 @@ function dropWhenSilent(pool, milliseconds) {
 }
 
 /** A pg pool. Both kinds of database come through here, so they read and write values alike. */
-export function createPool(config, { statementTimeoutMs = 0 } = {}) {
-  const setUp = Object.entries({ ...SESSION_SETTINGS, statement_timeout: statementTimeoutMs })
+export function createPool(config, { statementTimeoutMs = 0, settings } = {}) {
+  const setUp = Object.entries({ ...SESSION_SETTINGS, ...settings, statement_timeout: statementTimeoutMs })
     .map(([name, value]) => `set ${name} = '${value}'`)
     .join('; ');
   const onConnect = (client) => client.on('error', ignore).query(setUp);

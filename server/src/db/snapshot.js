@@ -9,11 +9,9 @@ const LOCK_NOT_AVAILABLE = '55P03';
 const FIRST_PAUSE_MS = 10;
 const LONGEST_PAUSE_MS = 500;
 
-// PostgreSQL breaks a deadlock after a second by failing one side, which might be the desktop.
-// These waits are so short that the read has always given way by then.
+// A reader waits only briefly for a lock: see READER_SETTINGS in postgres.js.
 const BEGIN_WITH_LOCKS = `
   begin isolation level repeatable read, read only;
-  set local lock_timeout = '40ms';
   lock table ${BUSINESS_TABLES.join(', ')} in access share mode;
   select pg_backend_pid()`;
 

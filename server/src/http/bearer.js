@@ -11,6 +11,6 @@ export function requireSignIn(app, { db, clock }) {
   app.decorateRequest('user', null);
   app.addHook('onRequest', async (request) => {
     const token = bearerToken(request);
-    request.user = await request.unlessAbandoned(db.autocommit((trx) => identify(trx, token, clock())));
+    request.user = await request.unlessAbandoned(db.autocommitFixed((trx) => identify(trx, token, clock())));
   });
 }

@@ -9,7 +9,7 @@ import { companyList, companyProfile } from '../schemas/accounts.js';
 import { object, replies, text, uuid } from '../schemas/basics.js';
 import { companyExists } from '../services/accounts/memberships.js';
 import { getSupportContact } from '../services/accounts/support.js';
-import { findOwningCompany, getCompanyProfile, listMemberCompanies } from '../services/companies.js';
+import { getCompanyProfile, listMemberCompanies } from '../services/companies.js';
 import { companyRoutes, recordRoutes } from './books/index.js';
 import { sourcesRoute } from './sources.js';
 
@@ -45,19 +45,15 @@ function describe({ summary, params, query, response }) {
 
 /**
  * Every route that serves business data. Those routes are plain descriptions that never see the
- * database: they get a read-only snapshot from here, after the token and the membership are checked.
+ * database: they get a read-only snapshot from here, where the token and the membership are checked.
  */
 export async function scopedRoutes(app, { db, clock, timeZone }) {
   const enqueue = createQueues(READS_AT_ONCE_PER_USER);
+  const inTurn = ({ user, abandoned }, attempt) =>
+    retryWhileLocked(abandoned, () => enqueue(user.id, abandoned, attempt));
+  const read = (request, work) => inTurn(request, () => db.read(work, request.abandoned));
+  const readOneStatement = (request, work) => inTurn(request, () => db.readOneStatement(work));
   const sendExport = createDownloads({ read, clock, timeZone });
-
-  function read({ user, abandoned }, work) {
-    return retryWhileLocked(abandoned, () => enqueue(user.id, abandoned, () => db.read(work, abandoned)));
-  }
-
-  function run(route, { params, query }, trx, companyId) {
-    return route.handle({ trx, companyId, params, query, today: todayIn(timeZone, clock()) });
-  }
 
   requireSignIn(app, { db, clock });
 
@@ -73,28 +69,34 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
   for (const route of [profileRoute, sourcesRoute, ...companyRoutes]) {
     const options = { schema: describe(route) };
     app.get(`/companies/:id${route.path}`, options, async (request, reply) => {
-      const companyId = request.params.id.toLowerCase();
-      requireMembership(request.user, companyId);
-      async function work(trx) {
-        // A membership outlasts its company, which the desktop may insert again.
-        if (!(await companyExists(trx, companyId))) throw notAMember();
-        return run(route, request, trx, companyId);
+      const { user, params, query } = request;
+      const companyId = params.id.toLowerCase();
+      requireMembership(user, companyId);
+      const run = (trx) => route.handle({ trx, companyId, params, query, today: todayIn(timeZone, clock()) });
+
+      if (route.isOneStatement?.(query)) {
+        const page = await readOneStatement(request, run);
+        // An empty page takes further statements to explain, and they must share its snapshot.
+        if (page.items.length > 0) return page;
       }
-      const isExport = route.query?.properties.format && request.query.format in EXPORT_FORMATS;
+
+      async function work(trx) {
+        const answer = await run(trx);
+        // A membership outlasts its company, which the desktop may insert again. Its records do not.
+        if (!answer.has_records && !(await companyExists(trx, companyId))) throw notAMember();
+        return answer;
+      }
+      const isExport = route.query?.properties.format && query.format in EXPORT_FORMATS;
       return isExport ? sendExport(request, reply, work) : read(request, work);
     });
   }
 
   for (const route of recordRoutes) {
-    app.get(`/${route.table}/:id`, { schema: describe(route) }, async (request) =>
-      read(request, async (trx) => {
-        const companyId = await findOwningCompany(trx, route.table, request.params.id);
-        if (!companyId) {
-          throw new ApiError('not_found', 'This record does not exist. It may have been deleted.');
-        }
-        requireMembership(request.user, companyId);
-        return run(route, request, trx, companyId);
-      }),
-    );
+    app.get(`/${route.table}/:id`, { schema: describe(route) }, async (request) => {
+      const record = await readOneStatement(request, (trx) => route.find(trx, request.params.id));
+      if (!record) throw new ApiError('not_found', 'This record does not exist. It may have been deleted.');
+      requireMembership(request.user, record.company_id);
+      return record;
+    });
   }
 }

@@ -84,9 +84,3 @@ export async function getCompanyProfile(trx, companyId) {
     .executeTakeFirst();
   return { ...company, support: await getSupportContact(trx) };
 }
-
-/** The id of the company that a record belongs to, or undefined if there is no such record. */
-export async function findOwningCompany(trx, table, id) {
-  const record = await trx.selectFrom(table).select('company_id').where('id', '=', id).executeTakeFirst();
-  return record?.company_id;
-}

@@ -7,19 +7,19 @@ export const recordRoutes = [
     table: 'trips',
     summary: 'A trip, with its bill and its voucher',
     response: tripResponse,
-    handle: readTrip,
+    find: readTrip,
   },
-  { table: 'bills', summary: 'A bill, with its trips', response: billResponse, handle: readBill },
+  { table: 'bills', summary: 'A bill, with its trips', response: billResponse, find: readBill },
   {
     table: 'invoices',
     summary: 'An invoice, with its lines',
     response: invoiceResponse,
-    handle: readInvoice,
+    find: readInvoice,
   },
   {
     table: 'vouchers',
     summary: 'A voucher, with every trip that it paid',
     response: voucherResponse,
-    handle: readVoucher,
+    find: readVoucher,
   },
 ];

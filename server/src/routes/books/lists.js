@@ -1,5 +1,6 @@
 import { listResponse, listTotalsQuery, listTotalsResponse } from '../../schemas/books/lists.js';
 import { listingQuery } from '../../schemas/books/queries.js';
+import { isPlainPage } from '../../services/books/listing.js';
 import { listRecords, totalRecords } from '../../services/books/lists.js';
 
 const TYPE_BY_LIST = { trips: 'trip', bills: 'bill', invoices: 'invoice' };
@@ -10,7 +11,7 @@ export const listRoutes = Object.entries(TYPE_BY_LIST).flatMap(([name, type]) =>
     summary: `A page of ${name}, newest first`,
     query: listingQuery(name),
     response: listResponse(type),
-    csv: true,
+    isOneStatement: isPlainPage,
     handle: (input) => listRecords(type, input),
   },
   {

@@ -1,5 +1,6 @@
 import * as payeeSchemas from '../../schemas/books/payees.js';
 import * as schemas from '../../schemas/books/vouchers.js';
+import { isPlainPage } from '../../services/books/listing.js';
 import { listVouchers, summariseVouchers } from '../../services/books/vouchers.js';
 import { readPayeePage } from '../../services/reports/payees/page.js';
 import { readPayeeStatement } from '../../services/reports/payees/statement.js';
@@ -10,6 +11,7 @@ export const voucherRoutes = [
     summary: 'A page of vouchers, newest first, with the totals of all that match',
     query: schemas.vouchersQuery,
     response: schemas.vouchersResponse,
+    isOneStatement: isPlainPage,
     handle: listVouchers,
   },
   {

@@ -14,8 +14,10 @@ export const object = (properties) => ({ type: 'object', properties });
 
 const SCHEMA_BY_KIND = { id: text, text, texts: listOf(text), flag, date, count: whole };
 
+export const isDecimal = ({ kind }) => !(kind in SCHEMA_BY_KIND);
+
 function schemaOf(field) {
-  const schema = SCHEMA_BY_KIND[field.kind] ?? decimal;
+  const schema = isDecimal(field) ? decimal : SCHEMA_BY_KIND[field.kind];
   return field.nullable ? nullable(schema) : schema;
 }
 

@@ -14,7 +14,7 @@ async function readSubject(request, view) {
 }
 
 /** The view as the request asks for it: sorted, folded, or narrowed to one group. */
-export function arrange(request, view) {
+function arrange(request, view) {
   const { trx, query, layout, sort, isExport } = request;
   const missing = layout.figures.find(({ key }) => !view.figures[key]);
   if (missing) throw new Error(`${layout.name} has no SQL for its figure ${missing.key}`);

@@ -36,6 +36,12 @@ function readSort(layout, sort = layout.order) {
   return { by, descending };
 }
 
+/** Whether a request is for a page of a whole list in its usual order, which one statement of a fixed text reads. */
+export const isPlainPage = (query) =>
+  !query.q &&
+  !(query.format in EXPORT_FORMATS) &&
+  [...NEVER_IGNORED].every((name) => query[name] === undefined);
+
 /** SQL for the key of a payee, given as that key or by name. */
 export const payeeKey = (payee) => (isUuid(payee) ? sql`${payee}::uuid` : sql`fleet_key(${payee})`);
 

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 import { count, measure, money } from '../engine/figures.js';
-import { readTotals } from '../engine/openView.js';
-import { answerExport, arrange, readPresence } from './answer.js';
-import { readItems } from './items.js';
+import { totalsQuery } from '../engine/overview.js';
+import { answerExport, readPresence } from './answer.js';
+import { readRecordPage } from './items.js';
 import { readListing } from './listing.js';
 import { NEWEST_FIRST, RECORDS } from './records.js';
 import { recordView } from './recordView.js';
@@ -47,15 +47,13 @@ async function openList(type, input) {
 export async function listRecords(type, input) {
   const { request, view } = await openList(type, input);
   if (request.isExport) return answerExport(request, view);
-  const page = await readItems(
-    request,
-    sql`select ${sql.lit(type)} as type, id from ${view.from} where ${view.where} order by ${NEWEST_FIRST}`,
-  );
+  const page = await readRecordPage(request, type, { where: view.where, order: NEWEST_FIRST });
   return { ...page, ...(await readPresence(request, page.items.length > 0)) };
 }
 
 /** The totals have a request of their own, so that a list's first rows never wait for them. */
 export async function totalRecords(type, input) {
   const { request, view } = await openList(type, input);
-  return { as_of: request.today, totals: await readTotals(request.trx, arrange(request, view)) };
+  const { rows } = await sql`select (${totalsQuery(view)}) as totals`.execute(request.trx);
+  return { as_of: request.today, totals: rows[0].totals };
 }

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { FIELDS } from '../../../../common/books/fields.js';
 import { RECORD_FIELDS } from '../../../../common/books/records.js';
+import { isDecimal } from '../../schemas/books/fields.js';
 import { latestPan, tdsPercent } from './tds.js';
 
 const TRUCK = { reg_no: 'select reg_no from trucks where id = record.truck_id' };
@@ -45,11 +46,18 @@ export const NEWEST_FIRST = sql`date desc, entry_no desc, id desc`;
 
 export const tableOf = (type) => sql.table(RECORDS[type].table);
 
-/** The select list of a record whose table goes by the name `record`. */
+/** SQL for a query's one row, or all its rows, as JSON. Give it decimals as text, or they would be read as floats. */
+export const rowJson = (query) => sql`(select to_json(found) from (${query}) found)`;
+export const rowsJson = (query) => sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
+
+/** The select list of a record whose table goes by the name `record`, with its decimals as text. */
 export function recordFields(type, names = RECORD_FIELDS[type]) {
   const { computed } = RECORDS[type];
-  const fields = names.map((name) => (computed[name] ? `(${computed[name]}) as ${name}` : `record.${name}`));
-  return sql.raw(fields.join(', '));
+  function selected(name) {
+    const value = computed[name] ? `(${computed[name]})` : `record.${name}`;
+    return `${value}${isDecimal(FIELDS[name]) ? '::text' : ''} as ${name}`;
+  }
+  return sql.raw(names.map(selected).join(', '));
 }
 
 /** An export shows no links to other records, and has every computed field, even one too costly for a list. */

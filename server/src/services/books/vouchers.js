@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import { count, derived, money, remainder } from '../engine/figures.js';
-import { answerExport, answerPage } from './answer.js';
+import { totalsQuery } from '../engine/overview.js';
+import { answerExport, answerPage, readPresence } from './answer.js';
 import { byPayee, oneGroup, withDetails } from './groupings.js';
+import { readRecordPage } from './items.js';
 import { readListing } from './listing.js';
 import { byMonth, byQuarter } from './periods.js';
 import { NEWEST_FIRST, OLDEST_FIRST } from './records.js';
@@ -51,16 +53,18 @@ const SUMMARY_LINES = {
 const exportItems = (request, view) =>
   answerExport(request, { ...view, recordsPans: () => recordsPans(request) });
 
-async function readItems(request, view) {
-  const { groups, ...page } = await answerPage(request, view);
-  return { ...page, items: groups.flatMap((group) => group.rows) };
-}
-
 export async function listVouchers(input) {
   const request = readListing('vouchers', input);
   const order = voucherOrder(request.sort);
   const view = recordView('voucher', { where: await matching(request), figures, order });
-  return request.isExport ? exportItems(request, view) : readItems(request, view);
+  if (request.isExport) return exportItems(request, view);
+  const page = await readRecordPage(request, 'voucher', {
+    where: view.where,
+    order,
+    totals: totalsQuery(view),
+  });
+  const { count: rowCount } = page.totals;
+  return { ...page, row_count: rowCount, ...(await readPresence(request, rowCount > 0)) };
 }
 
 export async function summariseVouchers(input) {
@@ -73,6 +77,7 @@ export async function summariseVouchers(input) {
     line: SUMMARY_LINES[request.query.by](request),
   };
   if (request.isExport) return exportItems(request, view);
-  const page = await readItems(request, view);
-  return { ...page, items: page.items.map(({ drill, ...line }) => ({ ...line, key: drill })) };
+  const { groups, ...page } = await answerPage(request, view);
+  const lines = groups.flatMap((group) => group.rows);
+  return { ...page, items: lines.map(({ drill, ...line }) => ({ ...line, key: drill })) };
 }

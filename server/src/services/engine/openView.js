@@ -91,8 +91,3 @@ export async function openView(trx, view, slice) {
     batches,
   };
 }
-
-/** The top totals of a view alone. */
-export async function readTotals(trx, view) {
-  return (await readOverview(trx, view, { offset: 0, limit: 0 })).totals;
-}

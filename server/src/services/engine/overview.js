@@ -87,6 +87,12 @@ function linesJson({ figures, group, line, sort, isFolded }, { offset, limit }) 
       offset (select coalesce(${offset}::bigint - min(start), 0) from shown) limit ${limit}) page`;
 }
 
+const topTotals = ({ figures }, cells) =>
+  sql`select ${totalsJson(figures)} from (select ${totalsList(figures)} from ${cells}) top`;
+
+/** A query for the top totals alone, as JSON, of a view that has one group. */
+export const totalsQuery = (view) => topTotals(view, sql`(${cellsQuery(view)}) cells`);
+
 /**
  * A view's `totals`, `row_count` and `group_count`, with the `groups` that a slice touches and its summary `lines`.
  * @param {import('./view.js').View} view
@@ -98,7 +104,7 @@ export async function readOverview(trx, view, slice) {
       groups as (${groupsQuery(view)}),
       shown as (${shownQuery(view, slice)})
     select
-      (select ${totalsJson(view.figures)} from (select ${totalsList(view.figures)} from cells) top) as totals,
+      (${topTotals(view, sql`cells`)}) as totals,
       (select coalesce(sum(row_count), 0)::bigint from groups) as row_count,
       (select count(*) from groups where row_count > 0) as group_count,
       coalesce((${groupsJson(view)}), '[]'::json) as groups,
