@@ -21,7 +21,8 @@ function companyRequests(base, presets, today) {
       .map(({ id, type }) => ({ path: `/${type}s/${id}`, leadsTo: behindRecord }));
   }
 
-  function behindRecord({ bill, voucher, trips = [], payee_key: payee }) {
+  function behindRecord({ bill, voucher, trips = [], payee_key: payeeKey, owner_key: ownerKey }) {
+    const payee = payeeKey ?? ownerKey;
     return [
       ...records(bill ? [bill] : [], 'bill'),
       ...records(voucher ? [voucher] : [], 'voucher'),
@@ -32,15 +33,13 @@ function companyRequests(base, presets, today) {
 
   function payeePage(payee) {
     const path = `payees/${encodeURIComponent(payee)}`;
-    return [
-      ...view('unpaid-trips', { payee }),
-      ...months.flatMap((range) => [
-        request(path, range, ({ items }) => records(items, 'voucher')),
-        request(`${path}/statement`, range),
-        ...view('vouchers', { ...range, payee }),
-        ...view('diesel-recovery', { ...range, drill: payee }),
-      ]),
-    ];
+    return months.flatMap((range) => [
+      request(path, range, ({ items }) => records(items, 'voucher')),
+      request(`${path}/statement`, range),
+      ...view('vouchers', { ...range, payee }),
+      ...view('vouchers', { ...range, payee, has: 'diesel' }),
+      ...view('diesel-recovery', { ...range, drill: payee }),
+    ]);
   }
 
   /** What a debtor's page, a ledger and a finding about a party lead to. */
