@@ -94,10 +94,10 @@ test('to pay is hire less advance, oldest first, and says what it leaves out', a
   });
   await phone.seeTotals({ 'To pay · 2 trips': '₹8,000', Hire: '₹10,000', Advance: '₹2,500' });
   await phone.see('Leaves out 1 trip with no hire, and its advance');
-  await phone.seeGroups(/^Om Sai Carriers ₹8,000 2 trips, 1 without hire · Hire ₹10,000 · Advance ₹2,500$/);
+  await phone.seeGroups(/^Om Sai Carriers ₹8,000 2 trips \(1 no hire\) · Hire ₹10,000 · Advance ₹2,500$/);
   await phone.seeRows(
-    /^MH 12 AB 1234 · Nashik ₹8,000 8 Mar 2025 Hire ₹10,000 · Advance ₹2,000 Challan C-1 · 10.000 t$/,
-    /^MH 12 AB 1234 · Nashik No hire 6 Jan 2027 Advance ₹500 Challan 4502 · 10.000 t$/,
+    /^MH 12 AB 1234 · Nashik ₹8,000 8 Mar 2025 · Challan C-1 · 10.000 t Hire ₹10,000 · Advance ₹2,000$/,
+    /^MH 12 AB 1234 · Nashik No hire 6 Jan 2027 · Challan 4502 · 10.000 t Advance ₹500$/,
   );
 
   await phone.tapRow('8 Mar 2025');
@@ -119,7 +119,11 @@ test('books with no hire show trips, weights and advances, and nowhere ₹0 to p
   assert.doesNotMatch((await printedBy(phone, 'Share or export', 'Share PDF')).text, /₹0/);
 
   await phone.tap('Dues and statement of Patil Transport');
-  await phone.seeRows(/^To pay, of any date No hire 2 trips · 20.000 t Advance ₹1,500$/, /^None /, /^PV-212/);
+  await phone.seeRows(
+    /^To pay, of any date No hire 2 trips · 20.000 t · Advance ₹1,500$/,
+    /^None /,
+    /^PV-212/,
+  );
   assert.doesNotMatch((await printedBy(phone, 'Share statement')).text, /To pay/);
 });
 
@@ -159,8 +163,8 @@ test('many unpaid trips fold to a line an owner, which opens figures that match 
     await books.voucher({ ...paidInFull(3000), payee: 'Om Sai Carriers' });
   });
   await phone.seeRows(
-    /^Deccan Tippers Paid in advance 1 trip Hire ₹700 · Advance ₹700$/,
-    /^Om Sai Carriers ₹21,000 21 trips ₹3,000 paid against no trip Hire ₹21,000$/,
+    /^Deccan Tippers Paid in advance 1 trip · Hire ₹700 · Advance ₹700$/,
+    /^Om Sai Carriers ₹21,000 21 trips · Hire ₹21,000 ₹3,000 paid against no trip$/,
   );
   await phone.tapRow('Om Sai');
   await phone.seeRows(
@@ -189,7 +193,7 @@ test('a voucher leads to its payee’s page, where each figure opens records tha
     Diesel: '₹11,000',
   });
   await phone.seeRows(
-    /^To pay, of any date ₹17,500 2 trips Hire ₹20,500 · Advance ₹3,000$/,
+    /^To pay, of any date ₹17,500 2 trips · Hire ₹20,500 · Advance ₹3,000$/,
     /^Brought forward ₹1,400$/,
     /^Given to their trucks ₹13,200$/,
     /^Deducted on vouchers −₹11,000$/,

@@ -92,8 +92,8 @@ test('a voucher and its advice give each trip’s hire, and the advice no freigh
   await phone.tapRow('PV-212');
   await phone.seeRows(
     /^Patil Transport PAN AAAPZ0000A/,
-    /Nashik ₹10,500 18 Dec 2026 Freight ₹7,770 Challan 4471/,
-    /Nashik ₹9,500 21 Dec 2026 Freight ₹7,770 Challan 4502/,
+    /Nashik ₹10,500 18 Dec 2026 · Challan 4471 · 10.000 t Freight ₹7,770/,
+    /Nashik ₹9,500 21 Dec 2026 · Challan 4502 · 10.000 t Freight ₹7,770/,
     /^Hire of these trips ₹20,000 Freight ₹15,540$/,
   );
   const { text, fileName } = await printedBy(phone, 'Share payment advice');

@@ -52,8 +52,8 @@ test('Which trips did that cover?', async () => {
   await phone.seeGroups(/Trips paid · 2 46.000 t/);
   await phone.seeRows(
     /^Patil Transport/,
-    /^MH 12 AB 1234 · Pune ₹12,000 18 Dec 2026 Advance ₹2,000 Challan 4471 · 24.000 t$/,
-    /^MH 12 AB 1234 · Nashik ₹11,000 21 Dec 2026 Advance ₹1,000 Challan 4502 · 22.000 t$/,
+    /^MH 12 AB 1234 · Pune ₹12,000 18 Dec 2026 · Challan 4471 · 24.000 t Advance ₹2,000$/,
+    /^MH 12 AB 1234 · Nashik ₹11,000 21 Dec 2026 · Challan 4502 · 22.000 t Advance ₹1,000$/,
     /^Freight on these trips ₹23,000 .*Advance ₹3,000$/,
   );
 });

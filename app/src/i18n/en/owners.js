@@ -1,6 +1,6 @@
 export const owners = {
   'report.unpaid-trips.lead': 'To pay',
-  'report.unpaid-trips.search': 'Owner, truck, challan…',
+  'report.unpaid-trips.search': 'Owner or truck',
   'report.diesel-recovery.lead': 'Not yet deducted',
   'report.diesel-recovery.search': 'Owner',
   'owners.howKnown':
@@ -8,7 +8,7 @@ export const owners = {
   'owners.notYetPaid': 'Not yet paid',
   'owners.amountUnknown': 'No hire',
   'owners.paidInAdvance': 'Paid in advance',
-  'owners.someWithoutHire': '{trips}, {count} without hire',
+  'owners.someWithoutHire': '{trips} ({count} no hire)',
   'owners.leavesOut.one': 'Leaves out 1 trip with no hire, and its advance',
   'owners.leavesOut.other': 'Leaves out {count} trips with no hire, and their advances',
   'owners.paidUnlinked': '{amount} paid against no trip',

@@ -21,6 +21,7 @@ import {
   unlessZero,
 } from '../../utils/text';
 
+import { tripInBrief } from '../reports/owners/unpaidRows';
 import { payeeLink } from './links';
 
 const PART_COLOURS = { net: palette.green, tds: palette.dark, diesel_deduction: palette.accent };
@@ -36,33 +37,27 @@ function payeeRow({ payee, payee_key: key, date, ...voucher }) {
   return { ...row, note: t('payee.open'), opens: payeeLink({ key, label: payee }, monthRange(date)) };
 }
 
-/** A voucher pays the hire, so that is the figure where its trips have one. Otherwise it is the freight. */
-function amountsOf(figures, showsHire) {
-  const advance = labelledUnlessZero('advance', figures);
-  if (!showsHire) return { figure: fieldText('freight', figures), note: advance };
-  return {
-    figure: unlessZero('hire', figures) || t('owners.amountUnknown'),
-    note: joinWithDots(labelledUnlessZero('freight', figures), advance),
-  };
-}
-
 function tripRows({ trips, trip_totals: totals }) {
   if (trips.length === 0) return [{ key: 'none', title: t('voucher.noTrips'), quiet: true }];
+
+  // A voucher pays the hire, so that is the figure where its trips have one. Otherwise it is the freight.
   const showsHire = isRecorded('hire', totals);
+  const figureOf = (amounts) =>
+    showsHire ? unlessZero('hire', amounts) || t('owners.amountUnknown') : fieldText('freight', amounts);
+  const otherAmounts = (amounts) =>
+    joinWithDots(showsHire && labelledUnlessZero('freight', amounts), labelledUnlessZero('advance', amounts));
+
   const tripRow = (trip) => ({
     ...linkedRow('trip', trip),
-    ...amountsOf(trip, showsHire),
     title: tripTitle(trip),
-    details: [
-      fieldText('date', trip),
-      joinWithDots(labelled('challan_no', trip), unlessZero('net_wt', trip)),
-    ],
+    figure: figureOf(trip),
+    details: [tripInBrief(trip), otherAmounts(trip)],
   });
   const totalsRow = {
-    ...amountsOf(totals, showsHire),
     key: 'totals',
     title: t(showsHire ? 'voucher.hire' : 'voucher.freight'),
-    details: [!showsHire && t('voucher.information')],
+    figure: figureOf(totals),
+    details: [joinWithDots(!showsHire && t('voucher.information'), otherAmounts(totals))],
   };
   return [...trips.map(tripRow), totalsRow];
 }

@@ -56,7 +56,9 @@ beforeEach(async () => {
   createDownloadResumable.mockImplementation(downloadBy(fromServer));
   await deleteExports();
   await signIn();
-  await tap('Reports', 'Outstanding Report', 'Share or export');
+  await tap('Reports', 'Outstanding Report');
+  await see('10 days overdue');
+  await tap('Share or export');
 });
 
 test('a CSV goes from the server to the share sheet byte for byte', async () => {

@@ -68,8 +68,17 @@ test('a cancelled print is silent, and a failed one says so', async () => {
   expect(Sharing.shareAsync).not.toHaveBeenCalled();
 });
 
+test("a payee's statement goes from their voucher to the share sheet", async () => {
+  await openRecord('Vouchers', 'Patil Transport');
+  await tap(/Dues and statement/, 'Share statement');
+  expect((await sharedFile()).name).toMatch(/^Sahyadri-Roadlines-Payee-statement-Patil-Transport-.*\.pdf$/);
+  expect(Print.printToFileAsync.mock.lastCall[0].html).toMatch(/PV-212.*₹14,800.00/s);
+});
+
 test("a report's PDF numbers its own pages, which iOS would not", async () => {
-  await tap('Reports', 'Outstanding Report', 'Share or export', 'Share PDF');
+  await tap('Reports', 'Outstanding Report');
+  await see('10 days overdue');
+  await tap('Share or export', 'Share PDF');
   expect((await sharedFile()).name).toMatch(/^Sahyadri-Roadlines-Outstanding-Report-2027-01-06-\w{5}\.pdf$/);
   const { html, margins } = Print.printToFileAsync.mock.lastCall[0];
   expect(html).toMatch(/Shree Logistics.*INV-104.*₹21,000.00.*On account ₹5,000.00.*Page 1 of 1/s);

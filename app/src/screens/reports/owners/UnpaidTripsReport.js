@@ -5,7 +5,6 @@ import { useOpen } from '../../../hooks/useOpen';
 import { periodParamsIn } from '../../../hooks/usePeriod';
 import { useRouteParams } from '../../../hooks/useRouteParams';
 import { t } from '../../../i18n/translate';
-import { joinWithDots } from '../../../utils/text';
 import { isWholePayee, payeeLink } from '../../vouchers/links';
 import Report, { loneGroupOf } from '../Report';
 import { ownerLine, unlinkedText, unpaidCard, unpaidTripRow } from './unpaidRows';
@@ -26,20 +25,17 @@ export default function UnpaidTripsReport({ children, ...props }) {
   });
 
   function heading(owner) {
-    const { figure, details, note } = ownerLine(owner.totals);
-    const lines = [joinWithDots(...details, note), unlinkedText(owner.totals)];
+    const { figure, details } = ownerLine(owner.totals);
+    const lines = [...details, unlinkedText(owner.totals)];
     return { figure, note: lines.filter(Boolean).join('\n'), actions: [pageButton(owner)] };
   }
 
-  function groupRow(owner) {
-    const line = ownerLine(owner.totals);
-    const unlinked = unlinkedText(owner.totals);
-    return {
-      ...line,
-      ...(unlinked && { details: [...line.details, line.note], note: unlinked, noteTone: 'amber' }),
-      ...(isWholePayee(owner, report) && { opens: pageOf(owner) }),
-    };
-  }
+  const groupRow = (owner) => ({
+    ...ownerLine(owner.totals),
+    note: unlinkedText(owner.totals),
+    noteTone: 'amber',
+    ...(isWholePayee(owner, report) && { opens: pageOf(owner) }),
+  });
 
   return (
     <Report

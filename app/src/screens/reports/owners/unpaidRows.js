@@ -36,14 +36,17 @@ export const unlinkedText = (totals) =>
 /** The totals of one owner's unpaid trips, as a row. */
 export const ownerLine = (totals) => ({
   figure: toPayText(totals, totals.trips_without_hire > 0),
-  details: [tripCountText(totals)],
-  note: hireAndAdvance(totals),
+  details: [joinWithDots(tripCountText(totals), hireAndAdvance(totals))],
 });
+
+/** What an owner knows a trip by. */
+export const tripInBrief = (trip) =>
+  joinWithDots(fieldText('date', trip), labelled('challan_no', trip), unlessZero('net_wt', trip));
 
 export const unpaidTripRow = (trip) => ({
   figure: toPayText(trip, trip.to_pay === null),
-  note: hireAndAdvance(trip),
-  details: [fieldText('date', trip), joinWithDots(labelled('challan_no', trip), unlessZero('net_wt', trip))],
+  note: '',
+  details: [tripInBrief(trip), hireAndAdvance(trip)],
 });
 
 export function unpaidCard(totals) {
