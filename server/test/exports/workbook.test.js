@@ -37,6 +37,23 @@ test('a search for two trucks of six says so above its rows, and has their total
   ]);
 });
 
+test('the totals keep their label under a column of dates', async () => {
+  const company = await office.newCompany();
+  await company.add('vouchers');
+  const [{ rows }] = await office.workbook(company, '/vouchers');
+  assert.equal(rows.filter(([first]) => first === 'Total').length, 1);
+});
+
+test('an owner whose trips have no hire has no amount to pay among the subtotals', async () => {
+  const company = await office.newCompany();
+  await company.add('trips', { owner: 'Patil Transport', advance: 500 });
+  const [, { rows }] = await office.workbook(company, '/reports/unpaid-trips');
+  const header = rows.find((cells) => cells.includes('To pay'));
+  const [owner] = tableOf({ rows });
+  const cellsUnder = (...titles) => titles.map((title) => owner[header.indexOf(title)]);
+  assert.deepEqual(cellsUnder('Advance', 'Hire', 'To pay'), ['500.00', '', '']);
+});
+
 test('the header is frozen, and the file says what it is', async () => {
   const { headers, content } = await office.download(await office.newCompany(), '/bills', { format: 'xlsx' });
   assert.equal(headers['content-type'], 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');

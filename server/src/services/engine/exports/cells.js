@@ -1,13 +1,15 @@
 import { setImmediate } from 'node:timers/promises';
 import { inEnglish } from '../../../../../common/exports/copy.js';
-import { balanceRows, groupName } from '../../../../../common/exports/rows.js';
+import { balanceRows, groupName, isUnknown } from '../../../../../common/exports/rows.js';
 
 const BATCH_ROWS = 1000;
 
 /** A group as one row of a folded `layout`. */
 export function groupCells(layout, group, range) {
   const named = { ...group, label: groupName(layout, group, range, inEnglish) };
-  return layout.columns.map((column) => column.value(group.totals, named));
+  return layout.columns.map((column) =>
+    isUnknown(column, group.totals) ? null : column.value(group.totals, named),
+  );
 }
 
 // The database reads the next batch while this one is used.

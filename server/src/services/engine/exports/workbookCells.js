@@ -5,6 +5,9 @@ const EXACT_DIGITS = 15;
 const LONGEST_TEXT = 32767;
 const EARLIEST_DATE = '1900-03-01';
 
+// A column of dates also holds the label of the totals.
+const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
+
 const DECIMALS = { count: '', weight: '.000', quantity: '.000', litres: '.00#', rate: '.00##' };
 const PAISE = '.00';
 const DIGITS_BELOW_100_CRORES = 9;
@@ -37,7 +40,8 @@ export function toWorkbookCell({ kind, isFigure }, value) {
   const text = String(value ?? '');
   if (text === '') return { value: null, format: 'General' };
   // The library reads a Date in UTC, which is also how this text is parsed.
-  if (kind === 'date' && text >= EARLIEST_DATE) return { value: new Date(text), format: 'd mmm yyyy' };
+  const isDate = kind === 'date' && ISO_DATE.test(text) && text >= EARLIEST_DATE;
+  if (isDate) return { value: new Date(text), format: 'd mmm yyyy' };
   if (isFigure && text.replace(/\D/g, '').length <= EXACT_DIGITS) {
     return { value: Number(text), format: numberFormat(kind, text) };
   }
