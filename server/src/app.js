@@ -1,4 +1,5 @@
 import { maxHeaderSize } from 'node:http';
+import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
@@ -23,6 +24,15 @@ const OPENAPI = {
   info: { title: 'Transport Fleet Dashboard', description, version },
   components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
   security: [{ bearer: [] }],
+};
+
+// A page of JSON is compressed in one call, which costs a fraction of a stream. Brotli's quality 4 would
+// take half as long again, to save a fortieth.
+export const COMPRESSION = {
+  globalDecompression: false,
+  encodings: ['br', 'gzip'],
+  syncThreshold: 65536,
+  brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
 };
 
 // Neither headers nor the query string, which hold tokens and what people search for.
@@ -69,7 +79,7 @@ export async function buildApp({
     exposedHeaders: ['content-disposition', 'retry-after'],
     maxAge: 7200,
   });
-  await app.register(compress, { globalDecompression: false, encodings: ['br', 'gzip'] });
+  await app.register(compress, COMPRESSION);
   await app.register(swagger, { openapi: OPENAPI });
   await app.register(api, { db, clock, timeZone, deadlineMs });
   if (webDir) await app.register(serveWebBuild, { webDir });
