@@ -29,11 +29,12 @@ const repeatedVoucher = ({ owned, scope }) => sql`
 // A trip's search_text has them folded already, after its destination.
 const MATERIAL_CHALLAN_AND_SLIP = sql`(string_to_array(search_text, E'\\n'))[2:4]`;
 
-// An index alone finds the few loads that a truck carried twice in a day. Only their text is compared.
+// An index alone finds the few loads that a truck carried twice in a day, and asking for its order is what
+// makes the planner use it. Only their text is compared.
 const repeatedTrip = ({ owned, scope }) => sql`
   select 'trip' as type, id, date, entry_no, truck_id, net_wt, folded, copies
   from (
-    select truck_id, date, net_wt from trips where ${scope}
+    select * from (select truck_id, date, net_wt from trips where ${scope} order by 1, 2, 3) in_order
     group by truck_id, date, net_wt having count(*) > 1) loads,
   lateral (
     select id, entry_no, folded, count(*) over (partition by folded) as copies

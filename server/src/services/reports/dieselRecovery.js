@@ -7,7 +7,8 @@ import { readHiredTrucks, withTruckOwners } from './shared/truckOwners.js';
 
 /** The diesel given to and deducted from the owners who meet `where`. Naming the only `payee` among them saves work. */
 async function readDieselBook(request, { payee, where, matches = {} }) {
-  const fuel = withTruckOwners('fuel_entries', request.owned, await readHiredTrucks(request, payee));
+  const entries = { table: 'fuel_entries', where: request.owned, indexOrder: sql`truck_id` };
+  const fuel = withTruckOwners(entries, await readHiredTrucks(request, payee));
   const given = {
     type: 'fuel',
     amount: 'amount',

@@ -41,7 +41,11 @@ async function readUnlinkedPayments({ trx, owned }, unpaidTrips, owners) {
 export async function view(request) {
   const { owned, scope, search, query } = request;
   const trucks = await readHiredTrucks(request, query.payee ?? query.group);
-  const trips = withTruckOwners('trips', allOf(owned, sql`voucher_id is null`), trucks);
+  const unpaid = allOf(owned, sql`voucher_id is null`);
+  const trips = withTruckOwners(
+    { table: 'trips', where: unpaid, indexOrder: sql`voucher_id, truck_id` },
+    trucks,
+  );
   const from = sql`(select *, coalesce(owner_key, truck_owner) as payee_key, nullif(hire, 0) - advance as to_pay
     from ${trips} trips) unpaid`;
   return recordView('trip', {

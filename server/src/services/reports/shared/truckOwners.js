@@ -9,24 +9,17 @@ import { allOf } from '../../books/request.js';
 const DAYS_BEFORE_FIRST_TRIP = sql.lit(30);
 
 /**
- * Joins two queries in one pass over each, keeping the unmatched rows of both. A full join is never planned as a
- * nested loop, which takes minutes on books that have no statistics yet. The offset keeps it a full join.
+ * The rows of the query `trips` that name an `owner`. With `areFew`, each looks up its voucher. Otherwise one pass
+ * joins them all: a full join is never planned as a nested loop, which takes minutes on books that have no
+ * statistics yet, and the offset keeps it a full join.
  */
-function joinedInOnePass(left, right, column) {
-  return sql`(select * from (${left}) one full join (${right}) other using (${sql.ref(column)}) offset 0)`;
-}
-
-/** The trips that name an owner, of every truck or of those that meet `ofTrucks`. */
-function namingTrips(owned, ofTrucks) {
-  const trips = sql`select * from trips
-    where ${allOf(owned, ofTrucks)} and (voucher_id is not null or owner_key is not null)`;
+function naming(owned, trips, areFew) {
   const payees = sql`select id as voucher_id, payee_key from vouchers where ${owned}`;
-  const withPayees = ofTrucks
-    ? sql`(select *, (select payee_key from vouchers where id = voucher_id) from (${trips}) trips offset 0)`
-    : joinedInOnePass(trips, payees, 'voucher_id');
+  const withPayees = areFew
+    ? sql`select *, (select payee_key from vouchers where id = voucher_id) from (${trips}) trips offset 0`
+    : sql`select * from (${trips}) trips full join (${payees}) payees using (voucher_id) offset 0`;
   return sql`(select * from (
-      select truck_id, date, entry_no, id, coalesce(nullif(payee_key, fleet_key('')), owner_key) as owner
-      from ${withPayees} trips) trips
+      select *, coalesce(nullif(payee_key, fleet_key('')), owner_key) as owner from (${withPayees}) trips) trips
     where truck_id is not null and owner is not null) naming`;
 }
 
@@ -43,17 +36,24 @@ function trucksEverNaming(owned, payee) {
  * Mostly one owner's trips end before the next one's begin. Only the other trucks need their trips put in order.
  */
 function turnsQuery(owned, where) {
+  const mayName = sql`${owned} and (voucher_id is not null or owner_key is not null)`;
+  // Asking for the order of trips_by_voucher is what makes the planner read that index alone.
+  const run = sql`voucher_id, truck_id, owner_key`;
+  const runs = sql`select ${run}, min(date) as date, max(date) as last_date
+    from (select ${run}, date from trips where ${allOf(mayName, where)} order by ${run}) trips group by ${run}`;
   const sharedTrucks = sql`(select truck_id from spells where date <= earlier_end)`;
+  const sharedTrips = sql`select voucher_id, truck_id, owner_key, date, entry_no, id
+    from trips where ${mayName} and truck_id = any(array${sharedTrucks})`;
   return sql`with
       named as materialized (
-        select truck_id, owner, min(date) as date, max(date) as last_date
-        from ${namingTrips(owned, where)} group by truck_id, owner),
+        select truck_id, owner, min(date) as date, max(last_date) as last_date
+        from ${naming(owned, runs, Boolean(where))} group by truck_id, owner),
       spells as (
         select *, row_number() over in_turn as position, lag(last_date) over in_turn as earlier_end
         from named window in_turn as (partition by truck_id order by date)),
       shared_trips as (
         select *, row_number() over in_turn as position, lag(owner) over in_turn as earlier_owner
-        from ${namingTrips(owned, sql`truck_id = any(array${sharedTrucks})`)}
+        from ${naming(owned, sharedTrips, true)}
         window in_turn as (partition by truck_id order by date, entry_no, id))
     select truck_id, owner, date, position from spells where truck_id not in ${sharedTrucks}
     union all
@@ -78,14 +78,14 @@ export async function readHiredTrucks({ trx, owned }, payee) {
 
 /**
  * Those trucks' rows of `table` that meet `where`, each with the `truck_owner` on its date, which is null for the
- * company. A truck without such rows gives one of nulls.
+ * company. `indexOrder` is that of the index which finds one truck's rows. As a range, the truck stays in that
+ * order, so the planner takes no other index even where it has no statistics.
  */
-export function withTruckOwners(table, where, hiredTrucks) {
-  const truckIds = hiredTrucks.map((truck) => truck.truck_id);
-  const records = sql`select * from ${sql.table(table)} where ${where} and truck_id = any(${truckIds}::uuid[])`;
-  const turns = sql`select * from json_to_recordset(${JSON.stringify(hiredTrucks)}::text::json)
-    as hired (truck_id uuid, starts date[], owners uuid[])`;
+export function withTruckOwners({ table, where, indexOrder }, hiredTrucks) {
   // width_bucket gives the position of the last start that is not after the date.
-  return sql`(select *, owners[width_bucket(date, starts)] as truck_owner
-    from ${joinedInOnePass(records, turns, 'truck_id')} records)`;
+  return sql`(select records.*, owners[width_bucket(date, starts)] as truck_owner
+    from json_to_recordset(${JSON.stringify(hiredTrucks)}::text::json)
+        as hired (truck_id uuid, starts date[], owners uuid[]),
+      lateral (select * from ${sql.table(table)}
+        where ${where} and truck_id between hired.truck_id and hired.truck_id order by ${indexOrder}) records)`;
 }
