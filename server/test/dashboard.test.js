@@ -53,6 +53,8 @@ test('a truck with a blank number is not among the trucks used', async () => {
   );
   const { trip_count, trucks_used } = await company.get('/dashboard');
   assert.deepEqual([trip_count, trucks_used], [3, 1]);
+  const { row_count, blank_count } = await company.report('transport-summary', { page_size: 1 });
+  assert.deepEqual([row_count, blank_count], [3, 2]);
 });
 
 test('latest_date is that of the newest record of any kind, up to today', async () => {

@@ -67,6 +67,8 @@ test('what was paid against no trip has the range of its vouchers', async () => 
   const page = await company.get(path, DECEMBER);
   assert.equal(page.unpaid.paid_unlinked, '3500.00');
   assert.deepEqual(page.unlinked_range, { from: '2026-12-24', to: '2027-01-02' });
+  const opened = await company.get('/vouchers', { ...page.unlinked_range, payee: page.key, has: 'no_trip' });
+  assert.equal(opened.totals.gross, '3500.00');
   assert.equal((await company.get('/payees/Khan Roadways', DECEMBER)).unlinked_range, null);
 });
 

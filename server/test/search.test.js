@@ -238,3 +238,16 @@ test('each report searches its own columns loosely', async () => {
   assert.deepEqual(await found(company, '/reports/account', ledger, 'type'), ['invoice', 'receipt']);
   assert.deepEqual(await found(company, '/reports/cash', { q: 'inv-104' }, 'type'), ['receipt']);
 });
+
+test('parties that share a name keep their numbers, whatever the request', async () => {
+  const company = await office.newCompany();
+  await company.addAll('parties', [
+    { id: '00000000-0000-4000-8000-000000000001', name: 'Shree Cement' },
+    { id: '00000000-0000-4000-8000-000000000002', name: 'shree  cement', contact: 'Wai depot' },
+    { id: '00000000-0000-4000-8000-000000000003', name: 'Tata Works' },
+  ]);
+  const numbers = async (query) => pluck((await company.get('/parties', query)).items, 'namesake');
+  assert.deepEqual(await numbers(), [1, 2, undefined]);
+  assert.deepEqual(await numbers({ q: 'depot' }), [2]);
+  assert.deepEqual(await numbers({ party: '00000000-0000-4000-8000-000000000002' }), [2]);
+});

@@ -16,6 +16,7 @@ test('every report of an empty company has zero totals and no groups', async () 
       as_of: TODAY,
       has_records: false,
       latest_date: null,
+      blank_count: 0,
       group_count: 0,
       follows: null,
       row_count: 0,

@@ -7,6 +7,11 @@ export const flag = { type: 'boolean' };
 export const date = { type: 'string', description: 'YYYY-MM-DD' };
 export const decimal = { type: 'string', description: 'A decimal number' };
 
+export const namesake = {
+  ...whole,
+  description: 'Its number among the parties or trucks of that name, if there are several',
+};
+
 export const listOf = (items) => ({ type: 'array', items });
 
 /** An object whose properties are all optional. Only those listed are sent, so no helper column is. */

@@ -2,7 +2,7 @@ import { RECORD_FIELDS } from '../../../../common/books/records.js';
 import { layoutOf } from '../../../../common/reports/layout.js';
 import { REPORTS } from '../../../../common/reports/reports.js';
 import { text } from '../basics.js';
-import { fieldProperties, listOf, object, page, totalsOf, whole } from './fields.js';
+import { fieldProperties, listOf, namesake, object, page, totalsOf, whole } from './fields.js';
 import { listingQuery, oneOf } from './queries.js';
 
 const NAMES = Object.keys(REPORTS);
@@ -13,11 +13,6 @@ const GROUP_FIGURES = fieldProperties(LAYOUTS.flatMap((layout) => layout.groupFi
 const ROW_FIGURES = fieldProperties(
   LAYOUTS.flatMap((layout) => layout.columns).filter((column) => column.isFigure && !column.ofGroup),
 );
-
-const namesake = {
-  ...whole,
-  description: 'Its number among the parties or trucks of that name, if there are several',
-};
 
 const row = {
   ...object({
@@ -61,6 +56,7 @@ export const reportQuery = listingQuery(...NAMES);
 export const reportResponse = page({
   totals: { ...object(FIGURES), description: 'The figures of the report that was asked for' },
   row_count: whole,
+  blank_count: { ...whole, description: 'How many of the summary lines are trucks without a number' },
   group_count: whole,
   groups: listOf(group),
 });

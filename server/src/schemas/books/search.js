@@ -1,6 +1,6 @@
 import { FOUND_TYPES } from '../../services/books/find.js';
 import { text, uuid } from '../basics.js';
-import { fieldProperties, flag, object } from './fields.js';
+import { fieldProperties, flag, namesake, object } from './fields.js';
 import { anyRecordProperties, itemsPage } from './lists.js';
 import { oneOf, PAGING, SEARCH } from './queries.js';
 
@@ -24,8 +24,10 @@ export const findResponse = itemsPage({
 
 export const partiesQuery = object({ ...SEARCH, party: uuid, ...PAGING });
 
-export const partiesResponse = itemsPage(object({ id: text, name: text, ...fieldProperties(['contact']) }));
+export const partiesResponse = itemsPage(
+  object({ id: text, name: text, namesake, ...fieldProperties(['contact']) }),
+);
 
 export const trucksQuery = object({ ...SEARCH, truck: uuid, ...PAGING });
 
-export const trucksResponse = itemsPage(object(fieldProperties(['id', 'reg_no'])));
+export const trucksResponse = itemsPage(object({ ...fieldProperties(['id', 'reg_no']), namesake }));

@@ -24,7 +24,14 @@ function byId(column, name) {
   return { column, key: column, name, narrow, isKey: isUuid };
 }
 
-/** Trucks or parties, which go by id. Those that share a name are numbered as its `namesake` 1, 2 and so on. */
+/** The trucks or parties in `source`. Those that share a name are numbered as its `namesake` 1, 2 and so on. */
+export const withNamesakes = (source) => sql`(
+  select *, case when count(*) over same_name > 1 then row_number() over (same_name order by id) end as namesake
+  from ${source} window same_name as (partition by search_text)) numbered`;
+
+export const omitNullNamesake = (row) => ({ ...row, namesake: row.namesake ?? undefined });
+
+/** Trucks or parties, which go by id. */
 function byRegister({ trx, owned }, { table, column, label, details = [] }) {
   const register = sql`${sql.table(table)} where ${owned}`;
   const name = sql`select case when search_text = '' then ${BLANK} else ${sql.ref(label)} end as label,
@@ -32,19 +39,19 @@ function byRegister({ trx, owned }, { table, column, label, details = [] }) {
     from ${register} and id = keys.key`;
 
   async function readDetails(entries) {
-    const fields = ['key', 'namesake', ...details].map((field) => sql.ref(field));
-    const { rows } = await sql`select ${sql.join(fields)} from (
-        select *, id as key,
-          case when count(*) over same_name > 1 then row_number() over (same_name order by id) end as namesake
-        from ${register} and search_text in (select search_text from ${register} and id = any(${keysOf(entries)}))
-        window same_name as (partition by search_text)) numbered`.execute(trx);
-    return rows.map((row) => ({ ...row, namesake: row.namesake ?? undefined }));
+    const fields = sql.join(['namesake', ...details].map((field) => sql.ref(field)));
+    const names = sql`select search_text from ${register} and id = any(${keysOf(entries)})`;
+    const named = withNamesakes(sql`${register} and search_text in (${names})`);
+    const { rows } = await sql`select id as key, ${fields} from ${named}`.execute(trx);
+    return rows.map(omitNullNamesake);
   }
   return { ...byId(column, name), details: [readDetails] };
 }
 
-export const byTruck = (request) =>
-  byRegister(request, { table: 'trucks', column: 'truck_id', label: 'reg_no' });
+export const byTruck = (request) => ({
+  ...byRegister(request, { table: 'trucks', column: 'truck_id', label: 'reg_no' }),
+  isBlank: sql`truck_id = any(array(select id from trucks where ${request.owned} and compact_text = ''))`,
+});
 
 export const byParty = (request) =>
   byRegister(request, { table: 'parties', column: 'party_id', label: 'name', details: ['contact'] });

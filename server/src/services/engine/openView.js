@@ -64,7 +64,7 @@ async function* fillInBatches(rows, size, fill) {
 }
 
 /**
- * Opens a slice of a view: its `totals`, `rowCount` and `groupCount`, and the `groups` that the slice touches.
+ * Opens a slice of a view: its `totals`, its counts, and the `groups` that the slice touches.
  * `batches(size)` then yields the slice's rows as `{ row, group }`, so that an export never holds all its records
  * at once. A folded view's rows are its groups' totals.
  * @param {import('./view.js').View} view
@@ -86,6 +86,7 @@ export async function openView(trx, view, slice) {
   return {
     totals: overview.totals,
     rowCount: overview.row_count,
+    blankCount: overview.blank_count,
     groupCount: overview.group_count,
     groups,
     batches,

@@ -87,6 +87,11 @@ function linesJson({ figures, group, line, sort, isFolded }, { offset, limit }) 
       offset (select coalesce(${offset}::bigint - min(start), 0) from shown) limit ${limit}) page`;
 }
 
+function blankCount({ group, line }) {
+  if (!line?.isBlank) return sql`0`;
+  return sql`select count(distinct (${commaList([group.key, line.key])})) from cells where ${line.isBlank}`;
+}
+
 const topTotals = ({ figures }, cells) =>
   sql`select ${totalsJson(figures)} from (select ${totalsList(figures)} from ${cells}) top`;
 
@@ -94,7 +99,8 @@ const topTotals = ({ figures }, cells) =>
 export const totalsQuery = (view) => topTotals(view, sql`(${cellsQuery(view)}) cells`);
 
 /**
- * A view's `totals`, `row_count` and `group_count`, with the `groups` that a slice touches and its summary `lines`.
+ * A view's `totals`, `row_count`, `blank_count` and `group_count`, with the `groups` that a slice touches and
+ * its summary `lines`.
  * @param {import('./view.js').View} view
  * @param {import('./view.js').Slice} slice
  */
@@ -106,6 +112,7 @@ export async function readOverview(trx, view, slice) {
     select
       (${topTotals(view, sql`cells`)}) as totals,
       (select coalesce(sum(row_count), 0)::bigint from groups) as row_count,
+      (${blankCount(view)}) as blank_count,
       (select count(*) from groups where row_count > 0) as group_count,
       coalesce((${groupsJson(view)}), '[]'::json) as groups,
       coalesce((${linesJson(view, slice)}), '[]'::json) as lines`.execute(trx);

@@ -22,13 +22,14 @@ export async function readPage(trx, view, paging) {
   const { offset, limit } = pageSlice(paging);
   // The row before the page tells a client whether the pages that it holds still join this one.
   const slice = offset === 0 ? { offset, limit } : { offset: offset - 1, limit: limit + 1 };
-  const { totals, rowCount, groupCount, batches } = await openView(trx, view, slice);
+  const { totals, rowCount, blankCount, groupCount, batches } = await openView(trx, view, slice);
   const { value: entries = [] } = await batches(slice.limit).next();
   const before = offset === 0 ? undefined : entries.shift();
   const hasMore = (view.isFolded ? groupCount : rowCount) > offset + limit;
   return {
     totals,
     row_count: rowCount,
+    blank_count: blankCount,
     group_count: groupCount,
     groups: gather(entries, view),
     follows: before ? keyOf(before.row) : null,

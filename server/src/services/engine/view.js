@@ -32,6 +32,7 @@
  * @property {Sql} [name] A query for the `label` of `keys.key`, and the `label_order` that sorts it; or else
  * @property {(key: string) => string} [label] for keys that sort as their labels should
  * @property {string} [order] SQL that orders the keys when the view has no sort
+ * @property {Sql} [isBlank] The condition for a column's value that names nothing
  * @property {ReadDetails[]} [details]
  * @property {(key: string, groupKey: string) => string} [drill] What opens its records. A line's default is its key.
  */
