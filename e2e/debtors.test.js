@@ -103,7 +103,7 @@ test('a debtor’s page leads to a ledger, which says why it closes at another a
   await phone.tap('Ledger of Shree Logistics');
   await phone.seeTotals({ 'Closing balance': '₹6,000 Dr', Opening: '₹10,000 Dr' });
   await phone.seeRows(
-    /^Outstanding differs .* ₹10,000 .*: ₹4,000$/,
+    /^Outstanding Report shows ₹10,000 .*: ₹4,000$/,
     /^Opening/,
     /^Receipt on account/,
     /^Closing/,
