@@ -51,7 +51,7 @@ export default defineConfig([
   // In the app, Expo's configuration brings the import plugin.
   { ignores: ['app/**'], plugins: { import: importPlugin }, languageOptions: { globals: globals.node } },
   // Browser tests and benchmarks pass functions to the page, where these globals exist.
-  { files: ['e2e/**', 'bench/app.js'], languageOptions: { globals: globals.browser } },
+  { files: ['e2e/**', 'bench/app.js', 'bench/app/**'], languageOptions: { globals: globals.browser } },
   { files: ['app/**/*.js'], extends: [expo], languageOptions: { globals: globals.node } },
   { files: ['app/**/__tests__/**', 'app/test/**'], languageOptions: { globals: globals.jest } },
   {
