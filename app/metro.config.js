@@ -9,6 +9,11 @@ config.resolver.nodeModulesPaths = [path.join(__dirname, 'node_modules')];
 
 config.resolver.assetExts.push('woff2');
 
+// On the web a module runs when it is first used, so that opening one screen does not wait for all.
+config.transformer.getTransformOptions = async (entryFiles, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 // Only this switch leads to the stand-in, so no release bundle can hold it.
 if (process.env.STAND_IN) {
   config.resolver.resolveRequest = (context, name, platform) => {

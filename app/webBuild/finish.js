@@ -6,6 +6,8 @@ import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
 const folder = process.argv[2];
+const page = path.join(folder, 'index.html');
+const HELD_PAGE = 'held.html';
 
 async function filesMatching(pattern) {
   const names = await readdir(folder, { recursive: true });
@@ -14,11 +16,19 @@ async function filesMatching(pattern) {
 
 /** Lets the fonts arrive beside the script, which would otherwise have to run before asking for them. */
 async function preloadFonts() {
-  const page = path.join(folder, 'index.html');
   const links = (await filesMatching(/\.woff2$/)).map(
     (name) => `<link rel="preload" href="/${name}" as="font" type="font/woff2" crossorigin />`,
   );
   await writeFile(page, (await readFile(page, 'utf8')).replace('</head>', `${links.join('')}</head>`));
+}
+
+/** The page that the service worker serves. With every file at hand, it loads the signed-in screens at once. */
+async function writeHeldPage() {
+  const [signedInScreens] = await filesMatching(/\/CompanyGate-\w+\.js$/);
+  if (!signedInScreens) throw new Error('The export has no script of its own for the signed-in screens.');
+  const script = `<script src="/${signedInScreens}" defer></script>`;
+  const html = (await readFile(page, 'utf8')).replace(/<script src="[^"]*\/index-/, `${script}$&`);
+  await writeFile(path.join(folder, HELD_PAGE), html);
 }
 
 /** The worker holds these files of one release, all or none, and leaves every other request alone. */
@@ -26,10 +36,10 @@ async function writeServiceWorker() {
   const { warnings } = await generateSW({
     swDest: path.join(folder, 'service-worker.js'),
     globDirectory: folder,
-    globPatterns: ['**/*.{html,js,woff2,png,ico,webmanifest}'],
+    globPatterns: [HELD_PAGE, '**/*.{js,woff2,png,ico,webmanifest}'],
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\.\w+$/,
-    navigateFallback: '/index.html',
-    navigateFallbackAllowlist: [/^\/(\?|$)/, /^\/app([/?]|$)/],
+    navigateFallback: `/${HELD_PAGE}`,
+    navigateFallbackAllowlist: [/^\/(index\.html)?(\?|$)/, /^\/app([/?]|$)/],
     skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
@@ -50,5 +60,6 @@ async function precompress(name) {
 }
 
 await preloadFonts();
+await writeHeldPage();
 await writeServiceWorker();
 await Promise.all((await filesMatching(/\.(js|ico)$/)).map(precompress));
