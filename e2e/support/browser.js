@@ -13,9 +13,10 @@ function launchOptions() {
 
 export const launchBrowser = () => chromium.launch(launchOptions());
 
-/** A browser that keeps its storage in `folder` between runs. With `appUrl`, it opens as an installed app does. */
-export function launchProfile(folder, { appUrl, ...options }) {
+/** A browser that keeps its storage in `folder` between runs. If `installed`, it opens in an app's own window. */
+export function launchProfile(folder, { installed, ...options }) {
   const { executablePath, args } = launchOptions();
-  if (appUrl) args.push(`--app=${appUrl}`);
+  // The window starts blank, since Playwright can hang on a page that is loading while it connects.
+  if (installed) args.push('--app=data:text/html,');
   return chromium.launchPersistentContext(folder, { executablePath, args, ...options });
 }

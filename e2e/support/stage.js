@@ -60,7 +60,7 @@ export function useStage({ webDir = WEB_DIR } = {}) {
     /** Starts a browser with service workers, whose storage stays in `folder` when it is closed. */
     async startDevice(folder, { installed = false, offline = false, now = NOW } = {}) {
       const context = await launchProfile(folder, {
-        appUrl: installed && `${stage.server.url}/health`,
+        installed,
         viewport: { width: 390, height: 844 },
         timezoneId: 'Asia/Kolkata',
         offline,
