@@ -4,7 +4,7 @@ import { migrate } from './migrate.js';
 import { createKysely } from './pool.js';
 import { connectPostgres } from './postgres.js';
 import { readSnapshot } from './snapshot.js';
-import { createPreparingKysely } from './statement.js';
+import { createFixedKysely, readOneStatement } from './statement.js';
 import { write } from './transaction.js';
 
 /**
@@ -13,7 +13,7 @@ import { write } from './transaction.js';
  * @property {import('pg').Pool} quick
  * @property {import('pg').Pool} writer
  * @property {boolean} [keepsStatements] Whether a client has a session of its own, to keep prepared statements in
- * @property {(running: { client: object, processId: number }) => Promise} cancel Stops a client's statement.
+ * @property {(client: import('pg').PoolClient) => Promise} cancel Stops a client's statement.
  * @property {() => Promise} close
  */
 
@@ -21,13 +21,11 @@ import { write } from './transaction.js';
 async function prepareDatabase(connection) {
   await migrate(createKysely(connection.writer));
   const quick = createKysely(connection.quick);
-  const forFixedStatements = connection.keepsStatements ? createPreparingKysely : createKysely;
-  const fixedReader = forFixedStatements(connection.reader);
-  const fixedQuick = forFixedStatements(connection.quick);
+  const fixedQuick = createFixedKysely(connection);
   return {
     read: (work, signal) => readSnapshot(connection, work, signal),
-    /** For a read that is one of a few fixed statements. It too fails quickly if a table is locked. */
-    readOneStatement: (work) => work(fixedReader),
+    /** For a read that is one of a few fixed statements. It fails and is cancelled as any read is. */
+    readOneStatement: (work, signal) => readOneStatement(connection, work, signal),
     write: (work) => write(connection.writer, work),
     /** A write that a request waits for, and which is therefore limited in time. */
     quickWrite: (work) => write(connection.quick, work),

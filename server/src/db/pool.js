@@ -31,12 +31,20 @@ function dropWhenSilent(pool, milliseconds) {
   pool.on('release', (_, client) => client.connection.stream.setTimeout(0));
 }
 
+const processIds = new WeakMap();
+
+/** The id of the database's process that serves a pool's client. */
+export const processIdOf = (client) => processIds.get(client);
+
 /** A pg pool. Both kinds of database come through here, so they read and write values alike. */
 export function createPool(config, { statementTimeoutMs = 0, settings } = {}) {
   const setUp = Object.entries({ ...SESSION_SETTINGS, ...settings, statement_timeout: statementTimeoutMs })
     .map(([name, value]) => `set ${name} = '${value}'`)
     .join('; ');
-  const onConnect = (client) => client.on('error', ignore).query(setUp);
+  async function onConnect(client) {
+    const results = await client.on('error', ignore).query(`${setUp}; select pg_backend_pid()`);
+    processIds.set(client, results.at(-1).rows[0].pg_backend_pid);
+  }
   const pool = new pg.Pool({ ...config, types, onConnect }).on('error', ignore);
   if (statementTimeoutMs) dropWhenSilent(pool, statementTimeoutMs + SILENCE_GRACE_MS);
   return pool;

@@ -1,4 +1,4 @@
-import { createPool } from './pool.js';
+import { createPool, processIdOf } from './pool.js';
 
 const REQUEST_LIMITS = { statementTimeoutMs: 12_000 };
 
@@ -28,8 +28,8 @@ export function connectPostgres(connectionString) {
     writer,
     keepsStatements: true,
     // If PostgreSQL cannot be asked, giving up the connection at least frees its place in the pool.
-    cancel: ({ client, processId }) =>
-      quick.query('select pg_cancel_backend($1)', [processId]).catch(() => client.end()),
+    cancel: (client) =>
+      quick.query('select pg_cancel_backend($1)', [processIdOf(client)]).catch(() => client.end()),
     close: () => Promise.all([reader.end(), quick.end(), writer.end()]),
   };
 }

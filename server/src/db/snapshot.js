@@ -2,6 +2,7 @@
 // empty. A read therefore locks the tables before it takes its snapshot, or else checks them afterwards.
 import { setTimeout } from 'node:timers/promises';
 import pg from 'pg';
+import { cancellingOnAbort } from './cancellation.js';
 import { BUSINESS_TABLES } from './tables.js';
 import { runTransaction, withKysely } from './transaction.js';
 
@@ -9,16 +10,17 @@ const LOCK_NOT_AVAILABLE = '55P03';
 const FIRST_PAUSE_MS = 10;
 const LONGEST_PAUSE_MS = 500;
 
-// A reader waits only briefly for a lock: see READER_SETTINGS in postgres.js.
+// A reader waits only briefly for a lock: see READER_SETTINGS in postgres.js. The empty select
+// takes the snapshot.
 const BEGIN_WITH_LOCKS = `
   begin isolation level repeatable read, read only;
   lock table ${BUSINESS_TABLES.join(', ')} in access share mode;
-  select pg_backend_pid()`;
+  select`;
 
 const BEGIN_WITHOUT_LOCKS = `
   begin isolation level repeatable read, read only;
   set local lock_timeout = '1ms';
-  select pg_backend_pid()`;
+  select`;
 
 // pg_class shows each table's file as of the snapshot, and pg_relation_filenode as of this moment.
 const REWRITTEN_TABLES = `
@@ -54,19 +56,12 @@ async function checkingForRewrites(client, run) {
  * fails quickly if it needs a table that is locked, and is cancelled when `signal` aborts.
  */
 export async function readSnapshot({ reader, cancel }, work, signal) {
-  async function run(client, resultsOfBegin) {
-    const processId = resultsOfBegin.at(-1).rows[0].pg_backend_pid;
-    let cancelling;
-    const onAbort = () => (cancelling = cancel({ client, processId }));
-    signal?.addEventListener('abort', onAbort);
-    try {
-      return await withKysely(client, work, signal);
-    } finally {
-      signal?.removeEventListener('abort', onAbort);
-      // A late cancellation would hit whoever uses the connection next.
-      await cancelling;
-    }
-  }
+  const run = (client) =>
+    cancellingOnAbort(
+      signal,
+      () => cancel(client),
+      () => withKysely(client, work, signal),
+    );
 
   try {
     return await runTransaction(reader, BEGIN_WITH_LOCKS, run);
@@ -74,8 +69,8 @@ export async function readSnapshot({ reader, cancel }, work, signal) {
     if (!isTableBusy(error)) throw error;
   }
   // Some table is locked, but this read may not need it.
-  return runTransaction(reader, BEGIN_WITHOUT_LOCKS, (client, resultsOfBegin) =>
-    checkingForRewrites(client, () => run(client, resultsOfBegin)),
+  return runTransaction(reader, BEGIN_WITHOUT_LOCKS, (client) =>
+    checkingForRewrites(client, () => run(client)),
   );
 }
 

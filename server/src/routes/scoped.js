@@ -52,7 +52,8 @@ export async function scopedRoutes(app, { db, clock, timeZone }) {
   const inTurn = ({ user, abandoned }, attempt) =>
     retryWhileLocked(abandoned, () => enqueue(user.id, abandoned, attempt));
   const read = (request, work) => inTurn(request, () => db.read(work, request.abandoned));
-  const readOneStatement = (request, work) => inTurn(request, () => db.readOneStatement(work));
+  const readOneStatement = (request, work) =>
+    inTurn(request, () => db.readOneStatement(work, request.abandoned));
   const sendExport = createDownloads({ read, clock, timeZone });
 
   requireSignIn(app, { db, clock });

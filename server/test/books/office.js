@@ -105,6 +105,7 @@ export function useOffice(prepare = () => ({})) {
     office.server = await startServer(await prepare());
     await office.server.addUser(USER);
     const { token } = await office.server.signIn(USER.identifier, USER.password);
+    office.token = token;
     office.joinCompany = (id) => joinCompany(office.server, token, id);
     office.newCompany = async ({ fy_start_month = 4 } = {}) => {
       const [{ id }] = await office.server.sql(

@@ -20,7 +20,7 @@ function connectPool(config) {
     reader: pool,
     quick: pool,
     writer: pool,
-    cancel: ({ client }) => client.end(),
+    cancel: (client) => client.end(),
     close: () => pool.end(),
   };
 }
