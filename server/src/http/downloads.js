@@ -13,9 +13,11 @@ const LARGE_EXPORTS_AT_ONCE = 2;
 // Just inside the minute that a phone waits for a download to begin.
 const LARGE_EXPORT_DEADLINE_MS = 55_000;
 const OPEN_DOWNLOADS_PER_USER = 8;
+// No more than reading the file back would hold.
+const BYTES_KEPT_IN_MEMORY = 65536;
 
 // The file loses its name before it gains its content, so nothing is left behind however we stop.
-async function spool(content) {
+async function spool(content, response) {
   const location = path.join(tmpdir(), `fleet-dashboard-${randomUUID()}`);
   const file = await open(location, 'wx+', 0o600);
   try {
@@ -25,7 +27,9 @@ async function spool(content) {
     await file.close();
     throw error;
   }
-  return file.createReadStream({ start: 0 });
+  const stream = file.createReadStream({ start: 0 });
+  finished(response, () => stream.destroy());
+  return stream;
 }
 
 function disposition(fileName) {
@@ -37,7 +41,7 @@ function disposition(fileName) {
 /**
  * Gives `sendExport(request, reply, openExport)`, where `openExport(trx)` runs in a snapshot from
  * `read(request, work)`. An export no longer than a page is made at once. Larger ones take turns, each user
- * joining the line once. A finished file waits on disk, so a slow phone holds no memory and no connection.
+ * joining the line once. A large file waits on disk, so a slow phone holds no memory and no connection.
  */
 export function createDownloads({ read, clock, timeZone }) {
   const enqueueForUser = createQueues(1);
@@ -83,8 +87,7 @@ export function createDownloads({ read, clock, timeZone }) {
     }
 
     countAsOpen(request.user.id, reply.raw);
-    const stream = await spool(content);
-    finished(reply.raw, () => stream.destroy());
+    const body = content.length > BYTES_KEPT_IN_MEMORY ? await spool(content, reply.raw) : content;
     request.abandoned.throwIfAborted();
     // Compression would drop the length, by which a client tells that a file was cut short.
     request.headers['x-no-compression'] = 'true';
@@ -93,6 +96,6 @@ export function createDownloads({ read, clock, timeZone }) {
       'content-disposition': disposition(fileName),
       'content-length': content.length,
     });
-    return stream;
+    return body;
   };
 }
