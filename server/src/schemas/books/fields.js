@@ -1,5 +1,6 @@
 import { column } from '../../../../common/books/columns.js';
 import { RECORD_FIELDS } from '../../../../common/books/records.js';
+import { isDecimal } from '../../services/books/records.js';
 import { nullable, text } from '../basics.js';
 
 export const whole = { type: 'integer' };
@@ -18,8 +19,6 @@ export const listOf = (items) => ({ type: 'array', items });
 export const object = (properties) => ({ type: 'object', properties });
 
 const SCHEMA_BY_KIND = { id: text, text, texts: listOf(text), flag, date, count: whole };
-
-export const isDecimal = ({ kind }) => !(kind in SCHEMA_BY_KIND);
 
 function schemaOf(field) {
   const schema = isDecimal(field) ? decimal : SCHEMA_BY_KIND[field.kind];

@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
 import { FIELDS } from '../../../../common/books/fields.js';
 import { RECORD_FIELDS } from '../../../../common/books/records.js';
-import { isDecimal } from '../../schemas/books/fields.js';
 import { latestPan, tdsPercent } from './tds.js';
+
+const DECIMAL_KINDS = ['money', 'balance', 'weight', 'quantity', 'litres', 'rate', 'percent'];
+
+export const isDecimal = ({ kind }) => DECIMAL_KINDS.includes(kind);
 
 const TRUCK = { reg_no: 'select reg_no from trucks where id = record.truck_id' };
 const PARTY = { party_name: 'select name from parties where id = record.party_id' };
