@@ -1,3 +1,4 @@
+import { EARLIEST_LIKELY_DATE } from '../../../../common/books/checks';
 import { column, formatField } from '../../../../common/books/columns';
 import { formatDate, formatMoney, formatValue, isNegative, unsigned } from '../../../../common/format';
 import { longestRangeEnding } from '../../../../common/ranges';
@@ -66,7 +67,7 @@ const PROBLEMS = {
   repeated_trip: ({ copies }) => t('finding.copies', { count: copies }),
   large_cash: ({ day_total: total }) => t('finding.cashThatDay', { amount: formatMoney(total) }),
   bill_link: billLinkInBrief,
-  odd_date: ({ date }) => t(date < '2000' ? 'finding.tooEarly' : 'finding.inFuture'),
+  odd_date: ({ date }) => t(date < EARLIEST_LIKELY_DATE ? 'finding.tooEarly' : 'finding.inFuture'),
 };
 
 const twinTruckRow = (truck, thisYear) => ({
