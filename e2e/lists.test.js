@@ -35,7 +35,7 @@ test('totals cover all 120 vouchers from the first page, and scrolling brings th
   const { phone } = await openManyVouchers(120);
   await phone.seeTotals({ 'Net paid · 120 vouchers': '₹1,20,000' });
   const pages = [];
-  phone.page.on('request', (request) => pages.push(new URL(request.url()).searchParams.get('page')));
+  phone.page.on('request', (request) => pages.push(...new URL(request.url()).searchParams.getAll('page')));
   await phone.scrollToEnd(/PV-1 /);
   assert.deepEqual(pages, ['2', '3']);
   await phone.see('₹1,20,000 · Net paid · 120 vouchers');

@@ -27,11 +27,12 @@ test('the totals of trips and bills cover every page, and totals that fail say s
   await books.bill();
   await books.bill({ deductions: 0, net: 10000 });
   const phone = await stage.open(books);
+  await phone.page.route(/bills\/totals/, (route) => route.fulfill({ status: 503 }));
   await phone.tap('Transactions');
   await phone.seeTotalsLine('60 trips · 600.000 t ₹60,060 Advance ₹600');
-  await phone.page.route(/bills\/totals/, (route) => route.fulfill({ status: 503 }), { times: 1 });
   await phone.tap('Bills');
   await phone.see('Could not load the latest figures');
+  await phone.page.unrouteAll();
   await phone.tap('Retry');
   await phone.seeTotalsLine('2 bills · Quantity 20 ₹19,750 Gross ₹20,000 · Deductions ₹250');
 });

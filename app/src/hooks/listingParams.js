@@ -1,6 +1,10 @@
 import { isUuid } from '../../../common/books/ids';
 import { DECLARATIONS, layoutOf, variantsOf } from '../../../common/reports/layout';
+import { REPORTS } from '../../../common/reports/reports';
+import { resources } from '../api/resources';
+import { periodIn } from './usePeriod';
 import { oneOf } from './useRouteParams';
+import { searchIn } from './useSearch';
 
 // A route can hold anything, so a list takes only the parameters and values that its declaration allows.
 
@@ -31,10 +35,22 @@ export function screenLayout(name, params) {
   };
 }
 
-export function listingParams(name, routeParams) {
+function listingParams(name, routeParams) {
   const params = formParams(name, routeParams);
   const { filters, sorts } = screenLayout(name, params);
   for (const filter of filters) params[filter.name] = filterValue(filter, routeParams[filter.name]);
   const bothWays = sorts.flatMap((key) => [key, `-${key}`]);
   return { ...params, sort: oneOf(bothWays, routeParams.sort) };
+}
+
+/** The `resource` of a list or report for a route's parameters, and whether it `folds` to a line per group. */
+export function listingRequest(name, routeParams, books) {
+  const { allDates, unfoldsUpTo } = DECLARATIONS[name];
+  const range = allDates ? {} : periodIn(routeParams, books).range;
+  const asked = { ...range, q: searchIn(routeParams), ...listingParams(name, routeParams) };
+  return {
+    resource: (name in REPORTS ? resources.report : resources.list)(books.company.id, name, asked),
+    folds: !asked.group && screenLayout(name, asked).parameters.includes('group'),
+    unfoldsUpTo,
+  };
 }

@@ -1,7 +1,6 @@
+import { useMemo } from 'react';
 import { DECLARATIONS } from '../../../common/reports/layout';
-import { REPORTS } from '../../../common/reports/reports';
-import { resources } from '../api/resources';
-import { listingParams, screenLayout } from './listingParams';
+import { listingRequest, screenLayout } from './listingParams';
 import { useCompany } from './useCompany';
 import { useFolding } from './useFolding';
 import { usePeriod } from './usePeriod';
@@ -25,19 +24,14 @@ function sortOf(layout, params, setParams) {
 
 /** The list or report declared as `name`, for the period, search, filters, group and sort in the screen's route. */
 export function useListing(name) {
-  const { company } = useCompany();
+  const books = useCompany();
   const [routeParams, setParams] = useRouteParams();
   const search = useSearch();
   const chosenPeriod = usePeriod();
-  const { allDates, unfoldsUpTo } = DECLARATIONS[name];
-  const period = allDates ? undefined : chosenPeriod;
+  const period = DECLARATIONS[name].allDates ? undefined : chosenPeriod;
 
-  const asked = { ...period?.range, q: search.q, ...listingParams(name, routeParams) };
-  const folds = !asked.group && screenLayout(name, asked).parameters.includes('group');
-  const { resource, query } = useFolding(
-    (name in REPORTS ? resources.report : resources.list)(company.id, name, asked),
-    { folds, unfoldsUpTo },
-  );
+  const request = useMemo(() => listingRequest(name, routeParams, books), [books, name, routeParams]);
+  const { resource, query } = useFolding(request);
 
   const { params } = resource;
   const layout = screenLayout(name, params);

@@ -1,9 +1,10 @@
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { isUnreachable, RequestError } from '../api/http';
 import { pageCount } from '../api/pages';
 import { queryClient, refetchInView } from '../api/queryClient';
-import { cachedReply, fetchAndCache } from '../api/replies';
+import { heldReply } from '../api/readAhead';
+import { fetchAndCache } from '../api/replies';
 import { cacheKeyOf } from '../api/resources';
 import { t } from '../i18n/translate';
 import { connectedStore } from '../offline/connection';
@@ -27,7 +28,7 @@ function queryOptionsFor(resource) {
       return fetchAndCache(resource, { pages, signal });
     },
     meta: { shape },
-    initialData: () => (resource ? cachedReply(resource) : undefined),
+    initialData: () => (resource ? heldReply(resource) : undefined),
     initialDataUpdatedAt: 0,
     placeholderData: (previous, previousQuery) =>
       previousQuery?.meta.shape === shape ? previous : undefined,
@@ -60,27 +61,37 @@ function stateOf(result, connected) {
  * @param {Resource | null} resource Null asks for nothing, and has no body
  * @param {object} [options]
  * @param {boolean} [options.active] It is fetched again whenever this turns true, and rests while it is false
+ * @param {object} [options.screen] A screen's `navigation`. It is active only while that has the focus.
  * @param {object} [options.after] Another query, which must not be kept waiting: this one is fetched after each
  *   time that one is
  * @param {(body: object) => number | false} [options.askAgainAfter] The pause in ms before it is fetched again
  */
-export function useResource(resource, { active = true, after, askAgainAfter } = {}) {
+export function useResource(resource, { active = true, screen, after, askAgainAfter } = {}) {
   const options = queryOptionsFor(resource);
   const [key] = options.queryKey;
   const isWanted = active && Boolean(resource);
   const connected = connectedStore.useValue();
 
+  // The focus is asked for when it matters, so that covering a screen does not draw it again.
+  const isInView = useCallback(() => screen?.isFocused() ?? true, [screen]);
+  const goesFirst = isWanted && !after;
+
   const result = useQuery({
     ...options,
-    enabled: isWanted && !after,
+    enabled: goesFirst && isInView,
     refetchInterval: ({ state }) => state.data && askAgainAfter?.(state.data.body),
   });
 
   const { refetch } = result;
   const turn = isWanted && after?.settledAt;
   useEffect(() => {
-    if (turn) refetch();
-  }, [key, refetch, turn]);
+    if (turn && isInView()) refetch();
+  }, [isInView, key, refetch, turn]);
+
+  useEffect(() => {
+    if (!goesFirst) return undefined;
+    return screen?.addListener('focus', () => refetch({ cancelRefetch: false }));
+  }, [goesFirst, refetch, screen]);
 
   return {
     ...stateOf(result, connected),

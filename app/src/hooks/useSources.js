@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { refetchInView } from '../api/queryClient';
 import { cacheKeyOf, resources } from '../api/resources';
@@ -12,7 +13,10 @@ export function useSources(companyId, options) {
 
 /** The same, kept up to date while the screen is in view. When one is imported, the screen's figures follow. */
 export function useFollowedSources(companyId) {
-  const sources = useSources(companyId, { askAgainAfter: ({ items }) => items.length > 0 && ASK_EVERY_MS });
+  const sources = useSources(companyId, {
+    active: useIsFocused(),
+    askAgainAfter: ({ items }) => items.length > 0 && ASK_EVERY_MS,
+  });
   const imports = sources.map(({ name, imported_at: importedAt }) => `${name} ${importedAt}`).join();
   const importsShown = useRef(imports);
 

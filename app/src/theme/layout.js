@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { palette } from './palette';
 
 export const space = { gutter: 12, card: 12, wide: 12, gap: 8, close: 6, tight: 4 };
@@ -27,7 +28,7 @@ export const outline = {
   backgroundColor: palette.card,
 };
 
-export const layout = {
+export const layout = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
   card: { ...outline, borderRadius: radius.card },
   control: { ...outline, borderRadius: radius.control, minHeight: TOUCH_SIZE },
@@ -47,4 +48,4 @@ export const layout = {
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   dimmed: { opacity: 0.4 },
-};
+});

@@ -25,6 +25,7 @@ function oldestFetch(queries) {
  * The frame of every screen that shows figures. Their time, and any failure to refresh them, stay in
  * view above the list. `query` gives the `entries`, and `others` are any further queries that the screen
  * draws. `children` scroll above the entries, `footer` below them, and `dock` stays put.
+ * `leadsTo` lists the links, besides those of its rows, that are worth reading ahead.
  */
 export default function DataScreen({
   query,
@@ -37,6 +38,7 @@ export default function DataScreen({
   entries = NONE,
   footer,
   dock,
+  leadsTo,
   ofSeveralCompanies,
   children,
 }) {
@@ -73,6 +75,7 @@ export default function DataScreen({
           </>
         }
         footer={footer}
+        leadsTo={leadsTo}
       />
       {dock && <View style={styles.dock}>{dock}</View>}
     </View>

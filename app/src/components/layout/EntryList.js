@@ -1,15 +1,27 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
+import { useReadAhead } from '../../hooks/useReadAhead';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import ActionButton from '../controls/ActionButton';
+import { linkOf } from '../lists/entries';
 import ListEntry from '../lists/ListEntry';
 import RetryCard from '../states/RetryCard';
 
 // A browser would take the focus from the search box whenever new results move the list.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+// How far beyond the screen rows are drawn. FlashList's own default is this on phones, but twice it on the web.
+const DRAW_DISTANCE = 250;
+// Each batch of a first screen's rows is laid out and measured before the next, and the default is two rows.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+const UNANCHORED = { disabled: true };
+const NONE = [];
+
+const keyOf = (entry) => entry.key;
+const typeOf = (entry) => (entry.heading ? 'heading' : 'row');
 
 function NextPage({ query }) {
   if (query.moreError) return <RetryCard error={query.moreError} onRetry={query.loadMore} />;
@@ -18,8 +30,12 @@ function NextPage({ query }) {
   return query.hasMore && <ActionButton outlined label={t('action.more')} onPress={query.loadMore} />;
 }
 
-/** The part of a screen that scrolls: `header`, the `entries` of `query` page by page, and `footer`. */
-export default function EntryList({ query, entries, header, footer, onScroll }) {
+/**
+ * The part of a screen that scrolls: `header`, the `entries` of `query` page by page, and `footer`.
+ * It reads ahead for the rows in view, and then for the links in `leadsTo`.
+ */
+export default function EntryList({ query, entries, header, footer, leadsTo = NONE, onScroll }) {
+  const list = useRef(null);
   const [pulling, setPulling] = useState(false);
   const [expandedKey, setExpandedKey] = useState(null);
   const { outdated } = query;
@@ -35,36 +51,54 @@ export default function EntryList({ query, entries, header, footer, onScroll }) 
     if (endReachedAt === lastKey && !query.moreError) query.loadMore();
   });
 
+  const waitForRest = useReadAhead(() => {
+    if (!query.body || outdated || query.error) return NONE;
+    const { startIndex, endIndex } = list.current.computeVisibleIndices();
+    const inView = entries.slice(Math.max(0, startIndex), endIndex + 1);
+    return [...inView.map(linkOf).filter(Boolean), ...leadsTo];
+  });
+
+  function noteScroll({ nativeEvent }) {
+    waitForRest();
+    onScroll(nativeEvent.contentOffset.y);
+  }
+
   async function pull() {
     setPulling(true);
     await query.refresh();
     setPulling(false);
   }
 
-  const renderEntry = ({ item }) => (
-    <ListEntry
-      entry={item}
-      outdated={outdated}
-      expanded={item.key === expandedKey}
-      onExpand={setExpandedKey}
-    />
+  const renderEntry = useCallback(
+    ({ item }) => (
+      <ListEntry
+        entry={item}
+        outdated={outdated}
+        expanded={item.key === expandedKey}
+        onExpand={setExpandedKey}
+      />
+    ),
+    [expandedKey, outdated],
   );
 
   return (
     // Sticky headings switch early unless the list is alone in its view.
     <View style={layout.fill}>
       <FlashList
+        ref={list}
         testID="figures-list"
         tabIndex={0}
         data={entries}
         renderItem={renderEntry}
-        keyExtractor={(entry) => entry.key}
-        getItemType={(entry) => (entry.heading ? 'heading' : 'row')}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
         stickyHeaderIndices={headingIndices}
-        maintainVisibleContentPosition={{ disabled: true }}
+        maintainVisibleContentPosition={UNANCHORED}
+        overrideProps={FIRST_DRAW}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={() => setEndReachedAt(lastKey)}
         onEndReachedThreshold={1.5}
-        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        onScroll={noteScroll}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         refreshControl={<RefreshControl refreshing={pulling} onRefresh={pull} colors={[palette.accent]} />}

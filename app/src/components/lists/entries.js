@@ -29,3 +29,6 @@ export function toEntries(sections) {
     return heading ? [{ key, heading }, ...entries] : entries;
   });
 }
+
+/** The screen and parameters that a tap on an entry's row leads to, if any. */
+export const linkOf = (entry) => entry.toRow?.(entry.item).opens;

@@ -65,7 +65,7 @@ export default function EmptyCard({
 }) {
   if (!hasRecords) return <NoRecordsCard />;
   const searched = search?.q && t(foundApart ? 'find.nothingElse' : 'empty.search', { search: search.q });
-  const endsEarlier = endsBefore(period, latestDate);
+  const endsEarlier = !clearFilter && endsBefore(period, latestDate);
   const actions = [
     searched && onFind && { label: t('empty.find'), onPress: onFind },
     endsEarlier && latestMonth(period, latestDate),

@@ -1,33 +1,17 @@
-import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '../../i18n/translate';
 import { COLUMN_WIDTH } from '../../theme/layout';
 import { palette } from '../../theme/palette';
+import { sweepingView } from './sweepingView';
 
 const RUNNER_WIDTH = 160;
 
+const Runner = sweepingView({ from: -RUNNER_WIDTH / 2, to: COLUMN_WIDTH, duration: 1100 });
+
 export default function LoadingBar() {
-  const [position] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    const timing = {
-      toValue: 1,
-      duration: 1100,
-      easing: Easing.linear,
-      useNativeDriver: Platform.OS !== 'web',
-    };
-    const sweep = Animated.loop(Animated.timing(position, timing));
-    sweep.start();
-    return () => sweep.stop();
-  }, [position]);
-
-  const translateX = position.interpolate({
-    inputRange: [0, 1],
-    outputRange: [-RUNNER_WIDTH / 2, COLUMN_WIDTH],
-  });
   return (
     <View accessible role="progressbar" aria-label={t('state.loading')} style={styles.track}>
-      <Animated.View style={[styles.runner, { transform: [{ translateX }] }]} />
+      <Runner style={styles.runner} />
     </View>
   );
 }

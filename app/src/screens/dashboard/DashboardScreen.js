@@ -13,6 +13,8 @@ import Tiles from './Tiles';
 import TripChart from './TripChart';
 import { useComparison } from './useComparison';
 
+const FIRST_OF_TRANSACTIONS = [['list', { name: 'trips' }]];
+
 export default function DashboardScreen() {
   const { company } = useCompany();
   const period = usePeriod();
@@ -22,17 +24,13 @@ export default function DashboardScreen() {
   const dashboard = query.body;
 
   return (
-    <DataScreen query={query} afterTime={booksSavedText(sources)}>
-      <PeriodPicker period={period} caption={comparison.caption} />
+    <DataScreen query={query} leadsTo={FIRST_OF_TRANSACTIONS} afterTime={booksSavedText(sources)}>
+      <PeriodPicker period={period} caption={comparison.caption} remarks={comparison.remarks} />
       {dashboard?.has_records === false && <NoRecordsCard />}
       {dashboard && <LatestRecordCard latestDate={dashboard.latest_date} period={period} />}
       <Tiles query={query} comparison={comparison} range={period.range} />
-      {dashboard && (
-        <>
-          <NeedsAttention after={query} thisYear={period.presets.thisYear} />
-          <TripChart months={dashboard.trips_by_month} />
-        </>
-      )}
+      {(dashboard || query.error) && <NeedsAttention after={query} thisYear={period.presets.thisYear} />}
+      {dashboard && <TripChart months={dashboard.trips_by_month} />}
       <OtherScreens hasRecords={dashboard?.has_records} thisYear={period.presets.thisYear} />
     </DataScreen>
   );

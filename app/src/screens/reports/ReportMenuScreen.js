@@ -6,6 +6,7 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import Tappable from '../../components/controls/Tappable';
 import { useOpen } from '../../hooks/useOpen';
 import { periodParamsIn } from '../../hooks/usePeriod';
+import { useReadAhead } from '../../hooks/useReadAhead';
 import { textParams, useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
 import { layout, space } from '../../theme/layout';
@@ -34,6 +35,8 @@ function useLastPeriod(navigation) {
 export default function ReportMenuScreen({ navigation }) {
   const open = useOpen();
   const period = useLastPeriod(navigation);
+  const linkTo = (name) => ['report', { name, ...period }];
+  useReadAhead(() => MENU_REPORTS.map(linkTo));
   return (
     <View style={layout.fill}>
       <ScreenHeader />
@@ -42,7 +45,7 @@ export default function ReportMenuScreen({ navigation }) {
           {MENU_REPORTS.map((name, index) => (
             <Tappable
               key={name}
-              onPress={open(['report', { name, ...period }])}
+              onPress={open(linkTo(name))}
               style={[styles.item, index > 0 && styles.ruled]}
             >
               <Icon name={iconOf(name)} size={20} color={palette.accentText} />

@@ -28,7 +28,7 @@ function listedInvoiceRow(invoice, context) {
 const ROWS = { trips: listedTripRow, bills: billRow, invoices: listedInvoiceRow };
 
 /** The trips, bills or invoices list, under a line of its totals. */
-export default function RecordList({ name, title, switcher }) {
+export default function RecordList({ name, ...screen }) {
   const { company } = useCompany();
   const list = useListing(name);
   const { layout, params, query } = list;
@@ -40,8 +40,6 @@ export default function RecordList({ name, title, switcher }) {
     <ListScreen
       listing={list}
       others={[totalsQuery]}
-      title={title}
-      switcher={switcher}
       hint={t(`search.${name}`)}
       runningTotal={totals && joinWithDots(unlessZero(layout.lead, totals), countText(layout, totals))}
       aboveRows={
@@ -51,6 +49,7 @@ export default function RecordList({ name, title, switcher }) {
       }
       ownFilters={hasStatusChips ? ['status'] : []}
       sections={({ items }) => [{ key: name, rows: items, toRow: ROWS[name] }]}
+      {...screen}
     >
       {hasStatusChips && (
         <Chips

@@ -20,6 +20,10 @@ export default function TransactionsScreen({ navigation }) {
   }
 
   const switcher = <Segments options={optionsOf('list', LISTS)} value={list} onChange={show} />;
-  if (list === 'vouchers') return <VoucherList switcher={switcher} />;
-  return <RecordList key={list} name={list} switcher={switcher} />;
+  const leadsTo = LISTS.filter((name) => name !== list).map((name) => [
+    'list',
+    { name, ...periodParamsIn(params) },
+  ]);
+  if (list === 'vouchers') return <VoucherList switcher={switcher} leadsTo={leadsTo} />;
+  return <RecordList key={list} name={list} switcher={switcher} leadsTo={leadsTo} />;
 }

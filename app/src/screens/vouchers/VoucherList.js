@@ -1,5 +1,6 @@
 import ListScreen from '../../components/lists/ListScreen';
 import { useListing } from '../../hooks/useListing';
+import { periodParamsIn } from '../../hooks/usePeriod';
 import { useRouteParams } from '../../hooks/useRouteParams';
 import { t } from '../../i18n/translate';
 import { voucherRow } from '../records/rows';
@@ -7,7 +8,7 @@ import DieselRecoveryReport from '../reports/owners/DieselRecoveryReport';
 import UnpaidTripsReport from '../reports/owners/UnpaidTripsReport';
 import { summaryRow, voucherCard } from './layouts';
 import { isWholePayee, payeeLink } from './links';
-import VoucherViews, { viewOf } from './VoucherViews';
+import VoucherViews, { otherViewsOf, viewOf } from './VoucherViews';
 
 function Vouchers({ report: list, ...screen }) {
   const [{ label }] = useRouteParams();
@@ -41,12 +42,16 @@ const SCREENS = {
 };
 
 /** Vouchers as a list or a summary, and beside them what is still to settle with truck owners. */
-export default function VoucherList({ switcher, title }) {
+export default function VoucherList({ switcher, title, leadsTo = [] }) {
   const [params] = useRouteParams();
   const { name, Component } = SCREENS[viewOf(params)];
   const listing = useListing(name);
+  const otherViews = otherViewsOf(params).map((view) => [
+    'list',
+    { name: SCREENS[viewOf(view)].name, by: view.by, ...periodParamsIn(params) },
+  ]);
   return (
-    <Component report={listing} title={title} switcher={switcher}>
+    <Component report={listing} title={title} switcher={switcher} leadsTo={[...otherViews, ...leadsTo]}>
       <VoucherViews />
     </Component>
   );

@@ -22,6 +22,10 @@ export function viewOf({ by, view }) {
   return PERIODS.includes(by) ? 'periods' : 'list';
 }
 
+/** The route parameters of the views that are one tap from all payees' vouchers. */
+export const otherViewsOf = (params) =>
+  params.payee ? [] : Object.values(VIEWS).filter((view) => view !== VIEWS[viewOf(params)]);
+
 /** The chips that choose a view. One payee's vouchers have only the list and its periods. */
 export default function VoucherViews() {
   const [params, setParams] = useRouteParams();
