@@ -198,6 +198,10 @@ test('trucks whose numbers differ only in case, spaces or punctuation are twins'
     ['truck', 'MH 12 AB 1234', ['mh12/ab-1234'], 2],
     ['truck', 'mh12/ab-1234', ['MH 12 AB 1234'], 0],
   ]);
+  assert.deepEqual(await findings(company, 'twin_truck', 'trips', 'last_used'), [
+    [2, '2027-01-06'],
+    [0, null],
+  ]);
 });
 
 test('a party marked as paying more than its receipts is found, once the books keep receipts', async () => {

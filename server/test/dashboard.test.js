@@ -10,6 +10,7 @@ test('an empty company has zeros and twelve empty months', async () => {
     ...{ as_of: TODAY, has_records: false, latest_date: null, from: '2027-01-01', to: '2027-01-31' },
     ...{ trip_income: '0.00', fuel_spend: '0.00', voucher_total: '0.00', bill_total: '0.00' },
     ...{ trip_count: 0, fuel_entry_count: 0, trucks_used: 0, drivers: 0 },
+    ...{ first_trip_date: null, up_to_today: null },
   });
   assert.deepEqual(pluck(trips_by_month, 'count'), Array(12).fill(0));
   assert.deepEqual([trips_by_month[0].month, trips_by_month[11].month], ['2026-02', '2027-01']);
@@ -125,4 +126,26 @@ test('a range is inclusive, whole, in order and three years at most', async () =
       assert.match(body.message, message);
     }
   }
+});
+
+test('a range with records dated after today also has its figures without them', async () => {
+  const company = await office.newCompany();
+  await company.addAll('trips', [
+    { date: '2027-01-06', freight: 12500 },
+    { date: '2027-02-01', freight: 1 },
+  ]);
+  assert.equal((await company.get('/dashboard')).up_to_today, null);
+
+  await company.add('vouchers', { date: '2027-01-07', gross: 500, net: 500 });
+  const dashboard = await company.get('/dashboard');
+  assert.deepEqual(pluck([dashboard, dashboard.up_to_today], 'trip_income', 'voucher_total'), [
+    ['12500.00', '500.00'],
+    ['12500.00', '0.00'],
+  ]);
+});
+
+test('first_trip_date passes over a mistyped year', async () => {
+  const company = await office.newCompany();
+  await company.addAll('trips', [{ date: '0026-12-01' }, { date: '2025-11-07' }, { date: '2026-01-01' }]);
+  assert.equal((await company.get('/dashboard')).first_trip_date, '2025-11-07');
 });

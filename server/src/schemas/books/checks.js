@@ -30,6 +30,7 @@ export const findingsResponse = itemsPage({
     bill: nullable(billLink),
     listed_on: listOf(billLink),
     twins: listOf(text),
+    last_used: nullable(date),
     name: text,
     ...fieldProperties([
       'trips_paid',

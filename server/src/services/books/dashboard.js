@@ -1,11 +1,13 @@
 import { sql } from 'kysely';
+import { EARLIEST_LIKELY_DATE } from '../../../../common/books/checks.js';
 import { monthRange } from '../../../../common/ranges.js';
 import { byMonth } from './periods.js';
 import { hasRecords, latestDate, RECORDS } from './records.js';
-import { between, readRequest } from './request.js';
+import { allOf, between, readRequest } from './request.js';
 
 const CHART_MONTHS = 12;
 const TABLES = Object.values(RECORDS).map(({ table }) => table);
+const COUNTED_TABLES = ['trips', 'fuel_entries', 'vouchers', 'bills'];
 
 async function readFigures({ trx, owned, scope }) {
   // One index probe for each truck or driver, in place of sorting every trip to count them.
@@ -23,6 +25,23 @@ async function readFigures({ trx, owned, scope }) {
       (select count(*) as drivers from drivers, ${withATrip(sql`driver_id = drivers.id`)}
         where ${owned}) drivers`.execute(trx);
   return rows[0];
+}
+
+/** The figures without the range's records that are dated after today, or null if it has none such. */
+async function readFiguresUpToToday(request) {
+  const { range, today, scope } = request;
+  if (range.to <= today) return null;
+  const isLater = allOf(between(range.from, range.to), sql`date > ${today}::date`);
+  if (!(await hasRecords(request, COUNTED_TABLES, isLater))) return null;
+  return readFigures({ ...request, scope: allOf(scope, sql`date <= ${today}::date`) });
+}
+
+async function readFirstTripDate({ trx, owned }) {
+  const { rows } = await sql`
+    select min(date) as first from trips where ${owned} and date >= ${EARLIEST_LIKELY_DATE}::date`.execute(
+    trx,
+  );
+  return rows[0].first;
 }
 
 async function readTripsByMonth({ trx, owned, today }) {
@@ -47,8 +66,10 @@ export async function readDashboard(input) {
     as_of: request.today,
     has_records: latest !== null || (await hasRecords(request, TABLES)),
     latest_date: latest,
+    first_trip_date: await readFirstTripDate(request),
     ...request.range,
     ...(await readFigures(request)),
+    up_to_today: await readFiguresUpToToday(request),
     trips_by_month: await readTripsByMonth(request),
   };
 }

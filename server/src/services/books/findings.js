@@ -1,9 +1,7 @@
 import { sql } from 'kysely';
-import { CASH_PAYMENT_LIMIT } from '../../../../common/books/checks.js';
+import { CASH_PAYMENT_LIMIT, EARLIEST_LIKELY_DATE } from '../../../../common/books/checks.js';
 import { CHECKED_TYPES, mismatchedRecords } from './mismatches.js';
 import { RECORDS, tableOf } from './records.js';
-
-const EARLIEST_LIKELY_DATE = '2000-01-01';
 
 const doesNotAddUp = (type) => (request) => sql`
   select ${sql.lit(type)} as type, *
@@ -77,7 +75,10 @@ const twinTruck = ({ owned }) => sql`
     array(select reg_no from trucks
       where ${owned} and compact_text = truck.compact_text and id <> truck.id
       order by reg_no collate "C") as twins,
-    (select count(*) from trips where ${owned} and truck_id = truck.id) as trips
+    (select count(*) from trips where ${owned} and truck_id = truck.id) as trips,
+    coalesce(
+      (select max(date) from trips where ${owned} and truck_id = truck.id),
+      (select max(date) from fuel_entries where ${owned} and truck_id = truck.id)) as last_used
   from (
     select id, reg_no, compact_text, count(*) over (partition by compact_text) as copies
     from trucks where ${owned} and compact_text <> '') truck
