@@ -110,17 +110,19 @@ it('refuses more rows than a PDF holds, and says how many there are', async () =
 });
 
 it('says that the disk is full, and exports again once it is not', async (t) => {
+  // Only a large file goes to disk.
+  const tenant = await tenantWithVouchers(4000);
   const anyFile = await open(import.meta.filename);
   await anyFile.close();
   const noSpace = Object.assign(new Error('no space left on device'), { code: 'ENOSPC', syscall: 'write' });
   const full = t.mock.method(Object.getPrototypeOf(anyFile), 'writeFile', () => Promise.reject(noSpace));
 
   for (const format of ['csv', 'xlsx']) {
-    const { status, body } = await server.get(exportPath(other, format), other.token);
+    const { status, body } = await server.get(exportPath(tenant, format), tenant.token);
     assert.deepEqual([status, body.code], [503, 'unavailable']);
     assert.match(body.message, /disk is full/);
   }
 
   full.mock.restore();
-  assert.equal((await server.get(exportPath(other), other.token)).status, 200);
+  assert.equal((await server.get(exportPath(tenant), tenant.token)).status, 200);
 });
