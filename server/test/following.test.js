@@ -62,7 +62,7 @@ describe('following a folder', () => {
       items.map(({ name, records }) => `${name} ${records}`),
       ['Diesel.csv 0', 'Trip register.csv 5', 'Vouchers.csv 2'],
     );
-    assert.match(items[0].problem, /--set mode=credit/);
+    assert.match(items[0].problem, /start the server again on a terminal.*--set mode=credit/);
     assert.deepEqual(await readdir(folder), names);
   });
 

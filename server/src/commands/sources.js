@@ -1,4 +1,5 @@
 import { formatNumber } from '../../../common/format.js';
+import { isInFolder } from '../import/store/folders.js';
 import { saveSources } from '../import/store/save.js';
 import { requireCompany } from '../services/companies.js';
 import { listSources } from '../services/sources.js';
@@ -32,5 +33,8 @@ export function sourceRemove(settings, idOrName, name) {
     const outcome = await saveSources(db, company.id, { remove: [name] }, terminal);
     print(`Took ${name} out of ${company.name}.`);
     printOutcome(outcome);
+    if (await db.autocommit((trx) => isInFolder(trx, company.id, name))) {
+      print(`Move ${name} out of its folder too, or it will be imported again when it is next saved.`);
+    }
   });
 }

@@ -46,18 +46,29 @@ function printUnder(label, lines) {
   );
 }
 
-function printSheet(source, { name, kind, summary }) {
+const layoutOf = ({ kind, summary }) => JSON.stringify([kind, summary.columns, summary.ignored]);
+
+// Twelve months of the same columns would scroll the sums out of sight.
+function printColumns(source, sheet) {
+  const first = source.sheets.find((other) => other.summary.count > 0 && layoutOf(other) === layoutOf(sheet));
+  if (first !== sheet) return printUnder('Columns', [`as in sheet "${first.name}"`]);
+  const { columns, ignored } = sheet.summary;
+  printUnder(
+    'Columns',
+    columns.map((column) => describeColumn(column, KINDS[sheet.kind].fields[column.field])),
+  );
+  if (ignored.length > 0) printUnder('Ignored', [ignored.map(columnName).join(', ')]);
+}
+
+function printSheet(source, sheet) {
+  const { name, kind, summary } = sheet;
   const { fields } = KINDS[kind];
   print(`${source.name}${name && `, sheet "${name}"`}: ${rowCount(summary.count)} of ${kind}`);
   if (summary.count > 0) {
-    printUnder(
-      'Columns',
-      summary.columns.map((column) => describeColumn(column, fields[column.field])),
-    );
-    if (summary.ignored.length > 0) printUnder('Ignored', [summary.ignored.map(columnName).join(', ')]);
+    printColumns(source, sheet);
     printUnder(
       'Set',
-      summary.set.map(({ field, value }) => `${field} = ${value}`),
+      summary.set.map(({ field, value }) => `${field} = ${value || '(blank)'}`),
     );
     printUnder(
       'Worked out',

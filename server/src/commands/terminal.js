@@ -31,10 +31,8 @@ async function ask(question) {
     value,
     label: printable(hint ? `${label} (${hint})` : label),
   }));
-  const answer = await answerTo(select, {
-    message: printable(question.message),
-    options: [...options, { value: LATER, label: 'Decide later, and leave this file out' }],
-  });
+  if (!question.isOptional) options.push({ value: LATER, label: 'Decide later, and leave this file out' });
+  const answer = await answerTo(select, { message: printable(question.message), options });
   return answer === LATER ? refuseToGuess(question) : answer;
 }
 

@@ -21,6 +21,7 @@
  * @property {string[]} titleWords Words that say this kind in the name of a sheet or file.
  * @property {Record<string, Field>} fields
  * @property {string[][]} required One field of each list needs a column or a set value.
+ * @property {string} [mainAmount] An amount that may be left out, but is more likely under an unknown header.
  * @property {string[]} names The fields that make a row a record even when it has no date.
  */
 
@@ -75,6 +76,7 @@ export const KINDS = {
     title: 'Trips',
     titleWords: list('trip, lr, lorry receipt, bilty, challan, dispatch, despatch, loading, consignment'),
     required: [['date'], ['truck'], ['party']],
+    mainAmount: 'freight',
     names: ['truck', 'party'],
     fields: {
       date: date(
@@ -103,7 +105,8 @@ export const KINDS = {
       rate: rate('Rate, Freight Rate', 'Party Rate, Freight'),
       freight: money(
         'Freight, Fare, Revenue, Freight Amount, Freight Charges',
-        'Amount, Total Freight, Party Freight, Trip Amount, Total Amount, Total',
+        `Amount, Total Freight, Party Freight, Basic Freight, Frt, Bhada, Bhaada, Total Bhada, Trip Amount,
+         Total Amount, Total`,
       ),
       advance: money('Advance, Advance Amount, Advance Paid', 'Trip Advance, Cash Advance'),
       owner: nullable(
@@ -144,17 +147,24 @@ export const KINDS = {
     title: 'Vouchers',
     titleWords: list('voucher, payment'),
     required: [['date'], ['payee'], ['gross', 'net'], ['mode']],
+    mainAmount: 'net',
     names: ['payee'],
     fields: {
       date: date('Date, Voucher Date, Payment Date', 'Paid On'),
-      voucher_no: text('Voucher No, Voucher, PV No, Payment Voucher No', 'Payment No, Voucher/Bill No'),
+      voucher_no: text(
+        'Voucher No, Voucher, PV No, Payment Voucher No',
+        'Payment No, Voucher/Bill No, Vr No, V No',
+      ),
       payee: text(
         'Paid To, Payee Name',
         `Party, Party Name, Name, Particulars, Account, Account Name, Beneficiary, Beneficiary Name, Owner,
          Owner Name, Truck Owner, Transporter, Transporter Name`,
       ),
       payee_pan: nullable(text('PAN, PAN No, PAN Card, PAN Card No, PAN/IT No')),
-      gross: money('Gross Amount', 'Amount, Total Amount, Lorry Hire, Hire, Freight, Debit, Debit Amount'),
+      gross: money(
+        'Gross Amount',
+        'Amount, Total Amount, Lorry Hire, Hire, Freight, Bhada, Total Bhada, Debit, Debit Amount',
+      ),
       tds: money('TDS Amount, TDS Deducted, TDS Deduction, Less TDS'),
       diesel_deduction: money(
         'Diesel Deduction, Diesel, Diesel Amount, Diesel Deducted, Less Diesel, Fuel Deduction',
@@ -172,6 +182,7 @@ export const KINDS = {
     title: 'Bills',
     titleWords: list('bill'),
     required: [['date'], ['bill_no'], ['party'], ['gross', 'net']],
+    mainAmount: 'net',
     names: ['party'],
     fields: {
       date: date('Date, Bill Date'),
@@ -189,6 +200,7 @@ export const KINDS = {
     title: 'Invoices',
     titleWords: list('invoice, sale, sales voucher'),
     required: [['date'], ['invoice_no'], ['party'], ['taxable', 'total']],
+    mainAmount: 'total',
     names: ['party'],
     fields: {
       date: date('Invoice Date', 'Bill Date, Voucher Date'),

@@ -200,6 +200,28 @@ describe('a file is refused when it is', () => {
     await assertRefused(read('Trips.csv', wide), /limit of 15,000,000 cells/);
   });
 
+  test('a row of over 16,384 cells, whatever line breaks its cells hold', async () => {
+    const cells = (cell) => `${lines(header)}${`${cell},`.repeat(16_384)}\n`;
+    for (const cell of ['', '"a\nb"', '5" pipe'])
+      await assertRefused(read('Trips.csv', cells(cell)), /a row of over 16,384 cells/);
+    const rows = `3/12/26,T1,5" pipe,"${'"",'.repeat(20_000)}"`;
+    assert.deepEqual(valuesOf(await read('Trips.csv', lines('Date,Truck,Party,Note', rows)), 'party'), [
+      '5" pipe',
+    ]);
+  });
+
+  test('hyperlinks over a whole sheet, but not over some rows', async () => {
+    const linked = (...ranges) => {
+      const links = ranges.map((range) => `<hyperlink location="Sheet1!A1" ref="${range}"/>`).join('');
+      return withSheetXml((xml) =>
+        xml.replace('</sheetData>', `</sheetData><hyperlinks>${links}</hyperlinks>`),
+      );
+    };
+    for (const ranges of [['A1:XFD1048576'], ['A1:A1048576', 'B1:B1048576']])
+      await assertRefused(read('Trips.xlsx', linked(...ranges)), /hyperlinks on over the limit/);
+    assert.deepEqual(valuesOf(await read('Trips.xlsx', linked('A1:Z500', 'B2')), ...FIELDS), REGISTER);
+  });
+
   test('a zip bomb, whether or not it admits its size', async () => {
     const padded = () => withSheetXml((xml) => xml + ' '.repeat(1_000_000));
     await assertRefused(

@@ -1,7 +1,7 @@
 import path from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import { isDiskFull } from '../../db/outage.js';
-import { ImportError } from '../errors.js';
+import { ImportError, OpenQuestion } from '../errors.js';
 import { readSource } from '../read/index.js';
 import { listFolderFiles, setFileProblem, setFolderProblem } from '../store/folders.js';
 import { saveSources } from '../store/save.js';
@@ -19,6 +19,7 @@ const mayPass = (error) => !(error instanceof ImportError) || error.isTransient;
 
 // The app shows this, and other errors' messages can hold the server's paths.
 function problemText(name, error) {
+  if (error instanceof OpenQuestion) return error.messageInFolder;
   if (error instanceof ImportError) return error.message;
   const cause = isDiskFull(error) ? "the server's disk is full" : 'of a fault on the server';
   return `${name} could not be imported because ${cause}. It will be tried again shortly.`;
@@ -161,7 +162,8 @@ export class Follower {
     this.#signal.throwIfAborted();
     const problem = problemText(name, error);
     await this.#db.write((trx) => setFileProblem(trx, this.#folder, name, problem));
-    if (this.#refusals.get(name)?.problem !== problem) this.#report.refused(name, error);
+    if (this.#refusals.get(name)?.problem !== problem)
+      this.#report.refused(name, error instanceof ImportError ? new ImportError(problem) : error);
     const retryAt = mayPass(error) ? Date.now() + RETRY_FAULT_AFTER_MS : Infinity;
     this.#refusals.set(name, { fingerprint, revision, problem, retryAt });
   }

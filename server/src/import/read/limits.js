@@ -12,6 +12,8 @@ export const MAX_COLUMNS = 16_384;
 export const MAX_HEAP_MEGABYTES = 2048;
 /** About as many as fit in that memory. Empty cells count, up to the last one of each row. */
 export const MAX_CELLS = 15_000_000;
+/** A link takes one line of the file, but SheetJS makes a cell for all that it covers. A whole column fits. */
+export const MAX_LINKED_CELLS = 2_000_000;
 export const MAX_MINUTES = 10;
 
 /** How many cells or rows a message or summary lists. */
@@ -35,6 +37,12 @@ export const tooManyCells = (name) =>
   new ImportError(
     `${name} is over the limit of ${MAX_CELLS.toLocaleString('en-US')} cells. ` +
       'Delete any empty columns after the last one in use, or split it into smaller files.',
+  );
+
+export const tooManyLinkedCells = (name) =>
+  new ImportError(
+    `${name} has hyperlinks on over the limit of ${MAX_LINKED_CELLS.toLocaleString('en-US')} cells. ` +
+      'In Excel, select the whole sheet, choose Remove Hyperlinks, and save.',
   );
 
 export const takesTooLong = (name) =>

@@ -1,3 +1,5 @@
+import { withoutMonth } from './cells/dates.js';
+
 /**
  * What a company has said about sheets with one set of headers.
  *
@@ -57,6 +59,21 @@ export class Memory {
       ofKind.find((sheet) => sheet.name === name) ??
       ofKind.find((sheet) => !this.#sheetNames.includes(sheet.name))
     );
+  }
+
+  /** The values that were given in answer for this sheet, or else for another month of the same register. */
+  answeredValuesFor(name, kind, signature) {
+    const earlier = this.predecessorOf(name, kind);
+    if (earlier) {
+      // A value that was taken from the sheet's name follows that name.
+      const follow = ([field, value]) => [field, value && value === earlier.name ? name : value];
+      return Object.fromEntries(Object.entries(earlier.values).map(follow));
+    }
+    const register = withoutMonth(name);
+    const isOtherMonth = (sheet) =>
+      sheet.kind === kind && sheet.signature === signature && withoutMonth(sheet.name) === register;
+    if (register === null) return {};
+    return { ...[...this.#before.sheets, ...this.#sheets].findLast(isOtherMonth)?.values };
   }
 
   /** The ids of the columns that were given a field under these headers. */

@@ -18,6 +18,7 @@ async function tell(type, content) {
 
 async function ask(question) {
   const answer = await tell('question', question);
+  if (answer === null && question.isOptional) return null;
   if (question.choices.some(({ value }) => value === answer)) return answer;
   throw new ImportError(`${question.message} "${answer}" is not one of the choices.`);
 }

@@ -3,7 +3,7 @@ import { isBlank } from './cells/cells.js';
 import { readValue } from './cells/values.js';
 import { chooseColumns } from './layout/columns.js';
 import { chooseDateOrder } from './layout/dateOrder.js';
-import { settleLostColumns, settlePaid, settleRequiredFields } from './layout/gaps.js';
+import { offerMainAmount, settleLostColumns, settlePaid, settleRequiredFields } from './layout/gaps.js';
 import { chooseUnits } from './layout/units.js';
 import { suitsKind } from './options.js';
 import { findRecords } from './rows/body.js';
@@ -75,7 +75,7 @@ export async function readSheet(sheet, memory) {
     mapped: layout.maps[kind],
     columnsBefore: options.replace ? [] : (earlier?.columns ?? []),
     givenValues: memory.valuesFor(kind),
-    answeredValues: { ...earlier?.values },
+    answeredValues: memory.answeredValuesFor(grid.name, kind, header.signature),
     columns: new Map(),
     tally: new Tally(),
   });
@@ -84,6 +84,7 @@ export async function readSheet(sheet, memory) {
   await chooseColumns(sheet);
   await settleLostColumns(sheet);
   await settleRequiredFields(sheet);
+  await offerMainAmount(sheet);
 
   const records = findRecords(sheet);
   checkShape(sheet, records);

@@ -60,6 +60,17 @@ export function listFolderFiles(trx, folder) {
     .execute();
 }
 
+/** Whether a followed folder of the company had a file of this name when it was last looked at. */
+export async function isInFolder(trx, companyId, name) {
+  const file = await trx
+    .selectFrom('sources.folder_files')
+    .select('name')
+    .where('folder', 'in', foldersOf(trx, companyId))
+    .where('name', '=', name)
+    .executeTakeFirst();
+  return Boolean(file);
+}
+
 async function saveFileState(trx, folder, name, state) {
   await trx
     .insertInto('sources.folder_files')

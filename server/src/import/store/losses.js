@@ -24,6 +24,8 @@ function questionAbout(name, lost, count) {
       'No other file holds them, so they would leave the books.',
     choices: [{ value: 'replace', label: 'Remove those records' }],
     option: '--replace to remove them, or, if this is a new period, with --name or under a new file name',
+    inFolder:
+      'put the old file back and give a new period its own name, or to remove them start the server again on a terminal',
   };
 }
 

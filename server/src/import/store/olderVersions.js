@@ -48,6 +48,7 @@ function questionAbout({ older, newer, first, last, shared, lacking }, positions
       { value: 'keep', label: 'Keep those rows', hint: 'they are records of their own' },
     ],
     option: '--replace to drop those rows or --keep to keep them, or take one file out with source remove',
+    inFolder: `move ${older.source.name} out of the folder if it is an old copy`,
   };
 }
 

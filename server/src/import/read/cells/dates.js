@@ -34,6 +34,12 @@ function monthNamed(word) {
   return word.length < 3 ? 0 : MONTHS.findIndex((month) => month.startsWith(word)) + 1;
 }
 
+/** What a name such as "Diesel Nov-26" says besides its month and year, or null if it names no month. */
+export function withoutMonth(name) {
+  const words = foldedText(name).match(/[\p{L}\p{M}]+/gu) ?? [];
+  return words.some(monthNamed) ? words.filter((word) => !monthNamed(word)).join(' ') : null;
+}
+
 function fullYear(digits) {
   const year = Number(digits);
   if (digits.length === 4) return year;

@@ -9,6 +9,7 @@ const BANK =
   /\b(?:bank|neft|rtgs|imps|upi|cheque|check|chq|dd|draft|ecs|nach|online|net ?banking|transfer|card|g ?pay|google pay|phone ?pe|paytm)\b/;
 const CREDIT = /\b(?:credit|cr|udhaa?r|on account)\b/;
 const CANCELLED = /(?<!\b(?:not|non|un) )\b(?:cancel|cancell?ed|void|voided)\b/;
+const LUMP_SUM = /^\s*(?:fix|fixed|ftl|lump ?sum|l\.?s\.?)\s*$/i;
 const NON_BILLED = /^(?:non|not|un) ?billed$/;
 
 function wordsOf(cell) {
@@ -34,6 +35,7 @@ function readStatus(cell) {
 }
 
 function readNumber(cell, field, { unit, usualSide }) {
+  if (field.measure === 'rate' && LUMP_SUM.test(cell)) return null;
   let number = parseNumber(cell, field.measure);
   if (!isNumber(number)) return number;
 

@@ -1,13 +1,16 @@
 import { crc32 } from 'node:zlib';
+import { utils } from '@e965/xlsx';
 import yauzl from 'yauzl';
 import { ImportError } from '../../errors.js';
 import {
   damaged,
   MAX_CELLS,
+  MAX_LINKED_CELLS,
   MAX_ROWS,
   MAX_UNPACKED_BYTES,
   passwordProtected,
   tooManyCells,
+  tooManyLinkedCells,
   tooManyRows,
   unpacksTooLarge,
 } from '../limits.js';
@@ -16,11 +19,18 @@ const ROW_END = /<\/(?:\w{1,8}:)?row>/g;
 const CELL_START = /<(?:\w{1,8}:)?c[ />]/g;
 // Each is some cell's text, so a workbook needs no more of them than it has cells.
 const SHARED_TEXT_START = /<(?:\w{1,8}:)?si[ />]/g;
-const LONGEST_TAG = 16;
+const LINKED_RANGE = /<(?:\w{1,8}:)?hyperlink\s(?:[^<>]*?\s)?ref=["'][^"'<>]*["']/g;
+// Excel allows about 2,000 characters in a link's address.
+const LONGEST_TAG = 4096;
+
+function cellsLinkedBy(tag) {
+  const { s: start, e: end } = utils.decode_range(tag.split(/["']/).at(-2));
+  return Math.abs((end.r - start.r + 1) * (end.c - start.c + 1)) || 1;
+}
 
 /** Gives a function that takes a text piece by piece, and says how many of a tag it has had so far. */
-function tagCounter(tag) {
-  const countIn = (text) => text.match(tag)?.length ?? 0;
+function tagCounter(tag, countsAs = () => 1) {
+  const countIn = (text) => (text.match(tag) ?? []).reduce((sum, found) => sum + countsAs(found), 0);
   let count = 0;
   let tail = '';
   return (piece) => {
@@ -31,7 +41,7 @@ function tagCounter(tag) {
   };
 }
 
-async function checkEntry(zip, entry, { name, countCells }) {
+async function checkEntry(zip, entry, { name, countCells, countLinked }) {
   const countRows = tagCounter(ROW_END);
   const countTexts = tagCounter(SHARED_TEXT_START);
   let checksum = 0;
@@ -41,6 +51,7 @@ async function checkEntry(zip, entry, { name, countCells }) {
     const text = chunk.toString('latin1');
     if (countRows(text) > MAX_ROWS + 1) throw tooManyRows(name);
     if (countCells(text) > MAX_CELLS || countTexts(text) > MAX_CELLS) throw tooManyCells(name);
+    if (countLinked(text) > MAX_LINKED_CELLS) throw tooManyLinkedCells(name);
   }
   if (checksum !== entry.crc32) throw damaged(name);
 }
@@ -54,7 +65,8 @@ async function checkEntries(bytes, name) {
   const unpacked = entries.reduce((sum, entry) => sum + entry.uncompressedSize, 0);
   if (unpacked > MAX_UNPACKED_BYTES) throw unpacksTooLarge(name);
   const countCells = tagCounter(CELL_START);
-  for (const entry of entries) await checkEntry(zip, entry, { name, countCells });
+  const countLinked = tagCounter(LINKED_RANGE, cellsLinkedBy);
+  for (const entry of entries) await checkEntry(zip, entry, { name, countCells, countLinked });
 }
 
 /**

@@ -28,11 +28,32 @@ function chooseSeparator(text) {
   return trials.sort((a, b) => b.known - a.known || b.words - a.words)[0].delimiter;
 }
 
+function endOfQuotedCell(text, start) {
+  let end = text.indexOf('"', start + 1);
+  while (end >= 0 && text[end + 1] === '"') end = text.indexOf('"', end + 2);
+  return end < 0 ? text.length : end;
+}
+
+// Papa Parse holds a whole row before it hands any of it over, which for one endless row takes gigabytes.
+function checkRowWidths(text, separator, name) {
+  let cells = 1;
+  for (let at = 0; at < text.length; at++) {
+    if (text[at] === '\n') cells = 1;
+    if (text[at] === separator) cells += 1;
+    if (cells > MAX_COLUMNS) throw tooManyColumns(name);
+    // Within a cell, as in 5" pipe, a quotation mark is only text.
+    if (text[at] === '"' && (at === 0 || text[at - 1] === separator || text[at - 1] === '\n')) {
+      at = endOfQuotedCell(text, at);
+    }
+  }
+}
+
 /** @returns {import('../cells/cells.js').Grid} */
 export function csvGrid(savedText, name) {
   // Files that were added to by several programs mix their line endings. Excel shows no "sep=" line.
   const text = savedText.replace(/\r+\n?/g, '\n').replace(/^sep=.\n/i, '');
   const separator = chooseSeparator(text);
+  checkRowWidths(text, separator, name);
   const rows = [];
   let count = 0;
   let filled = 0;
@@ -51,7 +72,6 @@ export function csvGrid(savedText, name) {
           `${name} has a quotation mark out of place in row ${count}, or is cut short there. Mend it, or save it again.`,
         );
       }
-      if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
       if (cells.every((cell) => cell === '')) return;
       filled += 1;
       if (filled > MAX_ROWS + 1) throw tooManyRows(name);

@@ -23,7 +23,7 @@ export function freeColumns({ header, columns }) {
   return header.columns.filter((column) => !taken.has(column));
 }
 
-const undecidedColumns = (sheet) => freeColumns(sheet).filter(({ id }) => !sheet.mapped[id]);
+export const undecidedColumns = (sheet) => freeColumns(sheet).filter(({ id }) => !sheet.mapped[id]);
 
 async function askWhichColumn(sheet, field, rivals) {
   const letter = await sheet.ask({

@@ -1,8 +1,14 @@
 import { ImportError } from '../../errors.js';
 import { KINDS } from '../../kinds.js';
-import { FROM_RECEIPTS } from '../options.js';
+import { withoutMonth } from '../cells/dates.js';
+import { hasAmount } from '../cells/numbers.js';
+import { FROM_RECEIPTS, IGNORED } from '../options.js';
 import { anyOf, columnChoice, firstCells } from '../wording.js';
-import { assignColumn, freeColumns } from './columns.js';
+import { assignColumn, freeColumns, undecidedColumns } from './columns.js';
+
+// Columns of numbers that are plainly not rupees.
+const NOT_AN_AMOUNT =
+  /%|#|\b(?:no|number|sr|sl|sno|srno|id|code|kms?|days|mobile|phone|ltrs?|litres|bags)\b/i;
 
 // Each way to fill a gap is a question's choice, with `take` to carry it out.
 async function askHowToFill(sheet, { cause, query, ways, options }) {
@@ -13,17 +19,23 @@ async function askHowToFill(sheet, { cause, query, ways, options }) {
   ways.find(({ value }) => value === answer).take();
 }
 
+// A column of modes may be written in words that the office has yet to correct, so only figures are left out.
+function mayBeOffered(sheet, column, field) {
+  const cells = firstCells(sheet, column);
+  if (cells.length === 0) return Boolean(column.header);
+  return field !== 'mode' || !cells.every(hasAmount);
+}
+
 function waysByColumn(sheet, fields) {
-  const columns = freeColumns(sheet).filter(
-    (column) => column.header || firstCells(sheet, column).length > 0,
-  );
   return fields.flatMap((field) =>
-    columns.map((column) => {
-      const way = { ...columnChoice(sheet, column), take: () => assignColumn(sheet, column, field) };
-      return fields.length === 1
-        ? way
-        : { ...way, value: `${way.value}=${field}`, label: `${way.label} is ${field}` };
-    }),
+    freeColumns(sheet)
+      .filter((column) => mayBeOffered(sheet, column, field))
+      .map((column) => {
+        const way = { ...columnChoice(sheet, column), take: () => assignColumn(sheet, column, field) };
+        return fields.length === 1
+          ? way
+          : { ...way, value: `${way.value}=${field}`, label: `${way.label} is ${field}` };
+      }),
   );
 }
 
@@ -52,6 +64,13 @@ export async function settleLostColumns(sheet) {
   }
 }
 
+// Offices keep a sheet for each truck or party. Left blank, like rows of two such sheets would count once.
+function waysBySheetName(sheet, field) {
+  const { name } = sheet.grid;
+  if (sheet.alone || !['truck', 'party', 'payee'].includes(field) || withoutMonth(name) !== null) return [];
+  return [{ ...wayByValue(sheet, field, name, `Every row's ${field} is "${name}"`), value: 'sheet-name' }];
+}
+
 export async function settleRequiredFields(sheet) {
   const { required, fields } = KINDS[sheet.kind];
   for (const group of required) {
@@ -62,6 +81,7 @@ export async function settleRequiredFields(sheet) {
     const modes = fields[field].values ?? [];
     const ways = [
       ...modes.map((mode) => wayByValue(sheet, field, mode, `Every row is ${mode}`)),
+      ...waysBySheetName(sheet, field),
       ...waysByColumn(sheet, group),
     ];
     if (fields[field].type === 'text') {
@@ -79,6 +99,29 @@ export async function settleRequiredFields(sheet) {
       ],
     });
   }
+}
+
+/** Offers the ignored columns of amounts for the kind's main one, which would otherwise be worked out or zero. */
+export async function offerMainAmount(sheet) {
+  const field = KINDS[sheet.kind].mainAmount;
+  const wasJustAsked = sheet.columnsBefore.some((column) => column.field === field);
+  if (!field || sheet.columns.has(field) || field in sheet.givenValues || wasJustAsked) return;
+  const columns = undecidedColumns(sheet).filter(
+    (column) => !NOT_AN_AMOUNT.test(column.header) && firstCells(sheet, column).some(hasAmount),
+  );
+  if (columns.length === 0) return;
+
+  const answer = await sheet.ask({
+    message: `${sheet.place} has no column headed ${field}. Does one of these hold it?`,
+    choices: [
+      { value: IGNORED, label: 'No: work it out from the other columns, or leave it zero' },
+      ...columns.map((column) => columnChoice(sheet, column)),
+    ],
+    isOptional: true,
+  });
+  const chosen = columns.find(({ letter }) => letter === answer);
+  if (chosen) assignColumn(sheet, chosen, field);
+  if (answer === IGNORED) columns.forEach((column) => assignColumn(sheet, column, IGNORED));
 }
 
 /** Taking an invoice for unpaid when the sheet does not say so would have a settled one chased. */

@@ -2,7 +2,8 @@ import { KINDS } from '../../kinds.js';
 import { faultOf, foldedText, isBlank, isEmpty } from '../cells/cells.js';
 import { looksLikeDate } from '../cells/dates.js';
 import { isNumber, parseNumber } from '../cells/numbers.js';
-import { isSignOff, saysBalance, saysSubtotal, saysTotal } from './labels.js';
+import { isSignOff, saysBalance, saysIdleDay, saysSubtotal, saysTotal } from './labels.js';
+import { otherTypeTest } from './voucherTypes.js';
 
 export const PASSED_OVER = {
   title: 'above the header',
@@ -11,6 +12,8 @@ export const PASSED_OVER = {
   total: 'a total or balance',
   nameless: 'neither a date nor a name',
   dateOnly: 'nothing but a date',
+  idle: 'a day without work',
+  otherType: 'another type of voucher',
   cancelled: 'cancelled',
 };
 
@@ -21,6 +24,7 @@ const PART_OF_A_DATE = /^\d+[/.-]\d/;
 const isWritten = (cell) => !isBlank(cell) && cell !== 0 && cell !== '0' && !faultOf(cell);
 
 function isFigure(cell) {
+  if (typeof cell === 'number') return cell !== 0;
   const number = parseNumber(cell, 'money');
   return isNumber(number) ? !number.eq(0) : isWritten(cell);
 }
@@ -60,6 +64,8 @@ function rowJudge({ grid, header, columns, kind }) {
 
   const countTexts = (cells) => textIndexes.filter((index) => isWritten(cells[index])).length;
   const hasFigures = (cells) => figureIndexes.some((index) => isFigure(cells[index]));
+  const isIdleDay = (cells) =>
+    !hasFigures(cells) && countTexts(cells) === 1 && textIndexes.some((index) => saysIdleDay(cells[index]));
 
   function judgeUndated(cells, rowIndex, named) {
     const texts = countTexts(cells);
@@ -81,6 +87,7 @@ function rowJudge({ grid, header, columns, kind }) {
       return PASSED_OVER.total;
     const dated = cells[dateIndex] !== undefined && looksLikeDate(cells[dateIndex]);
     const named = nameIndexes.some((index) => isWritten(cells[index]));
+    if (dated && isIdleDay(cells)) return PASSED_OVER.idle;
     if (dated && named) return null;
 
     if (headings.has(textOf(cells)) && all.some((index) => isWritten(cells[index])))
@@ -110,6 +117,7 @@ export function findRecords(sheet) {
   const empty = Array.from(grid.rows, (cells) => !cells || cells.every(isEmpty));
   spreadMerges(sheet);
   const whyPassedOver = rowJudge(sheet);
+  const isOtherType = otherTypeTest(sheet);
   const indexes = [...sheet.columns.values()].map(({ index }) => index);
 
   const records = [];
@@ -120,7 +128,7 @@ export function findRecords(sheet) {
     let reason = index < header.first ? PASSED_OVER.title : PASSED_OVER.empty;
     if (index > header.last && !empty[index]) {
       if (records.length > 0) repeatDittos(cells, grid.rows[records.at(-1)], indexes);
-      reason = whyPassedOver(cells, index);
+      reason = isOtherType(cells) ? PASSED_OVER.otherType : whyPassedOver(cells, index);
     }
     if (reason) tally.passOver(reason, index + 1);
     else records.push(index);

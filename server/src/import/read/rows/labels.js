@@ -23,6 +23,8 @@ const BALANCE =
 const SIGN_OFF =
   /^(?:page \d|continued|contd|(?:printed|generated|exported|prepared|checked|approved) |authori[sz]ed sign|signature|for |notes? |e o e|end of )/;
 
+const IDLE_DAY = /^(?:sunday|holiday|closed|office closed|off|weekly off|no (?:trips?|loading|work|entry))$/;
+
 function wordsOf(cell) {
   if (typeof cell !== 'string') return '';
   return foldedText(cell)
@@ -42,3 +44,6 @@ export const saysBalance = remembering((cell) => BALANCE.test(wordsOf(cell)));
 
 /** "Page 1 of 3", "Prepared by", "For Sahyadri Roadlines". */
 export const isSignOff = (cell) => SIGN_OFF.test(wordsOf(cell));
+
+/** "Sunday", "Holiday", "No loading". */
+export const saysIdleDay = (cell) => IDLE_DAY.test(wordsOf(cell));

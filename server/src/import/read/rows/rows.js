@@ -2,12 +2,15 @@ import { KINDS } from '../../kinds.js';
 import { briefText, isEmpty, remembering, Unreadable } from '../cells/cells.js';
 import { hasAmount, sideOf, toDecimal } from '../cells/numbers.js';
 import { readValue } from '../cells/values.js';
+import { freeColumns } from '../layout/columns.js';
 import { FROM_RECEIPTS } from '../options.js';
 import { PASSED_OVER } from './body.js';
-import { applyFormulas } from './formulas.js';
+import { ADJUSTMENTS, applyFormulas } from './formulas.js';
 
 // Tally writes this in place of the party's name.
 const CANCELLED_NAME = /^\(?cancell?ed\)?$/i;
+const OTHER_DEDUCTION =
+  /\b(?:adv|advances?|short|shortage|comm|commission|hamali|mamul|munshiyana|toll|fastag|penalty|damage|claim|charges|others?|misc|round|less|deductions?)\b/i;
 const NEVER_BLANK = ['date', 'mode'];
 
 // A column that is all Dr or all Cr only shows its side of the ledger. Anything else leaves a sign to guess.
@@ -87,12 +90,24 @@ function valueWhenMissing(sheet, name, field) {
   return field.type === 'number' ? zero : '';
 }
 
+// The books have no place for a voucher's advance or shortage, which must not pass for its TDS or diesel.
+function zeroBlankDeductions(sheet, rows) {
+  const others = freeColumns(sheet).filter(
+    ({ header }) => OTHER_DEDUCTION.test(header) && !/tds|diesel|hsd|fuel/i.test(header),
+  );
+  for (const row of rows) {
+    if (!others.some(({ index }) => hasAmount(sheet.grid.rows[row.row - 1][index]))) continue;
+    for (const name of ADJUSTMENTS.vouchers) row[name] ??= '0.00';
+  }
+}
+
 /** Fills what is missing in each row, from the formulas or else with zero or blank. */
 export function completeRows(sheet, rows) {
   const { grid, kind, problems, tally } = sheet;
   const { fields } = KINDS[kind];
   const fillers = Object.entries(fields).map(([name, field]) => [name, valueWhenMissing(sheet, name, field)]);
   const setBalance = setValueOf(sheet, 'balance');
+  if (kind === 'vouchers') zeroBlankDeductions(sheet, rows);
 
   for (const row of rows) {
     if (kind === 'invoices') {
