@@ -200,14 +200,17 @@ describe('a file is refused when it is', () => {
     await assertRefused(read('Trips.csv', wide), /limit of 15,000,000 cells/);
   });
 
-  test('a row of over 16,384 cells, whatever line breaks its cells hold', async () => {
-    const cells = (cell) => `${lines(header)}${`${cell},`.repeat(16_384)}\n`;
-    for (const cell of ['', '"a\nb"', '5" pipe'])
-      await assertRefused(read('Trips.csv', cells(cell)), /a row of over 16,384 cells/);
-    const rows = `3/12/26,T1,5" pipe,"${'"",'.repeat(20_000)}"`;
-    assert.deepEqual(valuesOf(await read('Trips.csv', lines('Date,Truck,Party,Note', rows)), 'party'), [
-      '5" pipe',
-    ]);
+  test('an endless row, whatever line breaks and quotation marks its cells hold', async () => {
+    for (const cell of ['', '"a\nb"', '"a""\nb"', '5" pipe']) {
+      const row = `${cell},`.repeat(1_000_001);
+      await assertRefused(read('Trips.csv', lines(header, row)), /a row of over 1,000,000 characters/);
+    }
+    await assertRefused(read('Trips.csv', ','.repeat(2_000_000)), /a row of over 1,000,000 characters/);
+    await assertRefused(read('Trips.csv', lines(header, ','.repeat(16_384))), /a row of over 16,384 cells/);
+
+    const longRow = `3/12/26,T1,5" pipe,"${'x,'.repeat(10_000)}"`;
+    const source = await read('Trips.csv', lines('Date,Truck,Party,Note', ...Array(60).fill(longRow)));
+    assert.deepEqual(valuesOf(source, 'party'), Array(60).fill('5" pipe'));
   });
 
   test('hyperlinks over a whole sheet, but not over some rows', async () => {
@@ -266,6 +269,11 @@ describe('readSource', () => {
       'credit',
       'credit',
     ]);
+  });
+
+  test('goes on without the answer to an optional question', async () => {
+    const source = await readAsFile('Trips.csv', lines('Date,Truck,Party,Kiraya', '3/12/26,T1,Konkan,900'));
+    assert.deepEqual(source.sheets[0].summary.ignored, [{ header: 'Kiraya', letter: 'D' }]);
   });
 
   const longFile = lines('Date,Truck,Party') + '3/12/26,T1,Konkan\n'.repeat(4500);

@@ -9,6 +9,8 @@ export const MAX_ROWS = 500_000;
 /** The most rows and columns that Excel has. */
 export const LAST_ROW = 1_048_576;
 export const MAX_COLUMNS = 16_384;
+/** In a CSV. */
+export const MAX_ROW_CHARACTERS = 1_000_000;
 export const MAX_HEAP_MEGABYTES = 2048;
 /** About as many as fit in that memory. Empty cells count, up to the last one of each row. */
 export const MAX_CELLS = 15_000_000;
@@ -54,6 +56,11 @@ export const needsTooMuchMemory = (name) =>
 export const tooManyColumns = (name) =>
   new ImportError(
     `${name} has a row of over ${MAX_COLUMNS.toLocaleString('en-US')} cells, which no spreadsheet holds.`,
+  );
+
+export const rowTooLong = (name) =>
+  new ImportError(
+    `${name} has a row of over ${MAX_ROW_CHARACTERS.toLocaleString('en-US')} characters. Export or save it again.`,
   );
 
 export const damaged = (name) =>

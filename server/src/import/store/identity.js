@@ -14,6 +14,7 @@ const KNOWN_BY = {
 
 // How a column with the format of an amount saves 1007 in a CSV: "1,007" or "1007.00".
 const FORMATTED_AS_AMOUNT = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.0+)?$/;
+const PLAIN_NUMBER = /^(?:[1-9]\d*)?$/;
 
 /**
  * One spelling for "PV-012", "pv 12" and "PV12", since a spreadsheet drops leading zeros when it saves
@@ -21,6 +22,7 @@ const FORMATTED_AS_AMOUNT = /^(\d+|\d{1,3}(?:,\d{2,3})*,\d{3})(?:\.0+)?$/;
  * formulas also write as 0.
  */
 export function numberKey(number) {
+  if (PLAIN_NUMBER.test(number)) return number;
   const text = foldText(number).replace(FORMATTED_AS_AMOUNT, (_, whole) => whole.replaceAll(',', ''));
   const parts = text.match(/[\p{L}\p{M}]+|[1-9]\d*|0(?!\d)/gu) ?? [];
   const key = parts.join(' ');

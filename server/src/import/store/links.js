@@ -1,5 +1,6 @@
 import { foldText } from '../../../../common/text.js';
 import { sumOf } from '../amounts.js';
+import { remembering } from '../read/cells/cells.js';
 import { daysBetween } from './days.js';
 import { isCounted } from './entries.js';
 import { numberKey } from './identity.js';
@@ -10,9 +11,10 @@ const MAX_DAYS_BEFORE_TRIP = 90;
 
 /** Entries by their number, for the functions below. With `perParty`, a number is found only for its party. */
 export function indexByNumber(entries, field, { perParty = false } = {}) {
-  const keyOf = (row) =>
-    perParty ? `${numberKey(row[field])}\n${foldText(row.party)}` : numberKey(row[field]);
-  const numbered = entries.filter((entry) => numberKey(entry.row[field]) !== '');
+  const numberOf = remembering(numberKey);
+  const partyOf = remembering(foldText);
+  const keyOf = (row) => (perParty ? `${numberOf(row[field])}\n${partyOf(row.party)}` : numberOf(row[field]));
+  const numbered = entries.filter((entry) => numberOf(entry.row[field]) !== '');
   const groups = groupBy(numbered, (entry) => keyOf(entry.row));
   return { field, keyOf, groups: [...groups.values()], namedBy: (row) => groups.get(keyOf(row)) ?? [] };
 }

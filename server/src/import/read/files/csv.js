@@ -5,7 +5,9 @@ import {
   LAST_ROW,
   MAX_CELLS,
   MAX_COLUMNS,
+  MAX_ROW_CHARACTERS,
   MAX_ROWS,
+  rowTooLong,
   tooManyCells,
   tooManyColumns,
   tooManyRows,
@@ -35,12 +37,11 @@ function endOfQuotedCell(text, start) {
 }
 
 // Papa Parse holds a whole row before it hands any of it over, which for one endless row takes gigabytes.
-function checkRowWidths(text, separator, name) {
-  let cells = 1;
+function checkRowLengths(text, separator, name) {
+  let rowStart = 0;
   for (let at = 0; at < text.length; at++) {
-    if (text[at] === '\n') cells = 1;
-    if (text[at] === separator) cells += 1;
-    if (cells > MAX_COLUMNS) throw tooManyColumns(name);
+    if (at - rowStart > MAX_ROW_CHARACTERS) throw rowTooLong(name);
+    if (text[at] === '\n') rowStart = at + 1;
     // Within a cell, as in 5" pipe, a quotation mark is only text.
     if (text[at] === '"' && (at === 0 || text[at - 1] === separator || text[at - 1] === '\n')) {
       at = endOfQuotedCell(text, at);
@@ -53,7 +54,7 @@ export function csvGrid(savedText, name) {
   // Files that were added to by several programs mix their line endings. Excel shows no "sep=" line.
   const text = savedText.replace(/\r+\n?/g, '\n').replace(/^sep=.\n/i, '');
   const separator = chooseSeparator(text);
-  checkRowWidths(text, separator, name);
+  checkRowLengths(text, separator, name);
   const rows = [];
   let count = 0;
   let filled = 0;
@@ -72,6 +73,7 @@ export function csvGrid(savedText, name) {
           `${name} has a quotation mark out of place in row ${count}, or is cut short there. Mend it, or save it again.`,
         );
       }
+      if (cells.length > MAX_COLUMNS) throw tooManyColumns(name);
       if (cells.every((cell) => cell === '')) return;
       filled += 1;
       if (filled > MAX_ROWS + 1) throw tooManyRows(name);
