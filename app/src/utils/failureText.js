@@ -18,3 +18,7 @@ export function failureText(error) {
 /** In a few words, that part of a screen failed, and the time of what it still shows, if anything. */
 export const staleText = (fetchedAt) =>
   fetchedAt ? t('state.notRefreshed', { time: recentMoment(fetchedAt) }) : t('state.notLoaded');
+
+/** Whether `part` of a screen must tell of its own failure, since the banner for the `whole` does not cover it. */
+export const failedApart = (part, whole) =>
+  Boolean(part.error) && !(whole.error && whole.body && part.fetchedAt >= whole.fetchedAt);

@@ -11,6 +11,10 @@ import { checksIn, findingCount } from './counts';
 import FailedCheck from './FailedCheck';
 import PassedChecks from './PassedChecks';
 
+// Money that went out twice gets harder to recover, so it must not lie below a run of slips in arithmetic.
+const isUrgent = ({ key }) => key === 'repeated_voucher';
+const urgentFirst = (one, other) => isUrgent(other) - isUrgent(one);
+
 export default function BooksCheckScreen() {
   const { company } = useCompany();
   const period = usePeriod('thisYear');
@@ -18,7 +22,7 @@ export default function BooksCheckScreen() {
   const { body, outdated } = query;
 
   const checks = body ? checksIn(body) : [];
-  const failed = checks.filter(({ count }) => count > 0);
+  const failed = checks.filter(({ count }) => count > 0).sort(urgentFirst);
   const passed = checks.filter(({ count }) => count === 0).map(({ key }) => key);
   const passedText = t('checks.passedOf', { passed: passed.length, all: checks.length });
 

@@ -19,7 +19,7 @@ export default function FindingsScreen({ route }) {
   const query = useScreenResource(resources.findings(company.id, check, period.range));
   const findings = query.body?.items;
   const { thisYear } = period.presets;
-  const rows = findings?.map((finding) => findingRow(check, finding, thisYear));
+  const rows = findings?.map((finding) => findingRow(check, finding, { company, thisYear }));
   const entries = rows && toEntries([{ key: check, rows }]);
 
   return (

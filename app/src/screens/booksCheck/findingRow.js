@@ -1,7 +1,7 @@
 import { EARLIEST_LIKELY_DATE } from '../../../../common/books/checks';
 import { column, formatField } from '../../../../common/books/columns';
 import { formatDate, formatMoney, formatValue, isNegative, unsigned } from '../../../../common/format';
-import { longestRangeEnding } from '../../../../common/ranges';
+import { longestRangeEnding, presetRanges } from '../../../../common/ranges';
 import { recordHead } from '../../components/records/recordHeads';
 import { plural, t } from '../../i18n/translate';
 import { factsOf, joinWithDots, labelled } from '../../utils/text';
@@ -36,6 +36,8 @@ function recordRow(record) {
   const { type } = record;
   return {
     ...(type in HEADS_WITH_FACTS ? HEADS_WITH_FACTS[type](record) : recordHead(type, record)),
+    // A finding asks to be opened, so it keeps its arrow.
+    isRecord: false,
     details: [joinWithDots(NAMES[type](record), formatDate(record.date))],
   };
 }
@@ -70,11 +72,18 @@ const PROBLEMS = {
   odd_date: ({ date }) => t(date < EARLIEST_LIKELY_DATE ? 'finding.tooEarly' : 'finding.inFuture'),
 };
 
-const twinTruckRow = (truck, thisYear) => ({
-  title: truck.reg_no,
-  details: [t('finding.alsoWritten', { others: truck.twins.join(', ') })],
-  opens: ['list', { name: 'trips', truck: truck.id, ...longestRangeEnding(thisYear) }],
-});
+/** It opens the truck's trips, or else its diesel, up to the year in which it was last used. */
+function twinTruckRow({ id, reg_no: title, twins, trips, last_used: lastUsed }, company) {
+  const row = { title, details: [t('finding.alsoWritten', { others: twins.join(', ') })] };
+  if (!lastUsed) return { ...row, note: t('finding.neverUsed') };
+  const params = {
+    truck: id,
+    ...longestRangeEnding(presetRanges(lastUsed, company.fy_start_month).thisYear),
+  };
+  if (trips === 0)
+    return { ...row, note: t('finding.dieselOnly'), opens: ['report', { name: 'diesel', ...params }] };
+  return { ...row, note: plural('attention.trips', trips), opens: ['list', { name: 'trips', ...params }] };
+}
 
 const partyRow = (party, thisYear) => ({
   title: party.name,
@@ -85,10 +94,10 @@ const partyRow = (party, thisYear) => ({
   opens: ['report', { name: 'account', drill: party.id, label: party.name, ...thisYear }],
 });
 
-/** The row for one finding of a `check`. Trucks and parties have no date, and open up to the end of `thisYear`. */
-export function findingRow(check, finding, thisYear) {
+/** The row for one finding of a `check`. A party has no date, and opens its ledger for `thisYear`. */
+export function findingRow(check, finding, { company, thisYear }) {
   const key = finding.id;
-  if (finding.type === 'truck') return { key, ...twinTruckRow(finding, thisYear) };
+  if (finding.type === 'truck') return { key, ...twinTruckRow(finding, company) };
   if (finding.type === 'party') return { key, ...partyRow(finding, thisYear) };
   return { key, ...recordRow(finding), note: PROBLEMS[check](finding), noteTone: 'amber' };
 }

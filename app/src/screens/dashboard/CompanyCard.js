@@ -16,6 +16,7 @@ import { joinWithDots } from '../../utils/text';
 import { booksSavedText } from './booksSavedText';
 import Change from './Change';
 import { figureText } from './figures';
+import Remarks from './Remarks';
 import { useComparison } from './useComparison';
 
 const COUNTS = ['trip_count', 'trucks_used', 'drivers', 'fuel_entry_count'];
@@ -68,7 +69,7 @@ function Freshness({ company, query }) {
 /** One company's eight figures. `share`, from 0 to 1, is its trip income beside the highest. */
 export default function CompanyCard({ company, query, range, hasOwnDates, share, onPress }) {
   const width = useContentWidth() - 2 * (space.wide + BORDER_WIDTH);
-  const { earlier, failed, caption } = useComparison(company.id, range, query);
+  const { earlier, failed, caption, remarks } = useComparison(company.id, range, query);
   const dashboard = query.body;
   return (
     <View testID="company" style={styles.card}>
@@ -79,9 +80,9 @@ export default function CompanyCard({ company, query, range, hasOwnDates, share,
           </AppText>
           <Icon name="chevron-right" size={16} />
         </View>
-        {(hasOwnDates || failed) && (
-          <AppText variant="small">{joinWithDots(hasOwnDates && rangeText(range), caption)}</AppText>
-        )}
+        <Remarks
+          remarks={[hasOwnDates && rangeText(range), (hasOwnDates || failed) && caption, ...remarks]}
+        />
         <View style={styles.income}>
           <View>
             <AppText variant="small">{t('dashboard.trip_income')}</AppText>
@@ -89,7 +90,7 @@ export default function CompanyCard({ company, query, range, hasOwnDates, share,
           </View>
           <Change field="trip_income" earlier={earlier} dashboard={dashboard} />
         </View>
-        <View style={[styles.bar, { width: `${share * 100}%` }]} />
+        <View testID="income-bar" style={[styles.bar, { width: `${share * 100}%` }]} />
         <Amounts dashboard={dashboard} width={width} />
         <View style={styles.foot}>
           {dashboard && (

@@ -24,7 +24,9 @@ export default function CompareScreen({ navigation }) {
   const rangeOf = (company) =>
     period.preset ? presetRanges(today, company.fy_start_month)[period.preset] : period.range;
   const queries = useResources(companies.map((company) => resources.dashboard(company.id, rangeOf(company))));
-  const highestIncome = Math.max(...queries.map(incomeIn));
+  const hasOwnDates = (company) => rangeOf(company).from !== period.range.from;
+  // Bars would make nine months of one company's year look better than a week of another's.
+  const highestIncome = companies.some(hasOwnDates) ? 0 : Math.max(...queries.map(incomeIn));
 
   function showDashboardOf(company) {
     if (company.id !== activeCompany.id) chooseCompany(company.id);
@@ -46,7 +48,7 @@ export default function CompareScreen({ navigation }) {
           company={company}
           query={queries[index]}
           range={rangeOf(company)}
-          hasOwnDates={rangeOf(company).from !== period.range.from}
+          hasOwnDates={hasOwnDates(company)}
           share={highestIncome > 0 ? incomeIn(queries[index]) / highestIncome : 0}
           onPress={() => showDashboardOf(company)}
         />

@@ -6,7 +6,7 @@ import { useScreenResource } from '../../hooks/useScreenResource';
 import { t } from '../../i18n/translate';
 import { layout } from '../../theme/layout';
 import { palette } from '../../theme/palette';
-import { staleText } from '../../utils/failureText';
+import { failedApart, staleText } from '../../utils/failureText';
 import { BOOKS_CHECK, NOT_BILLED, OVERDUE, TO_PAY } from './attentionRows';
 
 function useAttentionRow({ name, resource, opens, describe }, { after, thisYear }) {
@@ -14,7 +14,7 @@ function useAttentionRow({ name, resource, opens, describe }, { after, thisYear 
   const query = useScreenResource(resource(company.id, thisYear), { after });
   const said = query.body && !query.outdated ? describe(query.body) : null;
   const row = { key: name, title: t(`attention.${name}`), opens, ...said };
-  if (query.error) {
+  if (failedApart(query, after)) {
     const note = staleText(said && query.fetchedAt);
     return { row: { ...row, note, noteTone: 'red' }, loading: query.loading };
   }

@@ -5,15 +5,16 @@ import PeriodStepper from '../../components/controls/PeriodStepper';
 import RangeSheet from '../../components/controls/RangeSheet';
 import Segments from '../../components/controls/Segments';
 import AppText from '../../components/layout/AppText';
-import { layout } from '../../theme/layout';
+import { layout, space } from '../../theme/layout';
 import { rangeText } from '../../utils/dateText';
 import { optionsOf } from '../../utils/text';
+import Remarks from './Remarks';
 
 const PRESETS = ['thisMonth', 'thisYear'];
 const CUSTOM = 'custom';
 
-/** This month, this financial year or any dates, above the period's name and a `caption`. */
-export default function PeriodPicker({ period, caption }) {
+/** This month, this financial year or any dates, above the period's name, a `caption` and any `remarks`. */
+export default function PeriodPicker({ period, caption, remarks = [] }) {
   const [choosing, setChoosing] = useState(false);
   const segment = PRESETS.includes(period.preset) ? period.preset : CUSTOM;
 
@@ -36,9 +37,13 @@ export default function PeriodPicker({ period, caption }) {
           </AppText>
         )}
       </View>
+      <Remarks remarks={remarks} style={styles.remarks} />
       {choosing && <RangeSheet period={period} onClose={() => setChoosing(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ heading: { ...layout.spread, paddingHorizontal: 2 } });
+const styles = StyleSheet.create({
+  heading: { ...layout.spread, paddingHorizontal: 2 },
+  remarks: { marginTop: -space.close, paddingHorizontal: 2 },
+});

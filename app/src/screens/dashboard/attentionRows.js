@@ -51,9 +51,8 @@ export const BOOKS_CHECK = {
     const findings = findingCount(body);
     if (findings === 0) return null;
     return {
+      tags: [{ label: plural('attention.toLookAt', findings), tone: 'amber' }],
       details: [t('range.thisYear')],
-      note: plural('attention.toLookAt', findings),
-      noteTone: 'amber',
     };
   },
 };

@@ -31,14 +31,23 @@ function wordsOfChange(field, percent, earlier, current) {
   return { text: `${brief} ${from}`, brief };
 }
 
-/**
- * A figure's change as `{ direction, text }`: "12% from ₹2,39,650" for an amount, and "2" for a count.
- * A percentage also comes alone, as `brief`.
- */
-export function changeOf(field, earlierDashboard, dashboard) {
-  const earlier = earlierDashboard[field];
-  const current = dashboard[field];
+function changeBetween(field, earlier, current) {
   const { direction, percent } = changeSince(earlier, current);
   if (direction === 'same') return { direction, text: t('change.same') };
   return { direction, ...wordsOfChange(field, percent, earlier, current) };
+}
+
+/**
+ * A figure's change as `{ direction, text }`: "12% from ₹2,39,650" for an amount, and "2" for a count.
+ * A percentage also comes alone, as `brief`. The earlier days end with today's match, so records dated after
+ * today take no part, and a change that is not the whole figure's says so.
+ */
+export function changeOf(field, earlierDashboard, dashboard) {
+  const current = (dashboard.up_to_today ?? dashboard)[field];
+  const change = changeBetween(field, earlierDashboard[field], current);
+  if (current === dashboard[field]) return change;
+  return {
+    direction: change.direction,
+    text: t('change.asOfToday', { change: change.brief ?? change.text }),
+  };
 }
