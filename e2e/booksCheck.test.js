@@ -72,7 +72,10 @@ const FAULTS = {
       await books.trip({ truck: 'MH 12 AB 1234', date: '2025-05-01' });
       await books.trip({ truck: 'mh12-ab-1234', date: '2025-05-02' });
     },
-    rows: [/^MH 12 AB 1234 Also written mh12-ab-1234$/, /^mh12-ab-1234 Also written MH 12 AB 1234$/],
+    rows: [
+      /^MH 12 AB 1234 Also written mh12-ab-1234 1 trip$/,
+      /^mh12-ab-1234 Also written MH 12 AB 1234 1 trip$/,
+    ],
     opens: /^1 trip\b/,
   },
   'Marked paid without a receipt': {
@@ -97,6 +100,40 @@ for (const [title, { plant, rows, opens }] of Object.entries(FAULTS)) {
     await phone.see(opens);
   });
 }
+
+test('each spelling of a truck opens the records that it has, however old', async () => {
+  const books = await stage.books();
+  await books.trip({ truck: 'MH 1 A 1', date: '2022-01-01', freight: 7500 });
+  await books.fuel({ truck: 'MH-1-A-1', date: '2021-06-01' });
+  await stage.server.sql("insert into trucks (company_id, reg_no) values ($1, 'MH1A1')", [books.id]);
+  const phone = await openCheck(books);
+  await phone.seeRows(/^MH 1 A 1 .* 1 trip$/, /^MH-1-A-1 .* Diesel only$/, /^MH1A1 .* Never used$/);
+  await phone.tapRow('1 trip');
+  await phone.seeRows(/₹7,500/);
+  await phone.tap('Back');
+  await phone.tapRow('Diesel only');
+  await phone.seeRows(/Highway Fuels ₹4,600/);
+});
+
+test('payments that may have gone twice come before other findings', async () => {
+  const books = await stage.books();
+  await books.voucher({ net: 14900 });
+  await books.voucher({ net: 14900 });
+  const phone = await openCheck(books);
+  await phone.seeGroups(/^Possibly paid twice 2 /, /^Does not add up 2 /);
+});
+
+test('a heading counts its own rows when the books change after the check', async () => {
+  const books = await stage.books();
+  await books.voucher();
+  const copy = await books.voucher();
+  const phone = await stage.open(books);
+  const release = await phone.hold(/checks\/repeated_voucher/);
+  await Promise.all([phone.page.waitForRequest(/checks\/repeated_voucher/), phone.tapRow('Books check')]);
+  await stage.server.sql('delete from vouchers where id = $1', [copy.id]);
+  release();
+  await phone.seeGroups(/^Possibly paid twice 0 No voucher looks like a copy of another\.$/);
+});
 
 test('a period with nothing wrong says what was checked', async () => {
   const books = await stage.books();
@@ -145,6 +182,16 @@ test('a ledger says why it differs from the party’s outstanding, and only then
   await phone.see('Invoiced after these dates');
   assert.match(
     (await phone.rows())[0],
-    /Closing balance ₹2,500 Invoiced after these dates ₹7,000 Received, but marked on no invoice ₹6,000 Overpayments and credit notes ₹1,500 Outstanding ₹17,000$/,
+    /Closing balance ₹2,500 Invoiced after these dates \+₹7,000 Received, but marked on no invoice \+₹6,000 Credit notes and overpayments \+₹1,500 Outstanding ₹17,000$/,
   );
+});
+
+test('a ledger that could not be held against the outstanding says so', async () => {
+  const books = await stage.books();
+  await books.invoice();
+  const phone = await stage.open(books);
+  await phone.page.route(/reconciliation/, (route) => route.fulfill({ status: 502 }));
+  await phone.openReport('Account');
+  await phone.tapRow('Shree Logistics');
+  await phone.see('Could not compare with the Outstanding Report');
 });

@@ -42,8 +42,18 @@ test('each company has its eight figures, for its own financial year', async () 
   await seeOnCard(
     phone,
     'B Roadways',
-    /1 Jan 2027 – 31 Dec 2027 · Compared with 1 – 6 Jan 2026 Trip income ₹22,000/,
+    /1 Jan 2027 – 31 Dec 2027 Compared with 1 – 6 Jan 2026 Trip income ₹22,000/,
   );
+});
+
+test('incomes are drawn as bars only when they are for the same dates', async () => {
+  const { phone } = await openComparison();
+  const bars = () =>
+    phone.page.getByTestId('income-bar').evaluateAll((all) => all.map((bar) => bar.style.width));
+  assert.deepEqual(await bars(), ['50%', '100%']);
+  await phone.tap('Financial year');
+  await seeOnCard(phone, 'A Roadways', /Trip income ₹21,000/);
+  assert.deepEqual(await bars(), ['0%', '0%']);
 });
 
 test('a company that could not be refreshed says so beside one that was', async () => {

@@ -53,6 +53,29 @@ test('each figure shows its change against the same days of last month', async (
   await eventually(async () => assert.equal(await changeOf(phone, 'trip_count'), 'Up 6'));
 });
 
+test('records dated after today count in a figure, but not in its change', async () => {
+  const books = await twoMonthsOfBooks();
+  await books.trip({ date: '2027-01-20', freight: 50000 });
+  const phone = await stage.open(books);
+  await phone.seeTotals({ 'Trip income': '₹72,400', Trips: '4' });
+  await phone.see('The changes leave out records dated after today.');
+  await eventually(async () => assert.equal(await changeOf(phone, 'trip_income'), 'Up 12% as of today'));
+  assert.equal(await changeOf(phone, 'trip_count'), 'Up 1 as of today');
+  assert.equal(await changeOf(phone, 'voucher_total'), 'Down 20% from ₹18,500');
+});
+
+test('books that begin part way through the earlier period say so', async () => {
+  const books = await twoMonthsOfBooks();
+  await books.trip({ date: '2025-11-07' });
+  const phone = await stage.open(books);
+  await phone.tap('Financial year');
+  await phone.see('The earlier period is incomplete: the first trip is dated 7 Nov 2025.');
+
+  await books.trip({ date: '2025-04-03' });
+  await phone.tap('Refresh');
+  await phone.seeNo(/^The earlier period is incomplete/);
+});
+
 test('on a narrow tile, a change with a long earlier amount keeps to its percentage', async () => {
   const books = await stage.books();
   await books.fuel({ amount: 50000 });
@@ -137,7 +160,7 @@ const ATTENTION_ROWS = [
   /^Overdue ₹30,000 1 invoice$/,
   /^Not yet billed ₹17,500 2 trips$/,
   /^To pay truck owners ₹8,000 2 trips, 1 without a hire$/,
-  /^Books check This financial year 1 to look at$/,
+  /^Books check 1 to look at This financial year$/,
 ];
 
 test('each row of Needs attention opens its screen, which has the same figure', async () => {
@@ -199,4 +222,32 @@ test('the rows are asked for after the eight figures, never delay them, and say 
   await phone.page.route(/outstanding/, fail);
   await phone.tap('Refresh');
   await phone.seeRows(...ATTENTION_ROWS.with(0, /^Overdue ₹30,000 1 invoice Not refreshed since 12:0\d pm$/));
+});
+
+test('the count of findings stays in view when it cannot be refreshed', async () => {
+  const phone = await stage.open(await booksThatNeedAttention());
+  await phone.seeRows(...ATTENTION_ROWS);
+  await phone.page.route(/\/checks/, fail);
+  await phone.tap('Refresh');
+  await phone.seeRows(
+    ...ATTENTION_ROWS.with(3, /^Books check 1 to look at .* Not refreshed since 12:0\d pm$/),
+  );
+});
+
+test('a failure of the whole dashboard is told once, and not again on every row', async () => {
+  const phone = await stage.open(await booksThatNeedAttention());
+  await phone.seeRows(...ATTENTION_ROWS);
+  await phone.page.route(/\/companies/, fail);
+  await Promise.all([phone.page.waitForResponse(/\/checks/), phone.tap('Refresh')]);
+  await phone.see(/^Showing data from/);
+  await phone.settle();
+  await phone.seeRows(...ATTENTION_ROWS);
+});
+
+test('Needs attention stays when a period’s figures cannot be loaded', async () => {
+  const phone = await stage.open(await booksThatNeedAttention());
+  await phone.page.route(/\/companies.*dashboard/, fail);
+  await phone.tap('Financial year');
+  await phone.seeTotals({ 'Trip income': '—' });
+  await phone.seeRows(...ATTENTION_ROWS);
 });
