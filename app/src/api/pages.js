@@ -1,7 +1,7 @@
 import { PAGE_SIZE } from '../../../common/limits';
 
 /** Lists give `items` and reports give `groups`; a list is read as one group without a heading. */
-export const groupsOf = (body) => body.groups ?? [{ key: 'all', label: '', rows: body.items }];
+const groupsOf = (body) => body.groups ?? [{ key: 'all', label: '', rows: body.items }];
 
 export const rowKey = (row) => row.id ?? row.drill ?? row.key;
 

@@ -56,6 +56,11 @@ function readWaiting() {
   }
 }
 
+/** Forgets the replies whose cache key `isUnwanted`. */
+export function dropReadAhead(isUnwanted) {
+  queryClient.removeQueries({ queryKey: [AHEAD], predicate: ({ queryKey }) => isUnwanted(queryKey[1]) });
+}
+
 /** Reads `wishes` in their order, in place of any that are still waiting. */
 export function readAhead(wishes) {
   waiting = [...wishes];

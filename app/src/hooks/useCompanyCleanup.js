@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { dropReadAhead } from '../api/readAhead';
 import { t } from '../i18n/translate';
 import { COMPANIES_KEY, dropCached } from '../offline/replyCache';
 import { deleteExports } from '../services/files';
@@ -10,7 +11,9 @@ export function useCompanyCleanup(companies) {
 
   useEffect(() => {
     if (!companies) return;
-    dropCached((key) => key !== COMPANIES_KEY && !companies.some(({ id }) => key.startsWith(id)));
+    const isOfLostCompany = (key) => key !== COMPANIES_KEY && !companies.some(({ id }) => key.startsWith(id));
+    dropCached(isOfLostCompany);
+    dropReadAhead(isOfLostCompany);
     const lost = known.current.find((before) => !companies.some(({ id }) => id === before.id));
     known.current = companies;
     if (!lost) return;

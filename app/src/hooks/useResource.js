@@ -54,30 +54,18 @@ function stateOf(result, connected) {
   };
 }
 
-/**
- * A resource's cached reply at once, then a fresh one. While a new search or range loads, the last
- * reply of the same shape stands in, marked `outdated`.
- *
- * @param {Resource | null} resource Null asks for nothing, and has no body
- * @param {object} [options]
- * @param {boolean} [options.active] It is fetched again whenever this turns true, and rests while it is false
- * @param {object} [options.screen] A screen's `navigation`. It is active only while that has the focus.
- * @param {object} [options.after] Another query, which must not be kept waiting: this one is fetched after each
- *   time that one is
- * @param {(body: object) => number | false} [options.askAgainAfter] The pause in ms before it is fetched again
- */
-export function useResource(resource, { active = true, screen, after, askAgainAfter } = {}) {
+/** The query behind useResource and useBody, which fetches when their options say so. */
+function useReply(resource, { active = true, screen, after, askAgainAfter, select } = {}) {
   const options = queryOptionsFor(resource);
   const [key] = options.queryKey;
   const isWanted = active && Boolean(resource);
-  const connected = connectedStore.useValue();
-
+  const goesFirst = isWanted && !after;
   // The focus is asked for when it matters, so that covering a screen does not draw it again.
   const isInView = useCallback(() => screen?.isFocused() ?? true, [screen]);
-  const goesFirst = isWanted && !after;
 
   const result = useQuery({
     ...options,
+    select,
     enabled: goesFirst && isInView,
     refetchInterval: ({ state }) => state.data && askAgainAfter?.(state.data.body),
   });
@@ -92,6 +80,27 @@ export function useResource(resource, { active = true, screen, after, askAgainAf
     if (!goesFirst) return undefined;
     return screen?.addListener('focus', () => refetch({ cancelRefetch: false }));
   }, [goesFirst, refetch, screen]);
+
+  return result;
+}
+
+/**
+ * A resource's cached reply at once, then a fresh one. While a new search or range loads, the last
+ * reply of the same shape stands in, marked `outdated`.
+ *
+ * @param {Resource | null} resource Null asks for nothing, and has no body
+ * @param {object} [options]
+ * @param {boolean} [options.active] It is fetched again whenever this turns true, and rests while it is false
+ * @param {object} [options.screen] A screen's `navigation`. It is active only while that has the focus.
+ * @param {object} [options.after] Another query, which must not be kept waiting: this one is fetched after each
+ *   time that one is
+ * @param {(body: object) => number | false} [options.askAgainAfter] The pause in ms before it is fetched again
+ */
+export function useResource(resource, options) {
+  const connected = connectedStore.useValue();
+  const result = useReply(resource, options);
+  const { refetch } = result;
+  const key = resource && cacheKeyOf(resource);
 
   return {
     ...stateOf(result, connected),
@@ -112,6 +121,11 @@ export function useResource(resource, { active = true, screen, after, askAgainAf
     },
   };
 }
+
+const bodyIn = (reply) => reply.body;
+
+/** Only the body that useResource would give, so that a refresh which changes nothing draws nothing. */
+export const useBody = (resource, options) => useReply(resource, { ...options, select: bodyIn }).data;
 
 /** The states of any number of resources that have no pages. */
 export function useResources(resourceList) {

@@ -1,14 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { refetchInView } from '../api/queryClient';
 import { cacheKeyOf, resources } from '../api/resources';
-import { useScreenResource } from './useScreenResource';
+import { useBody } from './useResource';
 
 const ASK_EVERY_MS = 10000;
 
 /** The spreadsheets that a company's books come from. Books that a desktop program writes have none. */
 export function useSources(companyId, options) {
-  return useScreenResource(resources.sources(companyId), options).body?.items ?? [];
+  return useBody(resources.sources(companyId), { ...options, screen: useNavigation() })?.items ?? [];
 }
 
 /** The same, kept up to date while the screen is in view. When one is imported, the screen's figures follow. */

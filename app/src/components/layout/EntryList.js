@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, Platform, RefreshControl, StyleSheet, View } from 'react-native';
 import { useReadAhead } from '../../hooks/useReadAhead';
 import { t } from '../../i18n/translate';
@@ -39,6 +39,8 @@ export default function EntryList({ query, entries, header, footer, leadsTo = NO
   const [pulling, setPulling] = useState(false);
   const [expandedKey, setExpandedKey] = useState(null);
   const { outdated } = query;
+  // The rows in view get the first frame to themselves.
+  const drawDistance = useDeferredValue(entries.length > 0 ? DRAW_DISTANCE : 0, 0);
   const headingIndices = useMemo(
     () => entries.flatMap((entry, index) => (entry.heading ? [index] : [])),
     [entries],
@@ -95,7 +97,7 @@ export default function EntryList({ query, entries, header, footer, leadsTo = NO
         stickyHeaderIndices={headingIndices}
         maintainVisibleContentPosition={UNANCHORED}
         overrideProps={FIRST_DRAW}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
         onEndReached={() => setEndReachedAt(lastKey)}
         onEndReachedThreshold={1.5}
         onScroll={noteScroll}

@@ -41,7 +41,7 @@ export default function GroupHeading({
   const name = nameOrBlank(label);
   return (
     <View testID={testID} style={[styles.heading, style]}>
-      <View style={[layout.spread, Boolean(opens) && styles.withTargets]}>
+      <View style={[layout.spread, (Boolean(opens) || actions.length > 0) && styles.withTargets]}>
         <View style={styles.name}>
           <AppText variant="strong" role="heading" aria-level={2} style={layout.shrink}>
             {name}

@@ -3,7 +3,7 @@ import { formatValue, isNegative, unsigned } from '../../../../common/format';
 import { t } from '../../i18n/translate';
 import { fieldTitle } from '../../utils/text';
 
-export const directionOf = (difference) => t(isNegative(difference) ? 'mismatch.under' : 'mismatch.over');
+const directionOf = (difference) => t(isNegative(difference) ? 'mismatch.under' : 'mismatch.over');
 
 /** In plain words, how a recorded figure differs from its formula. */
 export function mismatchText(type, { field, recorded, expected, difference }) {
