@@ -47,7 +47,7 @@ test('only the rows in view are read ahead, and each once', async () => {
   await eventually(() => assert.ok(read.length >= inView));
 
   await phone.tap('Reports', 'Transactions');
-  await phone.settle();
+  await phone.rest();
   assert.ok(read.length <= inView + 1, `${read.length} were read for ${inView} whole rows`);
   assert.equal(new Set(read).size, read.length);
 });
@@ -58,8 +58,7 @@ test('no more than 200 replies are read ahead, however many rows come into view'
   await phone.tap('Transactions', 'Vouchers');
   await phone.see('Payee 1');
   await eventually(() => assert.ok(read.length >= 180));
-  await phone.tap('Refresh');
-  await phone.settle();
+  await phone.rest();
   assert.ok(read.length <= 200, `${read.length} were read`);
 });
 
@@ -68,7 +67,7 @@ test('nothing is read ahead in a browser that is set to save data', async () => 
   await phone.page.evaluate(() => Object.defineProperty(navigator.connection, 'saveData', { value: true }));
   await phone.tap('Transactions', 'Vouchers');
   await phone.see('Payee 2');
-  await phone.page.clock.runFor(1000);
+  await phone.rest();
   await phone.tapRow('Payee 2');
   await phone.seeTotals({ 'Net paid': '₹100' });
   await eventually(() => assert.equal(read.length, 1));

@@ -83,12 +83,14 @@ test('losing a membership closes its screens, drops its cache and moves on', asy
   await phone.tap('Transactions');
   await phone.tapRow('₹11,000');
   await phone.see('Not billed yet');
+  await phone.rest();
 
   await stage.server.removeMember(phone.account.identifier, a.id);
   await phone.tap('Refresh');
   await phone.see('B Roadways');
   await phone.seeRows(/₹22,000/);
   await eventually(async () => assert.ok(!(await phone.storage()).includes(a.id)));
+  await phone.rest();
 
   await stage.server.removeMember(phone.account.identifier, b.id);
   await phone.tap('Refresh');

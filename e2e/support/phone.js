@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { setTimeout as pause } from 'node:timers/promises';
 
 const PATIENCE_MS = 15000;
+const LONGER_THAN_A_REST_MS = 150;
 // The app takes two quick taps on one spot as one.
 const DOUBLE_TAP = { ms: 450, pixels: 40 };
 
@@ -57,6 +58,15 @@ export function phoneOn(page) {
     });
   }
 
+  const open = new Set();
+  let started = 0;
+  page.on('request', (request) => {
+    started++;
+    open.add(request);
+  });
+  page.on('requestfinished', (request) => open.delete(request));
+  page.on('requestfailed', (request) => open.delete(request));
+
   let lastTap = { x: 0, y: 0, at: 0 };
   async function press(locator) {
     const [x, y] = await locator.evaluate((node) => {
@@ -90,6 +100,15 @@ export function phoneOn(page) {
     search: (words) => page.getByRole('searchbox').fill(words),
     scrollTo: (top) => list().evaluate((node, value) => (node.scrollTop = value), top),
     storage: () => page.evaluate(() => JSON.stringify({ ...localStorage, ...sessionStorage })),
+
+    /** Waits until the app has read ahead all that it will, so that the next request is a test's own doing. */
+    rest: () =>
+      eventually(async () => {
+        const [wasIdle, before] = [open.size === 0, started];
+        // The page's own timer comes after the app's, however busy the machine is.
+        await page.evaluate((ms) => new Promise((resolve) => setTimeout(resolve, ms)), LONGER_THAN_A_REST_MS);
+        assert.ok(wasIdle && started === before, 'The app is still making requests');
+      }),
 
     async tap(...names) {
       for (const name of names) await press(control(name));

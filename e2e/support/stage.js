@@ -77,6 +77,7 @@ export function useStage({ webDir = WEB_DIR } = {}) {
       const phone = await stage.visit(options);
       await phone.signIn(account);
       await phone.see(/Updated /);
+      await phone.rest();
       return { ...phone, account };
     },
   };
