@@ -64,6 +64,22 @@ test('records dated after today count in a figure, but not in its change', async
   assert.equal(await changeOf(phone, 'voucher_total'), 'Down 20% from ₹18,500');
 });
 
+test('a long change under the trips does not break the income across two lines', async () => {
+  const books = await twoMonthsOfBooks();
+  await books.trip({ date: '2027-01-20', freight: '9132403.40' });
+  const phone = await stage.open(books, { width: 320, height: 640 });
+  await phone.see('1 as of today');
+  const lines = await phone
+    .text('₹91,54,803.40')
+    .first()
+    .evaluate((node) => {
+      const range = node.ownerDocument.createRange();
+      range.selectNodeContents(node);
+      return range.getClientRects().length;
+    });
+  assert.equal(lines, 1);
+});
+
 test('books that begin part way through the earlier period say so', async () => {
   const books = await twoMonthsOfBooks();
   await books.trip({ date: '2025-11-07' });

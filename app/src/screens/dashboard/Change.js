@@ -6,6 +6,12 @@ import { layout } from '../../theme/layout';
 import { textWidth, type } from '../../theme/type';
 import { changeOf } from './figures';
 
+const lineWidthOf = (text) => textWidth(type.small, `→ ${text}`);
+
+/** The room that a Change needs to stay on one line. */
+export const changeWidth = (field, earlier, dashboard) =>
+  earlier ? lineWidthOf(changeOf(field, earlier, dashboard).text) : 0;
+
 /**
  * How a figure compares with the `earlier` dashboard's. It has no colour: more fuel is not good or bad in
  * itself. To stay on one line of `lineWidth`, it leaves out the earlier amount.
@@ -14,7 +20,7 @@ export default function Change({ field, earlier, dashboard, color, lineWidth = I
   // The line is kept while the comparison loads, so that nothing moves under the user's thumb.
   if (!earlier) return <AppText variant="small"> </AppText>;
   const { direction, text, brief = text } = changeOf(field, earlier, dashboard);
-  const fits = textWidth(type.small, `→ ${text}`) <= lineWidth;
+  const fits = lineWidthOf(text) <= lineWidth;
   return (
     <View testID={`change:${field}`} style={styles.change}>
       {direction !== 'same' && (

@@ -8,7 +8,7 @@ import { t } from '../../i18n/translate';
 import { BORDER_WIDTH, layout, radius, space, TOUCH_SIZE } from '../../theme/layout';
 import { palette } from '../../theme/palette';
 import { fittedSize, textWidth, type } from '../../theme/type';
-import Change from './Change';
+import Change, { changeWidth } from './Change';
 import { figureText, linkBehind } from './figures';
 
 const PAIRS = [
@@ -52,7 +52,8 @@ function Tile({ field, dashboard, comparison, range, width, isNarrow, leadColor,
 /** Trip income and trips on the dark card, side by side unless the income would have to shrink too far. */
 function LeadTiles({ width, ...tile }) {
   const tripsWidth = textWidth(type.lead, figureText('trip_count', tile.dashboard));
-  const leftOver = width - Math.max(TOUCH_SIZE, tripsWidth) - space.gap;
+  const tripsChangeWidth = changeWidth('trip_count', tile.comparison.earlier, tile.dashboard);
+  const leftOver = width - Math.max(TOUCH_SIZE, tripsWidth, tripsChangeWidth) - space.gap;
   const income = figureText('trip_income', tile.dashboard);
   const sideBySide = fittedSize(type.lead, income, leftOver) >= type.title.fontSize;
   const incomeWidth = sideBySide ? leftOver : width;
