@@ -1,7 +1,7 @@
 // What the stand-in records. A request is `{ path, params }`, as a screen sends it but with no search, sort or
 // page. It may have `leadsTo(body)`, which gives the requests that a tap on its reply makes.
 import { comparedRange } from '../common/comparison.js';
-import { presetRanges } from '../common/ranges.js';
+import { isAllowedRange, presetRanges } from '../common/ranges.js';
 import { DECLARATIONS, drillParams, layoutOf, variantsOf } from '../common/reports/layout.js';
 
 const TYPES_WITH_A_SCREEN = ['trip', 'bill', 'invoice', 'voucher'];
@@ -33,8 +33,14 @@ function companyRequests(base, presets, today) {
 
   function payeePage(payee) {
     const path = `payees/${encodeURIComponent(payee)}`;
+    const behindPage = ({ items, unlinked_range: unlinked }) => [
+      ...records(items, 'voucher'),
+      ...(unlinked && isAllowedRange(unlinked)
+        ? view('vouchers', { ...unlinked, payee, has: 'no_trip' })
+        : []),
+    ];
     return months.flatMap((range) => [
-      request(path, range, ({ items }) => records(items, 'voucher')),
+      request(path, range, behindPage),
       request(`${path}/statement`, range),
       ...view('vouchers', { ...range, payee }),
       ...view('vouchers', { ...range, payee, has: 'diesel' }),
