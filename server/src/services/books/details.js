@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { RECORD_FIELDS } from '../../../../common/books/records.js';
 import { fixedStatement } from '../../db/statement.js';
 import { INVOICE_ROUND_OFF, mismatchedRecords } from './mismatches.js';
-import { OLDEST_FIRST, recordFields, rowJson, rowsJson, tableOf } from './records.js';
+import { OLDEST_FIRST, recordFields, recordSource, rowJson, rowsJson, tableOf } from './records.js';
 
 // Each detail is one fixed statement, whose only parameter is the record's id.
 const ID = sql`$1::uuid`;
@@ -15,12 +15,12 @@ function detailReader(type, extras) {
   const mismatched = mismatchedRecords(type, companyOf(type), isRecord);
   const detail = sql`select ${recordFields(type)}, ${extras},
       coalesce((select mismatches from (${mismatched}) found), '[]') as mismatches
-    from ${tableOf(type)} record where ${isRecord}`;
+    from ${recordSource(type)} where ${isRecord}`;
   const run = fixedStatement(sql`select ${rowJson(detail)} as detail`);
   return async (trx, id) => (await run(trx, [id]))[0].detail;
 }
 
-/** The `trips` in `source`, which names its trips table `record`, and the `trip_totals` of their `figures`. */
+/** The `trips` in `source`, which holds their `recordSource`, and the `trip_totals` of their `figures`. */
 function tripsAndTotals(source, { fields = recordFields('trip'), figures }) {
   return sql`${rowsJson(sql`select ${fields} from ${source} order by ${OLDEST_FIRST}`)} as trips,
     ${rowJson(sql`select count(*), ${figures} from ${source}`)} as trip_totals`;
@@ -35,7 +35,7 @@ export const readTrip = detailReader(
 );
 
 // No foreign key keeps another company's trip off a bill, so the company is checked here.
-const BILLED_TRIPS = sql`bill_trips billed join trips record on record.id = billed.trip_id
+const BILLED_TRIPS = sql`${recordSource('trip')} join bill_trips billed on record.id = billed.trip_id
   where billed.bill_id = ${ID} and record.company_id = ${companyOf('bill')}`;
 
 const TRIP_FIELDS_BUT_RATE = RECORD_FIELDS.trip.filter((name) => name !== 'rate');
@@ -58,7 +58,8 @@ export const readInvoice = detailReader(
     ${rowsJson(INVOICE_LINES)} as lines`,
 );
 
-const PAID_TRIPS = sql`trips record where company_id = ${companyOf('voucher')} and voucher_id = ${ID}`;
+const PAID_TRIPS = sql`${recordSource('trip')}
+  where company_id = ${companyOf('voucher')} and voucher_id = ${ID}`;
 
 export const readVoucher = detailReader(
   'voucher',

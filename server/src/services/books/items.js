@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { pageSlice } from '../engine/page.js';
-import { fillRecords, recordFields, RECORDS, rowsJson, tableOf } from './records.js';
+import { fillRecords, recordFields, RECORDS, recordSource, rowsJson, tableOf } from './records.js';
 
 /** How many rows from the start of an order are enough for the requested page. */
 export function rowsNeeded({ query }) {
@@ -47,7 +47,7 @@ export async function readRecordPage(request, type, { where, order, totals = sql
     sql`select id from ${tableOf(type)} where ${where} order by ${order}`,
   );
   const records = sql`select ${recordFields(type)}
-    from unnest(array(${ids})) with ordinality page (id, position) join ${tableOf(type)} record using (id)
+    from ${recordSource(type)} join unnest(array(${ids})) with ordinality page (id, position) using (id)
     order by position`;
   const { rows } = await sql`select ${rowsJson(records)} as records, (${totals}) as totals`.execute(
     request.trx,

@@ -7,23 +7,25 @@ const DECIMAL_KINDS = ['money', 'balance', 'weight', 'quantity', 'litres', 'rate
 
 export const isDecimal = ({ kind }) => DECIMAL_KINDS.includes(kind);
 
-const TRUCK = { reg_no: 'select reg_no from trucks where id = record.truck_id' };
-const PARTY = { party_name: 'select name from parties where id = record.party_id' };
+// Names are joined: a subquery would scan a short table once for every record. They bring no column named `id`.
+const TRUCK = { reg_no: '(select id as truck_id, reg_no from trucks) truck using (truck_id)' };
+const PARTY = {
+  party_name: '(select id as party_id, name as party_name from parties) party using (party_id)',
+};
 const OWN_PAN = "nullif(fleet_tidy(record.payee_pan), '')";
 
-/** Each type of record: its table, and the SQL for those of its fields that are not simply that table's columns. */
+/** Each type of record: its table, and the SQL for its other fields, which are `joined` to it or `computed`. */
 export const RECORDS = {
   trip: {
     table: 'trips',
+    joined: { ...TRUCK, ...PARTY },
     computed: {
-      ...TRUCK,
-      ...PARTY,
       owner: 'case when record.owner_key is not null then record.owner end',
       hire: 'nullif(record.hire, 0)',
     },
   },
-  bill: { table: 'bills', computed: PARTY },
-  invoice: { table: 'invoices', computed: PARTY },
+  bill: { table: 'bills', joined: PARTY },
+  invoice: { table: 'invoices', joined: PARTY },
   voucher: {
     table: 'vouchers',
     computed: {
@@ -39,9 +41,10 @@ export const RECORDS = {
   },
   receipt: {
     table: 'receipts',
-    computed: { ...PARTY, invoice_no: 'select invoice_no from invoices where id = record.invoice_id' },
+    joined: PARTY,
+    computed: { invoice_no: 'select invoice_no from invoices where id = record.invoice_id' },
   },
-  fuel: { table: 'fuel_entries', computed: TRUCK },
+  fuel: { table: 'fuel_entries', joined: TRUCK },
 };
 
 export const OLDEST_FIRST = sql`date, entry_no, id`;
@@ -53,10 +56,17 @@ export const tableOf = (type) => sql.table(RECORDS[type].table);
 export const rowJson = (query) => sql`(select to_json(found) from (${query}) found)`;
 export const rowsJson = (query) => sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
 
-/** The select list of a record whose table goes by the name `record`, with its decimals as text. */
+/** A type's table under the name `record`, with what is joined to it. */
+export function recordSource(type) {
+  const { table, joined = {} } = RECORDS[type];
+  return sql.raw([`${table} record`, ...Object.values(joined)].join(' left join '));
+}
+
+/** The select list of a record from its `recordSource`, with its decimals as text. */
 export function recordFields(type, names = RECORD_FIELDS[type]) {
-  const { computed } = RECORDS[type];
+  const { joined = {}, computed = {} } = RECORDS[type];
   function selected(name) {
+    if (joined[name]) return name;
     const value = computed[name] ? `(${computed[name]})` : `record.${name}`;
     return `${value}${isDecimal(FIELDS[name]) ? '::text' : ''} as ${name}`;
   }
@@ -66,7 +76,7 @@ export function recordFields(type, names = RECORD_FIELDS[type]) {
 /** An export shows no links to other records, and has every computed field, even one too costly for a list. */
 function exportedFields(type) {
   const readable = RECORD_FIELDS[type].filter((name) => FIELDS[name].kind !== 'id');
-  return [...new Set(['id', ...readable, ...Object.keys(RECORDS[type].computed)])];
+  return [...new Set(['id', ...readable, ...Object.keys(RECORDS[type].computed ?? {})])];
 }
 
 /**
@@ -78,7 +88,7 @@ export async function fillRecords(trx, rows, { isExport = false } = {}) {
   for (const type of new Set(rows.map((row) => row.type))) {
     const ids = rows.filter((row) => row.type === type).map((row) => row.id);
     const fields = recordFields(type, isExport ? exportedFields(type) : RECORD_FIELDS[type]);
-    const found = await sql`select ${fields} from ${tableOf(type)} record
+    const found = await sql`select ${fields} from ${recordSource(type)}
       where id = any(${`{${ids}}`}::uuid[])`.execute(trx);
     records.set(type, new Map(found.rows.map((row) => [row.id, row])));
   }

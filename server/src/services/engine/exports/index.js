@@ -35,5 +35,5 @@ export async function openExport(request, view) {
     const write = await READERS[format]({ layout, scope, opened, signal, now, timeZone });
     return { fileName: exportFileName(scope, format), write };
   }
-  return { rowCount, read };
+  return { rowCount, has_records: rowCount > 0, read };
 }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { formatNumber } from '../../../../../common/format.js';
 import { ApiError } from '../../../errors.js';
-import { OLDEST_FIRST, recordFields } from '../../books/records.js';
+import { OLDEST_FIRST, recordFields, recordSource } from '../../books/records.js';
 import { readPayee } from './page.js';
 
 const MAX_STATEMENT_ROWS = 5000;
@@ -17,7 +17,7 @@ async function withTrips({ trx, companyId }, vouchers) {
     from vouchers record where id = any(${ids})`.execute(trx);
   for (const row of sums.rows) Object.assign(byId.get(row.id), row);
 
-  const trips = await sql`select ${recordFields('trip')} from trips record
+  const trips = await sql`select ${recordFields('trip')} from ${recordSource('trip')}
     where company_id = ${companyId} and voucher_id = any(${ids})
     order by ${OLDEST_FIRST} limit ${MAX_STATEMENT_ROWS}`.execute(trx);
   for (const trip of trips.rows) byId.get(trip.voucher_id).trips.push(trip);
