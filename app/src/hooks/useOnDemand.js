@@ -6,9 +6,9 @@ const loadedModules = new Map();
  * `{ module, failed }` for code that the web build fetches on demand. `load` is a constant `() => import(…)`.
  * React.lazy would hold the content back for 300 ms after its fallback.
  */
-export function useOnDemand(load, { active = true } = {}) {
+export function useOnDemand(load) {
   const [state, setState] = useState({ module: loadedModules.get(load), failed: false });
-  const isWanted = active && !state.module;
+  const isWanted = !state.module;
 
   useEffect(() => {
     if (!isWanted) return;

@@ -32,7 +32,7 @@ function NotLoadedYet({ failed }) {
 export default function SessionGate({ ready }) {
   const { session } = sessionStore.useValue();
   // On a first visit these screens are fetched while the user types, and the offline copy after them.
-  const { module, failed } = useOnDemand(loadSignedInScreens, { active: ready || Boolean(session) });
+  const { module, failed } = useOnDemand(loadSignedInScreens);
   const hasSettled = Boolean(module) || failed;
   useEffect(() => {
     if (hasSettled) keepAppFiles();

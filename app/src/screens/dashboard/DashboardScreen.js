@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { resources } from '../../api/resources';
 import DataScreen from '../../components/layout/DataScreen';
 import { LatestRecordCard, NoRecordsCard } from '../../components/states/EmptyCard';
@@ -22,6 +23,8 @@ export default function DashboardScreen() {
   const comparison = useComparison(company.id, period.range, query);
   const sources = useSources(company.id);
   const dashboard = query.body;
+  // The figures get the first frame to themselves.
+  const hasDrawnTiles = useDeferredValue(true, false);
 
   return (
     <DataScreen query={query} leadsTo={FIRST_OF_TRANSACTIONS} afterTime={booksSavedText(sources)}>
@@ -29,9 +32,13 @@ export default function DashboardScreen() {
       {dashboard?.has_records === false && <NoRecordsCard />}
       {dashboard && <LatestRecordCard latestDate={dashboard.latest_date} period={period} />}
       <Tiles query={query} comparison={comparison} range={period.range} />
-      {(dashboard || query.error) && <NeedsAttention after={query} thisYear={period.presets.thisYear} />}
-      {dashboard && <TripChart months={dashboard.trips_by_month} />}
-      <OtherScreens hasRecords={dashboard?.has_records} thisYear={period.presets.thisYear} />
+      {hasDrawnTiles && (
+        <>
+          {(dashboard || query.error) && <NeedsAttention after={query} thisYear={period.presets.thisYear} />}
+          {dashboard && <TripChart months={dashboard.trips_by_month} />}
+          <OtherScreens hasRecords={dashboard?.has_records} thisYear={period.presets.thisYear} />
+        </>
+      )}
     </DataScreen>
   );
 }
