@@ -54,6 +54,14 @@ test('an owner whose trips have no hire has no amount to pay among the subtotals
   assert.deepEqual(cellsUnder('Advance', 'Hire', 'To pay'), ['500.00', '', '']);
 });
 
+test('text stands clear of the figure on its left', async () => {
+  const { content } = await office.download(await office.newCompany(), '/vouchers', { format: 'xlsx' });
+  const [sheet] = (await new ExcelJS.Workbook().xlsx.load(content)).worksheets;
+  const indented = [];
+  sheet.eachRow((row) => row.eachCell((cell) => cell.alignment?.indent && indented.push(cell.value)));
+  assert.deepEqual(indented.filter(Boolean), ['Check']);
+});
+
 test('the header is frozen, and the file says what it is', async () => {
   const { headers, content } = await office.download(await office.newCompany(), '/bills', { format: 'xlsx' });
   assert.equal(headers['content-type'], 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet');

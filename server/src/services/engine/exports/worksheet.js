@@ -24,6 +24,12 @@ const NARROWEST_COLUMN = 11;
 const MARGIN = 5;
 const A4 = 9;
 
+function alignmentOf(column, previous) {
+  if (column.isFigure) return { horizontal: 'right' };
+  // Text would otherwise touch the figure on its left.
+  return { horizontal: 'left', indent: previous?.isFigure ? 1 : 0 };
+}
+
 function widthOf(values) {
   const longest = Math.max(...values.map(lengthOf));
   return Math.min(Math.max(longest + MARGIN, NARROWEST_COLUMN), WIDEST_COLUMN);
@@ -55,9 +61,9 @@ export function startSheet(workbook, name, { heading, columns, sample, rowCount 
 
   // The library works a style out anew for each object that it has not seen.
   const styles = new Map();
-  function styleOf(look, format, horizontal) {
-    const key = `${look} ${horizontal} ${format}`;
-    if (!styles.has(key)) styles.set(key, { ...LOOKS[look], numFmt: format, alignment: { horizontal } });
+  function styleOf(look, format, alignment) {
+    const key = `${look} ${alignment.horizontal} ${alignment.indent} ${format}`;
+    if (!styles.has(key)) styles.set(key, { ...LOOKS[look], numFmt: format, alignment });
     return styles.get(key);
   }
 
@@ -70,7 +76,7 @@ export function startSheet(workbook, name, { heading, columns, sample, rowCount 
       const { value, format } = toWorkbookCell(look === 'header' ? TEXT : column, content);
       const cell = row.getCell(index + 1);
       cell.value = value;
-      cell.style = styleOf(look, format, column.isFigure ? 'right' : 'left');
+      cell.style = styleOf(look, format, alignmentOf(column, kinds[index - 1]));
     }
     row.commit();
   }
