@@ -135,7 +135,7 @@ const AMOUNTS = {
   paid: { kind: 'money', title: 'Paid' },
   outstanding: { kind: 'money', title: 'Outstanding' },
   on_account: { kind: 'money', title: 'On account' },
-  overpaid: { kind: 'money', title: 'Overpaid' },
+  overpaid: { kind: 'money', title: 'Credit notes and overpayments' },
   unpaid: { kind: 'money', title: 'Unpaid' },
   payable: { kind: 'money', title: 'Payable today' },
   overdue: { kind: 'money', title: 'Overdue' },

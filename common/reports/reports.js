@@ -127,6 +127,7 @@ export const REPORTS = {
       'paid',
       'outstanding',
       'on_account',
+      'overpaid',
     ],
     filters: [BUCKET, PARTY],
   },

@@ -1,17 +1,9 @@
-const REPORTS_WITH_LINES = [
-  'Account',
-  'Destination Report',
-  'Diesel Report',
-  'Trip Income Report',
-  'Transport Summary',
-];
-const OTHER_REPORTS = [
-  'Bill Register',
-  'Cash Report',
-  'Loading Slip Report',
-  'Pending Challan List',
-  'Outstanding Report',
-];
+import { layoutOf } from '../../common/reports/layout.js';
+import { REPORTS } from '../../common/reports/reports.js';
+
+const MENU_REPORTS = Object.keys(REPORTS)
+  .filter((name) => !REPORTS[name].forOwners)
+  .map((name) => layoutOf(name));
 
 /** Walks from the dashboard through every screen and sheet, calling `look(name)` at each. */
 export async function tour(phone, look) {
@@ -70,11 +62,11 @@ export async function tour(phone, look) {
 
   await phone.tap('Reports');
   await look('reports');
-  for (const title of [...REPORTS_WITH_LINES, ...OTHER_REPORTS]) {
+  for (const { title, line } of MENU_REPORTS) {
     await phone.openReport(title);
     if (title === 'Account') await phone.pickRange('Last month');
     await loaded(title);
-    if (REPORTS_WITH_LINES.includes(title)) await behindFirstRow(`${title} line`);
+    if (line) await behindFirstRow(`${title} line`);
     if (title === 'Destination Report') await sheet('parties', 'All parties');
     if (title === 'Transport Summary') await sheet('sort', /^Filters/);
     if (title === 'Outstanding Report') await debtor();

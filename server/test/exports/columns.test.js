@@ -183,12 +183,12 @@ const EXPORTS = [
   {
     path: 'reports/outstanding',
     lines: [
-      'Party,Invoice,Status,Date,Due date,Days overdue,Total,Paid,Outstanding,On account',
-      'Deccan Cement,INV-104,Billed,2027-01-01,2027-01-04,2,21000.00,6000.00,15000.00,3000.00',
+      'Party,Invoice,Status,Date,Due date,Days overdue,Total,Paid,Outstanding,On account,Credit notes and overpayments',
+      'Deccan Cement,INV-104,Billed,2027-01-01,2027-01-04,2,21000.00,6000.00,15000.00,3000.00,0.00',
     ],
     folded: [
-      'Party,Count,Outstanding,Overdue,Not due,1–30 days,31–60 days,61–90 days,Over 90 days,On account',
-      'Deccan Cement,1,15000.00,15000.00,0.00,15000.00,0.00,0.00,0.00,3000.00',
+      'Party,Count,Outstanding,Overdue,Not due,1–30 days,31–60 days,61–90 days,Over 90 days,On account,Credit notes and overpayments',
+      'Deccan Cement,1,15000.00,15000.00,0.00,15000.00,0.00,0.00,0.00,3000.00,0.00',
     ],
   },
   {

@@ -84,7 +84,7 @@ export const reports = {
   'report.due': 'Due {date}',
   'report.paidOf': 'Paid {paid} of {total}',
   'report.on_account': 'Received on account, not set off: {amount}',
-  'report.overpaid': 'Credit on overpaid invoices, not set off: {amount}',
+  'report.overpaid': 'Credit notes and overpayments, not set off: {amount}',
   'report.allEntries': 'All entries',
   'report.allEntriesOf': 'All entries of {name}',
   'report.call': 'Call {party}',
