@@ -66,6 +66,12 @@ export const longestRangeEnding = (year) => ({
   from: monthRange(year.from, 12 * (MAX_RANGE_YEARS - 1)).from,
 });
 
+/** The longest allowed range that starts with a month and ends the day before `day`. */
+export function longestRangeBefore(day) {
+  const to = daysAfter(day, -1);
+  return { from: monthRange(to, 12 * MAX_RANGE_YEARS - 1).from, to };
+}
+
 const asDigits = (isoDate) => Number(isoDate.replaceAll('-', ''));
 
 // As YYYYMMDD numbers, the same day one year on is 10,000 more, leap year or not.

@@ -47,6 +47,13 @@ test('a reminder asks for nothing when a credit note and money on account cover 
     await books.invoice({ invoice_no: 'CN-1', total: -4000 });
     await books.receipt({ amount: 6000 });
   });
+  await phone.see(/Credit notes and overpayments, not set off: ₹4,000/);
+  const csv = await phone.download('Share or export', 'Share CSV');
+  assert.match(
+    csv.text,
+    /Outstanding,On account,Credit notes and overpayments\r?\n.*,10000.00,6000.00,4000.00/,
+  );
+
   const text = await reminderOf(phone);
   assert.match(text, /received ₹6,000 on account.*₹4,000 to your credit.*no payment is needed/s);
   assert.doesNotMatch(text, /arrange payment/);
@@ -60,7 +67,7 @@ test('a reminder counts neither a receipt nor an invoice that is dated next week
   });
   await phone.seeGroups(/^Shree Logistics ₹17,000$/);
   const text = await reminderOf(phone);
-  assert.match(text, /Please arrange payment of ₹10,000/);
+  assert.match(text, /Please arrange payment of ₹10,000 by the due date above/);
   assert.doesNotMatch(text, /INV-105|on account/);
 });
 

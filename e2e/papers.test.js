@@ -108,6 +108,16 @@ test('a voucher and its advice give each trip’s hire, and the advice no freigh
   assert.doesNotMatch(text, MARGIN_SECRETS);
 });
 
+test('an advice shows the advances that make its gross less than the hire', async () => {
+  const phone = await openDecemberVouchers(async (books) => {
+    const { id } = await books.voucher({ date: '2026-12-30' });
+    await books.trip({ voucher_id: id, hire: 23000, advance: 3000 });
+  });
+  await phone.tapRow('PV-212');
+  const { text } = await printedBy(phone, 'Share payment advice');
+  assertHasInOrder(text, ['Hire Advance', '1 trip 10.000 t ₹23,000.00 ₹3,000.00', 'Gross amount ₹20,000.00']);
+});
+
 test('298 vouchers print compactly, with whole truck numbers and no column of zeros', async () => {
   const phone = await openDecemberVouchers((books) => manyVouchers(books, 298));
   const { text, pages } = await printedBy(phone, ...SHARE_PDF);

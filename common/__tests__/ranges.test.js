@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { isIsoDate, todayIn } from '../dates.js';
-import { presetRanges, rangeProblem, steppedRange } from '../ranges.js';
+import { longestRangeBefore, presetRanges, rangeProblem, steppedRange } from '../ranges.js';
 
 for (const zone of ['Asia/Kolkata', 'America/Los_Angeles', 'Pacific/Auckland', 'America/Santiago']) {
   test(`presets on a device in ${zone}`, () => {
@@ -56,4 +56,11 @@ test('only real calendar days are dates', () => {
   for (const text of ['2027-02-30', '0000-01-01', '2027-13-01', '2027-1-6', '2027-01-06\n', '']) {
     assert.equal(isIsoDate(text), false, text);
   }
+});
+
+test('the longest range before a day ends the day before, and is allowed', () => {
+  assert.deepEqual(longestRangeBefore('2026-12-01'), { from: '2023-12-01', to: '2026-11-30' });
+  assert.deepEqual(longestRangeBefore('2028-03-01'), { from: '2025-03-01', to: '2028-02-29' });
+  assert.deepEqual(longestRangeBefore('2026-12-15'), { from: '2024-01-01', to: '2026-12-14' });
+  assert.equal(rangeProblem('2025-03-01', '2028-02-29'), null);
 });

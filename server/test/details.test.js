@@ -147,6 +147,11 @@ test('a trip leads to its bill and its voucher', async () => {
     ['Driver 07', { id: bill.id, bill_no: 'B-7' }, { id: voucher.id, voucher_no: 'PV-9' }],
     [null, null, null],
   ]);
+  const paying = await company.detail('vouchers', voucher);
+  assert.deepEqual(pluck(details, 'payee', 'payee_key'), [
+    [paying.payee, paying.payee_key],
+    [null, null],
+  ]);
 });
 
 test("a bill lists its trips at the bill's figures, and never another company's trip", async () => {

@@ -43,7 +43,8 @@ export const sharing = {
   'statement.voucher': 'Voucher {number}',
   'statement.noVouchers': 'No vouchers in this period.',
   'statement.diesel': 'Diesel given and deducted',
-  'statement.dieselLeft': 'Diesel not yet deducted',
+  'statement.dieselLeft': 'Diesel not yet deducted on {date}',
+  'statement.dieselOver': 'Diesel over-deducted on {date}',
   'statement.unpaid': 'Trips not yet paid, of any date',
   'statement.tooLong': 'Too many records for one statement. Choose a shorter range.',
   'reminder.title': 'Payment reminder',
@@ -61,7 +62,9 @@ export const sharing = {
   'reminder.on_account': 'Against this, we have received {amount} on account.',
   'reminder.overpaid': 'You have {amount} to your credit from credit notes or overpaid invoices.',
   'reminder.pay': 'Please arrange payment of {amount}, or tell us if you have already paid.',
-  'reminder.payWhenDue':
+  'reminder.payWhenDue.one':
+    'Please arrange payment of {amount} by the due date above, or tell us if you have already paid.',
+  'reminder.payWhenDue.other':
     'Please arrange payment of {amount} by the due dates above, or tell us if you have already paid.',
   'reminder.nothingToPay': 'That covers what is outstanding, so no payment is needed.',
 };

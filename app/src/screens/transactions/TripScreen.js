@@ -18,9 +18,19 @@ const headline = (trip) => ({
 
 /** Only a hired truck's trip has these. */
 function hireFacts(trip, open) {
-  const page = payeeLink({ key: trip.owner_key, label: trip.owner }, monthRange(trip.date));
+  const pageOf = (key, label) => open(payeeLink({ key, label }, monthRange(trip.date)));
+  const isPaidToAnother = foldText(trip.payee ?? '') && trip.payee_key !== trip.owner_key;
   return [
-    foldText(trip.owner ?? '') && { ...factOf('owner', trip), onPress: open(page) },
+    // A trip is on the page of whoever was paid for it.
+    foldText(trip.owner ?? '') && {
+      ...factOf('owner', trip),
+      onPress: isPaidToAnother ? undefined : pageOf(trip.owner_key, trip.owner),
+    },
+    isPaidToAnother && {
+      label: t('payee.paidTo'),
+      value: trip.payee,
+      onPress: pageOf(trip.payee_key, trip.payee),
+    },
     isRecorded('hire', trip) && factOf('hire', trip),
   ].filter(Boolean);
 }

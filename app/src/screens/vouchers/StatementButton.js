@@ -10,7 +10,7 @@ import { sharePdf } from '../../services/files';
 import { toast } from '../../services/toast';
 import { layout } from '../../theme/layout';
 import { failureText } from '../../utils/failureText';
-import { statementPdf } from './statementPdf';
+import { payeeStatementPdf } from './payeeStatementPdf';
 
 function problemText(error) {
   if (error.code === 'export_too_large') return t('statement.tooLong');
@@ -28,7 +28,7 @@ export default function StatementButton({ payee, range }) {
       fetchFresh(resources.payeeStatement(company.id, payee, range), { signal }),
       fetchLetterhead(company.id, signal),
     ]);
-    await sharePdf(statementPdf(body, { company: letterhead, fetchedAt }), signal);
+    await sharePdf(payeeStatementPdf(body, { company: letterhead, fetchedAt }), signal);
   }
 
   return (

@@ -6,19 +6,20 @@ import { pdfDocument } from '../../services/pdf/document';
 import { IN_PRINT, printedFacts, recordRow, totalRow } from '../../services/pdf/rows';
 import { table } from '../../services/pdf/table';
 import { voucherSum } from '../../utils/sums';
-import { joinWithDots } from '../../utils/text';
+import { isRecorded, joinWithDots } from '../../utils/text';
 
 const FACTS = ['payee', 'payee_pan', 'voucher_no', 'date', 'mode'].map((field) => column(field));
 
 // The truck owner reads this, and the customer, rate or freight would give away the company's margin.
-const COLUMNS = ['date', 'reg_no', 'challan_no', 'destination', 'net_wt', 'hire'].map((field) =>
-  column(field),
-);
+const TRIP_FIELDS = ['date', 'reg_no', 'challan_no', 'destination', 'net_wt'];
 
 function tripsBlock({ trips, trip_totals: totals }) {
   if (trips.length === 0) return paragraph(t('voucher.noTrips'), { isMuted: true });
-  const rows = trips.map((trip) => recordRow(COLUMNS, trip));
-  return table(COLUMNS, [...rows, totalRow(COLUMNS, plural('count.trips', totals.count), totals)]);
+  // An advance is why the gross is less than the hire. With no hire, it would explain nothing.
+  const amounts = isRecorded('hire', totals) ? ['hire', 'advance'] : [];
+  const columns = [...TRIP_FIELDS, ...amounts].map((field) => column(field));
+  const rows = trips.map((trip) => recordRow(columns, trip));
+  return table(columns, [...rows, totalRow(columns, plural('count.trips', totals.count), totals)]);
 }
 
 export function advicePdf(voucher, { company, fetchedAt }) {

@@ -4,6 +4,7 @@ import { plural, t } from '../../i18n/translate';
 import { shortRangeText } from '../../utils/dateText';
 import { factsOf, fieldText, joinWithDots, labelled, labelledUnlessZero } from '../../utils/text';
 import { leadFigure } from '../../utils/totals';
+import { unbroken } from '../../utils/unbroken';
 
 /** Says why gross less the deductions is not the net on the card. */
 function mismatchNote({ mismatch_count: count, difference }) {
@@ -36,6 +37,11 @@ export const summaryRow = (line, opens) => ({
     line.pan_missing && { label: fieldText('pan_missing', line), tone: 'amber' },
   ],
   figure: labelled('tds', line),
-  details: [joinWithDots(plural('count.vouchers', line.count), labelledUnlessZero('diesel_deduction', line))],
+  details: [
+    joinWithDots(
+      plural('count.vouchers', line.count),
+      unbroken(labelledUnlessZero('diesel_deduction', line)),
+    ),
+  ],
   note: labelled('net', line),
 });

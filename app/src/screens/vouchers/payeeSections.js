@@ -1,10 +1,11 @@
 import { formatDeduction, isNegative } from '../../../../common/format';
-import { isAllowedRange, steppedRange } from '../../../../common/ranges';
+import { isAllowedRange, longestRangeBefore } from '../../../../common/ranges';
 import { t } from '../../i18n/translate';
-import { dateWithin } from '../../utils/dateText';
+import { dateWithin, shortRangeText } from '../../utils/dateText';
 import { fieldText, fieldTitle, isRecorded, joinWithDots } from '../../utils/text';
+import { unbroken } from '../../utils/unbroken';
 import { voucherRow } from '../records/rows';
-import { ownerLine } from '../reports/owners/unpaidRows';
+import { leftOutText, ownerLine } from '../reports/owners/unpaidRows';
 
 // The cards of a payee's page. Each takes the API's reply, and each figure opens the records that make it.
 
@@ -21,8 +22,8 @@ function unlinkedRow(payee) {
     key: 'unlinked',
     title: fieldTitle('paid_unlinked'),
     figure: fieldText('paid_unlinked', payee.unpaid),
-    details: [t('payee.unlinkedHint')],
-    opens: range && isAllowedRange(range) && vouchersLink(payee, { ...range, has: 'no_trip' }),
+    details: [t('payee.unlinkedGross', { dates: shortRangeText(range) }), t('payee.unlinkedHint')],
+    opens: isAllowedRange(range) && vouchersLink(payee, { ...range, has: 'no_trip' }),
   };
 }
 
@@ -30,8 +31,10 @@ function unpaidSection(payee) {
   const { key, name, unpaid } = payee;
   if (unpaid.trips === 0)
     return { key: 'unpaid', rows: [{ key: 'none', title: t('payee.noUnpaid'), quiet: true }] };
+  const { figure, details } = ownerLine(unpaid);
   const toPay = {
-    ...ownerLine(unpaid),
+    figure,
+    details: [...details, leftOutText(unpaid)],
     key: 'toPay',
     title: t('payee.anyDate'),
     opens: ['report', { name: 'unpaid-trips', group: key, label: name, ...rangeOf(payee) }],
@@ -51,10 +54,12 @@ function dieselRows(payee) {
     title,
     quiet: true,
     figure: fieldText(field, diesel),
-    opens,
+    opens: isRecorded(field, diesel) && opens,
   });
-  // What is brought forward is the closing balance of the period before.
-  const before = steppedRange(rangeOf(payee), -1);
+  // What is brought forward may come from any earlier day.
+  const before = longestRangeBefore(payee.from);
+  // A later voucher may have deducted it, so an earlier balance must not pass for today's.
+  const isPast = payee.to < payee.as_of;
   return [
     step('signed_opening', t('payee.broughtForward'), isAllowedRange(before) && entries(before)),
     step('given', t('payee.given'), entries(rangeOf(payee))),
@@ -64,7 +69,9 @@ function dieselRows(payee) {
     },
     {
       key: 'closing',
-      title: fieldTitle('not_yet_deducted'),
+      title: isPast
+        ? t('payee.closingOn', { date: unbroken(dateWithin(payee.to, rangeOf(payee))) })
+        : fieldTitle('not_yet_deducted'),
       tags: [isNegative(diesel.closing) && { label: t('owners.overDeducted') }],
       figure: fieldText('not_yet_deducted', diesel),
       opens: entries(rangeOf(payee)),
@@ -77,7 +84,7 @@ function ownVoucherRow(voucher, range) {
   return {
     ...voucherRow(voucher),
     title: joinWithDots(voucher.voucher_no, dateWithin(voucher.date, range)),
-    details: [fieldText('trucks', voucher)],
+    details: [voucher.trucks.map(unbroken).join(', ')],
   };
 }
 

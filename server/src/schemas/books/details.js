@@ -12,6 +12,8 @@ const detail = (type, properties) => object({ ...recordProperties(type), ...prop
 export const tripResponse = detail('trip', {
   ...fieldProperties(['driver_name']),
   owner_key: nullable(text),
+  payee: nullable(text),
+  payee_key: nullable(text),
   bill: nullable(billLink),
   voucher: nullable(object(fieldProperties(['id', 'voucher_no']))),
 });

@@ -29,6 +29,8 @@ function tripsAndTotals(source, { fields = recordFields('trip'), figures }) {
 export const readTrip = detailReader(
   'trip',
   sql`owner_key,
+    (select payee from vouchers where id = record.voucher_id) as payee,
+    (select payee_key from vouchers where id = record.voucher_id) as payee_key,
     (select name from drivers where id = record.driver_id) as driver_name,
     ${rowJson(sql`select id, bill_no from bills where id = record.bill_id`)} as bill,
     ${rowJson(sql`select id, voucher_no from vouchers where id = record.voucher_id`)} as voucher`,

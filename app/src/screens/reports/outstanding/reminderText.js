@@ -12,8 +12,9 @@ function invoiceText(invoice) {
 
 function requestText({ amounts, invoices, asOf }) {
   if (isZero(amounts.payable)) return t('reminder.nothingToPay');
-  const allAreDue = invoices.every((invoice) => invoice.due_date <= asOf);
-  return t(allAreDue ? 'reminder.pay' : 'reminder.payWhenDue', { amount: formatMoney(amounts.payable) });
+  const amount = formatMoney(amounts.payable);
+  if (invoices.every((invoice) => invoice.due_date <= asOf)) return t('reminder.pay', { amount });
+  return plural('reminder.payWhenDue', invoices.length, { amount });
 }
 
 /**

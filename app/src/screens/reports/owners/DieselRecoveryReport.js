@@ -3,7 +3,6 @@ import AppText from '../../../components/layout/AppText';
 import { t } from '../../../i18n/translate';
 import { dateWithin } from '../../../utils/dateText';
 import {
-  factOf,
   factsOf,
   fieldText,
   isRecorded,
@@ -12,24 +11,19 @@ import {
   labelledUnlessZero,
   unlessZero,
 } from '../../../utils/text';
+import { unbroken } from '../../../utils/unbroken';
 import { isWholePayee, payeeLink } from '../../vouchers/links';
 import RunningBalanceReport from '../balances/RunningBalanceReport';
 import Report from '../Report';
 
-const card = (totals) => ({
-  figures: [
-    { ...factOf('signed_opening', totals), label: t('owners.balanceForward') },
-    ...factsOf(['given', 'deducted'], totals),
-  ],
-  more: [],
-});
+const card = (totals) => ({ figures: factsOf(['signed_opening', 'given', 'deducted'], totals), more: [] });
 
 /** In a bookkeeper's short words, so that three amounts with paise fit on one line. */
 const sumInBrief = (owner) =>
   joinWithDots(
     ...['signed_opening', 'given', 'deducted']
       .filter((field) => isRecorded(field, owner))
-      .map((field) => t(`owners.brief.${field}`, { amount: fieldText(field, owner) })),
+      .map((field) => unbroken(t(`owners.brief.${field}`, { amount: fieldText(field, owner) }))),
   );
 
 const ENTRIES = {

@@ -1,5 +1,6 @@
 import { knowsNoHire } from '../../../../../common/exports/rows';
-import { formatNumber } from '../../../../../common/format';
+import { formatMoney, formatNumber } from '../../../../../common/format';
+import { fromPaise, toPaise } from '../../../../../common/paise';
 import { plural, t } from '../../../i18n/translate';
 import {
   factsOf,
@@ -10,6 +11,7 @@ import {
   labelledUnlessZero,
   unlessZero,
 } from '../../../utils/text';
+import { unbroken } from '../../../utils/unbroken';
 
 // "₹0 to pay" would tell an owner that nothing is due, so a zero is always put in words.
 
@@ -19,13 +21,23 @@ function toPayText(figures, lacksHire) {
 }
 
 const hireAndAdvance = (figures) =>
-  joinWithDots(labelledUnlessZero('hire', figures), labelledUnlessZero('advance', figures));
+  joinWithDots(...['hire', 'advance'].map((field) => unbroken(labelledUnlessZero(field, figures))));
 
 function tripCountText(totals) {
   const trips = plural('count.trips', totals.trips);
   if (knowsNoHire(totals)) return joinWithDots(trips, unlessZero('net_wt', totals));
   const count = formatNumber(totals.trips_without_hire);
   return totals.trips_without_hire > 0 ? t('owners.someWithoutHire', { trips, count }) : trips;
+}
+
+/** Says why hire less advance is not the amount to pay, where only some trips have a hire. */
+export function leftOutText(totals) {
+  if (totals.trips_without_hire === 0 || knowsNoHire(totals)) return '';
+  const trips = plural('owners.leavesOut', totals.trips_without_hire);
+  const advance = toPaise(totals.to_pay) - toPaise(totals.hire) + toPaise(totals.advance);
+  return advance === 0n
+    ? trips
+    : t('owners.leavesOutAdvance', { trips, amount: formatMoney(fromPaise(advance)) });
 }
 
 /** Goes wherever an owner's amount to pay does, so that nobody pays twice. */
@@ -62,10 +74,9 @@ export function unpaidCard(totals) {
       more: [],
     };
   }
-  const withoutHire = totals.trips_without_hire;
   return {
     figures: recorded('hire', 'advance'),
     more: recorded('net_wt'),
-    note: withoutHire > 0 && plural('owners.leavesOut', withoutHire),
+    note: leftOutText(totals),
   };
 }

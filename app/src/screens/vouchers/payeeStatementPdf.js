@@ -1,6 +1,13 @@
 import { column, formatField } from '../../../../common/books/columns';
 import { describedFileName } from '../../../../common/exports/fileName';
-import { formatRange, isZero } from '../../../../common/format';
+import {
+  formatDate,
+  formatMoney,
+  formatRange,
+  isNegative,
+  isZero,
+  unsigned,
+} from '../../../../common/format';
 import { plural, t } from '../../i18n/translate';
 import { factStrip, paragraph, subheading } from '../../services/pdf/blocks';
 import { pdfDocument } from '../../services/pdf/document';
@@ -8,6 +15,7 @@ import {
   belongingTo,
   betweenBalances,
   factsInLine,
+  IN_PRINT,
   noteRow,
   printedFacts,
   recordRow,
@@ -15,7 +23,9 @@ import {
   unlessZero,
 } from '../../services/pdf/rows';
 import { table } from '../../services/pdf/table';
+import { shortRangeText } from '../../utils/dateText';
 import { joinWithDots } from '../../utils/text';
+import { leftOutText } from '../reports/owners/unpaidRows';
 
 // The truck owner reads this, and the customer, rate or freight would give away the company's margin.
 
@@ -76,28 +86,43 @@ function dieselBlocks({ diesel, diesel_entries: entries, from, to }) {
   ];
 }
 
-function unpaidBlocks({ unpaid, unpaid_trips: trips }) {
+function unpaidBlocks({ unpaid, unpaid_trips: trips, unlinked_range: unlinkedRange }) {
   if (trips.length === 0) return [];
   const rows = trips.map((trip) => recordRow(UNPAID_COLUMNS, trip));
   rows.push(totalRow(UNPAID_COLUMNS, plural('count.trips', unpaid.trips), unpaid));
   if (!isZero(unpaid.paid_unlinked)) {
-    rows.push(noteRow(t('pdf.notDeducted', { amounts: factsInLine(columnsOf('paid_unlinked'), unpaid) })));
+    // Those vouchers may be outside the statement's period.
+    const amounts = joinWithDots(
+      factsInLine(columnsOf('paid_unlinked'), unpaid),
+      t('payee.unlinkedGross', { dates: shortRangeText(unlinkedRange) }),
+    );
+    rows.push(noteRow(t('pdf.notDeducted', { amounts })));
   }
-  if (unpaid.trips_without_hire < unpaid.trips) rows.push(noteRow(t('export.note.unpaid-trips')));
+  const notes = [
+    unpaid.trips_without_hire < unpaid.trips && t('export.note.unpaid-trips'),
+    leftOutText(unpaid),
+  ];
+  rows.push(...notes.filter(Boolean).map(noteRow));
   return [subheading(t('statement.unpaid')), table(UNPAID_COLUMNS, rows)];
 }
 
-export function statementPdf(statement, { company, fetchedAt }) {
-  const { key, name: payee, from, to, pan, totals, diesel, unpaid } = statement;
+/** The balance has its date, since the amount to pay beside it is today's. */
+function dieselFacts({ diesel: { closing }, to }) {
+  if (isZero(closing)) return [];
+  const label = t(isNegative(closing) ? 'statement.dieselOver' : 'statement.dieselLeft', {
+    date: formatDate(to),
+  });
+  return [{ label, value: formatMoney(unsigned(closing), IN_PRINT) }];
+}
+
+export function payeeStatementPdf(statement, { company, fetchedAt }) {
+  const { key, name: payee, from, to, pan, totals, unpaid } = statement;
   const title = t('statement.title');
 
   const period = formatRange({ from, to });
-  const figures = [
-    ...printedFacts(columnsOf('voucher_count', 'gross', 'tds', 'diesel_deduction', 'net'), totals),
-    ...printedFacts(
-      unlessZero([column('not_yet_deducted', { titleKey: 'statement.dieselLeft' })], diesel),
-      diesel,
-    ),
+  const paid = printedFacts(columnsOf('voucher_count', 'gross', 'tds', 'diesel_deduction', 'net'), totals);
+  const unsettled = [
+    ...dieselFacts(statement),
     ...printedFacts(unlessZero(columnsOf('to_pay', 'trips_without_hire', 'paid_unlinked'), unpaid), unpaid),
   ];
 
@@ -118,7 +143,8 @@ export function statementPdf(statement, { company, fetchedAt }) {
         }),
         { label: t('export.period'), value: period },
       ]),
-      factStrip(figures),
+      factStrip(paid),
+      factStrip(unsettled),
       ...voucherBlocks(statement),
       ...dieselBlocks(statement),
       ...unpaidBlocks(statement),
