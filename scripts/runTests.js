@@ -13,9 +13,12 @@ function testsUnder(folder) {
 // These start PostgreSQL clusters of their own.
 const faultTests = testsUnder('server/test/postgres');
 const serverTests = testsUnder('server/test').filter((file) => !faultTests.includes(file));
+const embeddedTests = testsUnder('server/test/embedded');
 
 const SUITES = {
   server: [...testsUnder('common'), ...serverTests],
+  // What is worth running again on PostgreSQL.
+  eitherDatabase: serverTests.filter((file) => !embeddedTests.includes(file)),
   faults: ['--test-concurrency=1', ...faultTests],
   browser: ['--test-concurrency=2', ...testsUnder('e2e')],
 };

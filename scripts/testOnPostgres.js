@@ -4,7 +4,7 @@ import { root } from './workspace.js';
 
 const cluster = await startPostgres({ settings: { fsync: 'off' } });
 const env = { ...process.env, TEST_DATABASE_URL: cluster.url };
-const { status } = spawnSync(process.execPath, ['scripts/runTests.js', 'server'], {
+const { status } = spawnSync(process.execPath, ['scripts/runTests.js', 'eitherDatabase'], {
   cwd: root,
   stdio: 'inherit',
   env,

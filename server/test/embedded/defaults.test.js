@@ -8,8 +8,7 @@ import { inTransaction } from '../../src/commands/database.js';
 import { addUser } from '../../src/services/accounts/users.js';
 import { readSettings } from '../../src/settings.js';
 import { createClient } from '../support/client.js';
-import { createFolder } from '../support/command.js';
-import { until } from '../support/waiting.js';
+import { createFolder, printedAddress } from '../support/command.js';
 import { DEMO_TRIP_COUNTS, demoTripCounts } from './demoTrips.js';
 
 const OWNER = { identifier: 'owner@example.com', name: 'Owner', password: 'correct horse' };
@@ -47,9 +46,7 @@ it('opens only a demo to phones, whatever database the environment names', async
   const demo = startDemoServer({ host: '127.0.0.1', dataDir: path.resolve('demo'), stdio: 'pipe' });
   const ended = once(demo, 'close');
   t.after(() => demo.kill() && ended);
-  let output = '';
-  demo.stdout.on('data', (text) => (output += text));
-  const server = createClient(await until(() => /http:\S+/.exec(output)?.[0]));
+  const server = createClient(await printedAddress(demo));
 
   assert.equal((await server.login(OWNER.identifier, OWNER.password)).status, 401);
   assert.deepEqual(await demoTripCounts(server), DEMO_TRIP_COUNTS);

@@ -41,15 +41,22 @@ export function runCommand(args, env, input) {
   return ended;
 }
 
+/** The address that a starting server prints. It fails if that process ends first. */
+export function printedAddress(child) {
+  const output = { stdout: '', stderr: '' };
+  return new Promise((resolve, reject) => {
+    child.stdout.on('data', (text) => {
+      output.stdout += text;
+      const address = /http:\S+/.exec(output.stdout);
+      if (address) resolve(address[0]);
+    });
+    child.stderr.on('data', (text) => (output.stderr += text));
+    child.on('close', () => reject(new Error(output.stderr)));
+  });
+}
+
 /** `fleet-dashboard serve` in a process of its own, with a client for it. */
 export async function launchServer(env, args = []) {
   const server = launch(args, env);
-  const url = await new Promise((resolve, reject) => {
-    server.child.stdout.on('data', () => {
-      const address = /http:\S+/.exec(server.output.stdout);
-      if (address) resolve(address[0]);
-    });
-    server.ended.then(({ stderr }) => reject(new Error(stderr)));
-  });
-  return { ...server, ...createClient(url) };
+  return { ...server, ...createClient(await printedAddress(server.child)) };
 }
