@@ -59,8 +59,11 @@ function FigureGrid({ figures, style }) {
   );
 }
 
-const widthInOneLine = ({ label, value }) =>
-  textWidth(type.small, label) + space.gap + textWidth(type.chip, value);
+const widthInOneLine = ({ label, value, colour }) =>
+  (colour ? layout.swatch.width + space.tight : 0) +
+  textWidth(type.small, label) +
+  space.gap +
+  textWidth(type.chip, value);
 
 /** The lead figure, with the lesser ones beside it where they fit and otherwise below. */
 function Headline({ lead, second, figures }) {
