@@ -67,7 +67,9 @@ test('a CSV goes from the server to the share sheet byte for byte', async () => 
   expect(name).toMatch(/^Sahyadri-Roadlines-Outstanding-Report-2027-01-06-\w{5}\.csv$/);
   expect(mimeType).toBe('text/csv');
   expect(content).toEqual(lastBody);
-  expect(content.toString()).toMatch(/^\ufeffParty,.*\r\nShree Logistics,INV-104,.*,21000.00,5000.00\r\n$/);
+  expect(content.toString()).toMatch(
+    /^\ufeffParty,.*\r\nShree Logistics,INV-104,.*,21000.00,5000.00,0.00\r\n$/,
+  );
   expect(createDownloadResumable.mock.lastCall[2].sessionType).toBe(1);
 });
 
