@@ -1,11 +1,10 @@
 // What the stand-in records. A request is `{ path, params }`, as a screen sends it but with no search, sort or
 // page. It may have `leadsTo(body)`, which gives the requests that a tap on its reply makes.
+import { DETAILED_TYPES } from '../common/books/records.js';
 import { comparedRange } from '../common/comparison.js';
 import { isAllowedRange, presetRanges } from '../common/ranges.js';
 import { DECLARATIONS, drillParams, layoutOf, variantsOf } from '../common/reports/layout.js';
-
-const TYPES_WITH_A_SCREEN = ['trip', 'bill', 'invoice', 'voucher'];
-const LISTS_WITH_TOTALS_APART = ['trips', 'bills', 'invoices'];
+import { PLAIN_LISTS } from '../common/reports/lists.js';
 
 const rowsOf = ({ items, groups = [] }) => items ?? groups.flatMap((group) => group.rows);
 
@@ -17,7 +16,7 @@ function companyRequests(base, presets, today) {
   function records(rows, listedType) {
     return rows
       .map(({ id, type = listedType }) => ({ id, type }))
-      .filter(({ id, type }) => id && TYPES_WITH_A_SCREEN.includes(type))
+      .filter(({ id, type }) => id && DETAILED_TYPES.includes(type))
       .map(({ id, type }) => ({ path: `/${type}s/${id}`, leadsTo: behindRecord }));
   }
 
@@ -66,7 +65,7 @@ function companyRequests(base, presets, today) {
     const shown = [request(path, params, (body) => behindView(name, params, body))];
     if (parameters.includes('group') && !params.group) shown.push(request(path, { ...params, rows: 'none' }));
     const printed = shown.map((each) => request(path, { ...each.params, format: 'print' }));
-    const totals = LISTS_WITH_TOTALS_APART.includes(name) ? [request(`${path}/totals`, params)] : [];
+    const totals = PLAIN_LISTS.includes(name) ? [request(`${path}/totals`, params)] : [];
     return [...shown, ...printed, ...totals];
   }
 

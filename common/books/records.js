@@ -1,3 +1,6 @@
+/** The types of record that have a list and a detail, in the order that Find gives those of one day. */
+export const DETAILED_TYPES = ['trip', 'bill', 'invoice', 'voucher'];
+
 const SHARED = ['id', 'company_id', 'date'];
 
 /** The fields that each type of record has wherever the API sends one. */

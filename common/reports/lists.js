@@ -70,3 +70,6 @@ export const LISTS = {
     sorts: ['label', 'count', ...VOUCHER_AMOUNTS],
   },
 };
+
+/** The lists whose totals have a request of their own. */
+export const PLAIN_LISTS = ['trips', 'bills', 'invoices'];

@@ -1,7 +1,10 @@
 import { formatNumber } from '../../../common/format';
 import { en } from './en';
 
-export const t = (key, values) => en[key].replace(/\{(\w+)\}/g, (placeholder, name) => values[name]);
+export function t(key, values) {
+  if (!(key in en)) throw new Error(`There is no copy for ${key}`);
+  return en[key].replace(/\{(\w+)\}/g, (placeholder, name) => values[name]);
+}
 
 /** The singular or plural form of `key`, with `{count}` filled in. */
 export const plural = (key, count, values) =>

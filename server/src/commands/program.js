@@ -1,5 +1,6 @@
 import { Command, Option } from 'commander';
 import { KINDS } from '../import/kinds.js';
+import { WEIGHT_UNITS } from '../import/read/cells/unitWords.js';
 import { description, version } from '../release.js';
 import { readSettings } from '../settings.js';
 import * as accounts from './accounts.js';
@@ -87,15 +88,14 @@ function defineCompanyCommands(program) {
 function defineImportCommands(program) {
   const collect = (value, earlier = []) => [...earlier, value];
   const oneOf = (flags, summary, choices) => new Option(flags, summary).choices(choices);
-  const units = ['kg', 'quintal', 't'];
   define(program, 'import <file...>', 'bring spreadsheets into a company, all or nothing', importCommand)
     .requiredOption('--company <company>', 'the company that they belong to')
     .option('--sheet <name>', 'read only this sheet (repeatable)', collect)
     .addOption(oneOf('--as <kind>', 'what the rows are', Object.keys(KINDS)))
     .option('--map <header=field>', 'a column\'s field, or "none" to ignore it (repeatable)', collect)
     .option('--set <field=value>', 'a value for a field that is blank or has no column (repeatable)', collect)
-    .addOption(oneOf('--weights <unit>', 'the unit of the weight columns', units))
-    .addOption(oneOf('--rate-per <unit>', 'the unit that the rate is for', units))
+    .addOption(oneOf('--weights <unit>', 'the unit of the weight columns', WEIGHT_UNITS))
+    .addOption(oneOf('--rate-per <unit>', 'the unit that the rate is for', WEIGHT_UNITS))
     .addOption(oneOf('--dates <order>', 'whether the day or the month comes first', ['dmy', 'mdy']))
     .option('--name <name>', "the name to keep the file's records under, in place of the file's own")
     .addOption(

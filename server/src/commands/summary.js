@@ -1,10 +1,10 @@
 import { formatDate, formatNumber } from '../../../common/format.js';
 import { KINDS } from '../import/kinds.js';
+import { WEIGHT_UNIT_NAMES } from '../import/read/cells/unitWords.js';
 import { oneLine, print } from './output.js';
 
 const LABEL_WIDTH = 13;
 const MOST_NUMBERS_LISTED = 20;
-const UNITS = { kg: 'kilogram', quintal: 'quintal', t: 'tonne' };
 const DATE_ORDERS = { dmy: 'read day first', mdy: 'read month first' };
 const OUTCOMES = ['added', 'changed', 'removed', 'unchanged'];
 
@@ -22,8 +22,8 @@ function describeColumn(column, field) {
   const taken = `${column.field} from ${columnName(column)}`;
   if (!column.unit) return taken;
   return field.measure === 'rate'
-    ? `${taken}, per ${UNITS[column.unit]}`
-    : `${taken}, in ${UNITS[column.unit]}s`;
+    ? `${taken}, per ${WEIGHT_UNIT_NAMES[column.unit]}`
+    : `${taken}, in ${WEIGHT_UNIT_NAMES[column.unit]}s`;
 }
 
 function describeSum(name, sum, field) {

@@ -1,3 +1,4 @@
+import { DASH } from '../../../../common/books/columns';
 import { formatNumber } from '../../../../common/format';
 import { resources } from '../../api/resources';
 import PeriodStepper from '../../components/controls/PeriodStepper';
@@ -29,8 +30,8 @@ export default function BooksCheckScreen() {
   return (
     <DataScreen query={query} title={t('checks.title')}>
       <TotalsCard
-        lead={{ label: t('checks.toLookAt'), value: body ? formatNumber(findingCount(body)) : '—' }}
-        figures={[{ label: t('checks.passed'), value: body ? passedText : '—' }]}
+        lead={{ label: t('checks.toLookAt'), value: body ? formatNumber(findingCount(body)) : DASH }}
+        figures={[{ label: t('checks.passed'), value: body ? passedText : DASH }]}
         outdated={outdated}
       />
       <PeriodStepper period={period} />

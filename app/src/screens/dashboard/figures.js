@@ -1,3 +1,4 @@
+import { DASH } from '../../../../common/books/columns';
 import { changeSince } from '../../../../common/comparison';
 import { formatMoney, formatNumber, formatValue } from '../../../../common/format';
 import { t } from '../../i18n/translate';
@@ -16,7 +17,7 @@ const FIGURES = {
 };
 
 export const figureText = (field, dashboard) =>
-  dashboard ? formatValue(FIGURES[field].kind, dashboard[field]) : '—';
+  dashboard ? formatValue(FIGURES[field].kind, dashboard[field]) : DASH;
 
 export function linkBehind(field, range) {
   const { screen, name } = FIGURES[field];

@@ -11,7 +11,7 @@ const NEEDS_CHECKPOINT = `
   select pg_current_wal_lsn() - redo_lsn > pg_size_bytes('16MB') as is_due from pg_control_checkpoint()`;
 
 // One statement at a time, so that requests get their turns in between.
-export async function runUpkeep(pool) {
+async function runUpkeep(pool) {
   const tables = await pool.query(NEGLECTED_TABLES);
   for (const { name } of tables.rows) await pool.query(`vacuum (analyze) ${name}`);
   const checkpoint = await pool.query(NEEDS_CHECKPOINT);

@@ -1,7 +1,7 @@
 import { formatDate, formatMoney, formatNumber, isZero } from '../../../../common/format.js';
 import { ImportError } from '../errors.js';
+import { MAX_LISTED } from '../read/limits.js';
 
-const MAX_LISTED = 20;
 const NAMING_FIELDS = ['truck', 'challan_no', 'invoice_no', 'party', 'payee', 'description'];
 const AMOUNT_FIELDS = ['freight', 'net', 'total', 'amount'];
 

@@ -1,4 +1,4 @@
-import { FOUND_TYPES } from '../../services/books/find.js';
+import { DETAILED_TYPES } from '../../../../common/books/records.js';
 import { text, uuid } from '../basics.js';
 import { fieldProperties, flag, namesake, object } from './fields.js';
 import { anyRecordProperties, itemsPage } from './lists.js';
@@ -7,7 +7,7 @@ import { oneOf, PAGING, SEARCH } from './queries.js';
 export const findQuery = {
   ...object({
     q: SEARCH.q,
-    type: oneOf(...FOUND_TYPES),
+    type: oneOf(...DETAILED_TYPES),
     match: {
       ...oneOf('loose', 'number'),
       description: 'With number, only records whose own number is all of q',
@@ -18,7 +18,7 @@ export const findQuery = {
 };
 
 export const findResponse = itemsPage({
-  ...object({ type: oneOf(...FOUND_TYPES), number_match: flag, ...anyRecordProperties(FOUND_TYPES) }),
+  ...object({ type: oneOf(...DETAILED_TYPES), number_match: flag, ...anyRecordProperties(DETAILED_TYPES) }),
   description: "A record, with its type's fields",
 });
 

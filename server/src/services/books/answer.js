@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { openExport } from '../engine/exports/index.js';
 import { readPage } from '../engine/page.js';
+import { readScope } from './exportScope.js';
 import { byPayee, readLabel } from './groupings.js';
 import { payeeKey } from './listing.js';
 import { fillRecords, hasRecords, latestDate, RECORDS } from './records.js';
@@ -40,7 +41,7 @@ export async function readPresence(request, hasRows, where) {
   return { has_records: latest !== null || (await hasRecords(request, tables, where)), latest_date: latest };
 }
 
-export const answerExport = (request, view) => openExport(request, arrange(request, view));
+export const answerExport = (request, view) => openExport(request, arrange(request, view), readScope);
 
 export async function answerPage(request, view, { among } = {}) {
   const page = await readPage(request.trx, arrange(request, view), request.query);

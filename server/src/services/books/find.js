@@ -1,16 +1,14 @@
 import { sql } from 'kysely';
+import { DETAILED_TYPES } from '../../../../common/books/records.js';
 import { ApiError } from '../../errors.js';
 import { readItems, rowsNeeded } from './items.js';
 import { NEWEST_FIRST, tableOf } from './records.js';
 import { readRequest } from './request.js';
 import { isOwnNumber, readSearchText } from './searchTerms.js';
 
-/** What Find searches, in the order that the records of one day take. */
-export const FOUND_TYPES = ['trip', 'bill', 'invoice', 'voucher'];
-
 function newestOfType(request, type, { where, isNumberMatch }) {
   return sql`(
-    select ${sql.lit(type)} as type, ${sql.lit(FOUND_TYPES.indexOf(type))} as type_order,
+    select ${sql.lit(type)} as type, ${sql.lit(DETAILED_TYPES.indexOf(type))} as type_order,
       ${sql.lit(isNumberMatch)} as number_match, id, date, entry_no
     from ${tableOf(type)} where ${request.owned} and ${where}
     order by ${NEWEST_FIRST} limit ${rowsNeeded(request)})`;
@@ -24,7 +22,7 @@ export async function findRecords(input) {
   const request = readRequest({ ...input, query: { ...input.query, match: 'loose' } }, { allDates: true });
 
   const parts = [];
-  for (const type of onlyType ? [onlyType] : FOUND_TYPES) {
+  for (const type of onlyType ? [onlyType] : DETAILED_TYPES) {
     const byNumber = isOwnNumber(type, text);
     parts.push(newestOfType(request, type, { where: byNumber, isNumberMatch: true }));
     if (match === 'number') continue;

@@ -10,7 +10,8 @@ const UNIT_WORDS = {
     /^(?:kms?|trips?|bags?|nos|pcs|pkgs?|box(?:es)?|cft|cum|cbm|brass|kl|lbs?|gms?|grams?|days?|hrs?|hours?)$/,
 };
 
-export const WEIGHT_UNITS = ['kg', 'quintal', 't'];
+export const WEIGHT_UNIT_NAMES = { kg: 'kilogram', quintal: 'quintal', t: 'tonne' };
+export const WEIGHT_UNITS = Object.keys(WEIGHT_UNIT_NAMES);
 const COUNTING_UNITS = [...WEIGHT_UNITS, 'litres', 'other'];
 
 const UNITS_OF_MEASURE = {

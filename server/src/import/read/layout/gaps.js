@@ -3,6 +3,7 @@ import { KINDS } from '../../kinds.js';
 import { withoutMonth } from '../cells/dates.js';
 import { hasAmount } from '../cells/numbers.js';
 import { FROM_RECEIPTS, IGNORED } from '../options.js';
+import { setValuesOf } from '../setValues.js';
 import { anyOf, columnChoice, firstCells } from '../wording.js';
 import { assignColumn, freeColumns, undecidedColumns } from './columns.js';
 
@@ -74,7 +75,7 @@ function waysBySheetName(sheet, field) {
 export async function settleRequiredFields(sheet) {
   const { required, fields } = KINDS[sheet.kind];
   for (const group of required) {
-    const values = { ...sheet.givenValues, ...sheet.answeredValues };
+    const values = setValuesOf(sheet);
     if (group.some((field) => sheet.columns.has(field) || field in values)) continue;
 
     const [field] = group;
@@ -126,7 +127,7 @@ export async function offerMainAmount(sheet) {
 
 /** Taking an invoice for unpaid when the sheet does not say so would have a settled one chased. */
 export async function settlePaid(sheet, rows) {
-  const { paid, balance } = { ...sheet.givenValues, ...sheet.answeredValues };
+  const { paid, balance } = setValuesOf(sheet);
   if (sheet.columns.has('paid') || paid || balance) return;
   const open = rows.find((row) => !row.cancelled && row.balance === null);
   if (!open) return;

@@ -1,11 +1,11 @@
 import { isNumber, parseNumber } from '../cells/numbers.js';
+import { WEIGHT_UNIT_NAMES, WEIGHT_UNITS } from '../cells/unitWords.js';
 import { HEAVIEST_LOAD_TONNES } from '../rows/formulas.js';
 import { anyOf, describeColumn, firstValues } from '../wording.js';
 import { weightUnitOf } from './headers.js';
 
 const LIGHTEST_LOAD_KG = 1000;
 const WIDEST_GAP_IN_ONE_UNIT = 5;
-const UNITS = { kg: 'kilogram', quintal: 'quintal', t: 'tonne' };
 
 // These sizes only choose a unit, so floating point is exact enough.
 function sizesOf({ grid, columns }, records, field) {
@@ -36,8 +36,8 @@ function askUnit(sheet, column, { query, option, labelOf }) {
     : 'the value that is set';
   return sheet.ask({
     message: `${sheet.place} does not give the unit of ${subject}. ${query}`,
-    choices: Object.entries(UNITS).map(([value, unit]) => ({ value, label: labelOf(unit) })),
-    option: anyOf(Object.keys(UNITS).map((unit) => `${option} ${unit}`)),
+    choices: Object.entries(WEIGHT_UNIT_NAMES).map(([value, unit]) => ({ value, label: labelOf(unit) })),
+    option: anyOf(WEIGHT_UNITS.map((unit) => `${option} ${unit}`)),
   });
 }
 

@@ -4,6 +4,7 @@ import { hasAmount, sideOf, toDecimal } from '../cells/numbers.js';
 import { readValue } from '../cells/values.js';
 import { freeColumns } from '../layout/columns.js';
 import { FROM_RECEIPTS } from '../options.js';
+import { setValuesOf } from '../setValues.js';
 import { PASSED_OVER } from './body.js';
 import { ADJUSTMENTS, applyFormulas } from './formulas.js';
 
@@ -22,7 +23,7 @@ function usualSideOf({ grid }, records, column) {
 }
 
 function setValueOf(sheet, name) {
-  const text = sheet.answeredValues[name] ?? sheet.givenValues[name];
+  const text = setValuesOf(sheet)[name];
   if (text === undefined || (name === 'paid' && text === FROM_RECEIPTS)) return null;
   return readValue(text, KINDS[sheet.kind].fields[name], { unit: sheet.units[name] });
 }
@@ -83,7 +84,7 @@ export function readRows(sheet, records) {
 function valueWhenMissing(sheet, name, field) {
   const zero = (0).toFixed(field.places);
   if (name === 'paid') {
-    const fromReceipts = (sheet.answeredValues.paid ?? sheet.givenValues.paid) === FROM_RECEIPTS;
+    const fromReceipts = setValuesOf(sheet).paid === FROM_RECEIPTS;
     return fromReceipts ? null : (setValueOf(sheet, name) ?? zero);
   }
   if (field.nullable || field.type === 'mode') return null;

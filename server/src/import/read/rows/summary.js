@@ -2,6 +2,7 @@ import { sumOf } from '../../amounts.js';
 import { KINDS } from '../../kinds.js';
 import { freeColumns } from '../layout/columns.js';
 import { MAX_LISTED } from '../limits.js';
+import { setValuesOf } from '../setValues.js';
 import { firstCells } from '../wording.js';
 import { isAdditive } from './body.js';
 
@@ -38,7 +39,7 @@ export function summarise(sheet, allRows) {
   const { columns, tally, units } = sheet;
   const { fields } = KINDS[sheet.kind];
   const rows = allRows.filter((row) => !row.cancelled);
-  const values = { ...sheet.givenValues, ...sheet.answeredValues };
+  const values = setValuesOf(sheet);
   const dates = [...new Set(rows.map((row) => row.date))].sort();
   const summed = Object.entries(fields)
     .filter(([, field]) => isAdditive(field) && !field.sheetOnly)

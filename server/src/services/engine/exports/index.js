@@ -5,7 +5,6 @@ import { ApiError } from '../../../errors.js';
 import { openView } from '../openView.js';
 import { readCsv } from './csv.js';
 import { readPrint } from './print.js';
-import { readScope } from './scope.js';
 import { readWorkbook } from './workbook.js';
 
 const READERS = { csv: readCsv, xlsx: readWorkbook, print: readPrint };
@@ -13,9 +12,9 @@ const READERS = { csv: readCsv, xlsx: readWorkbook, print: readPrint };
 /**
  * Every row of a view, in the request's format. It takes three steps, so that the caller can let a large
  * export wait its turn: this one counts the rows, `read` fetches them from the same snapshot, and
- * its `write` makes the file without the database.
+ * its `write` makes the file without the database. `readScope(request, view)` says what the file covers.
  */
-export async function openExport(request, view) {
+export async function openExport(request, view, readScope) {
   const { format } = request.query;
   const { title, maxRows } = EXPORT_FORMATS[format];
   const { layout } = request;

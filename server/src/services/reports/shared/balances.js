@@ -30,7 +30,7 @@ function sides({ adds }, amount) {
 }
 
 /** The four figures of a book, from its `movements`. */
-export const balanceFigures = ({ addedAs, takenAs }) => ({
+const balanceFigures = ({ addedAs, takenAs }) => ({
   opening: money('added - taken', 'earlier'),
   [addedAs]: money('added', 'shown'),
   [takenAs]: money('taken', 'shown'),
@@ -41,7 +41,7 @@ export const balanceFigures = ({ addedAs, takenAs }) => ({
  * A book's sums for each value of `column`, from its first record to the end of the range. Each is of records
  * `earlier` than the range, or `shown` in it, or neither, being hidden by a search.
  */
-export function movements({ owned, range }, book, column) {
+function movements({ owned, range }, book, column) {
   const sumsOf = (
     posting,
   ) => sql`select ${sql.ref(column)}, earlier, not earlier and matched as shown, records,

@@ -1,4 +1,4 @@
-import { layoutOf } from '../../../../../common/reports/layout.js';
+import { layoutOf } from '../../../../common/reports/layout.js';
 
 const LETTERHEAD = ['id', 'name', 'address', 'phone', 'email', 'gstin', 'pan'];
 
@@ -30,7 +30,7 @@ function paramsOf({ layout, query }) {
 
 /**
  * What an export covers, with names in place of the request's ids and keys.
- * @returns {Promise<import('../../../../../common/exports/heading.js').Scope>}
+ * @returns {Promise<import('../../../../common/exports/heading.js').Scope>}
  */
 export async function readScope(request, view) {
   const { trx, companyId, today } = request;
