@@ -13,12 +13,12 @@ const MOST_HELD = 200;
 const HELD_FOR_MS = 3 * 60 * 1000;
 
 /**
- * @typedef {object} Wish
+ * @typedef {object} Request
  * @property {import('./resources').Resource} resource
  * @property {(body: object) => import('./resources').Resource | null} [next] What its screen asks for after it
  */
 
-/** @type {Wish[]} */
+/** @type {Request[]} */
 let waiting = [];
 let running = 0;
 
@@ -51,8 +51,8 @@ async function read({ resource, next }) {
 
 function readWaiting() {
   while (running < AT_ONCE && waiting.length > 0) {
-    const wish = waiting.shift();
-    if (mayRead(wish.resource)) read(wish);
+    const request = waiting.shift();
+    if (mayRead(request.resource)) read(request);
   }
 }
 
@@ -61,8 +61,8 @@ export function dropReadAhead(isUnwanted) {
   queryClient.removeQueries({ queryKey: [AHEAD], predicate: ({ queryKey }) => isUnwanted(queryKey[1]) });
 }
 
-/** Reads `wishes` in their order, in place of any that are still waiting. */
-export function readAhead(wishes) {
-  waiting = [...wishes];
+/** Reads `requests` in their order, in place of any that are still waiting. */
+export function readAhead(requests) {
+  waiting = [...requests];
   readWaiting();
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { readAhead } from '../api/readAhead';
 import { useCompany } from './useCompany';
-import { wishesBehind } from './wishesBehind';
+import { requestsBehind } from './requestsBehind';
 
 const REST_MS = 80;
 
@@ -18,7 +18,7 @@ export function useReadAhead(linksInView) {
   function waitForRest() {
     clearTimeout(timer.current);
     timer.current = setTimeout(() => {
-      if (navigation.isFocused()) readAhead(linksInView().flatMap((link) => wishesBehind(link, books)));
+      if (navigation.isFocused()) readAhead(linksInView().flatMap((link) => requestsBehind(link, books)));
     }, REST_MS);
   }
 

@@ -1,4 +1,5 @@
 import { CHECKS } from '../../../common/books/checks';
+import { PLAIN_LISTS } from '../../../common/reports/lists';
 import { REPORTS } from '../../../common/reports/reports';
 import BooksCheckScreen from '../screens/booksCheck/BooksCheckScreen';
 import FindingsScreen from '../screens/booksCheck/FindingsScreen';
@@ -35,7 +36,7 @@ export const STACKED_SCREENS = [
   { name: 'bill', path: `bills/${ID}`, component: BillScreen },
   { name: 'invoice', path: `invoices/${ID}`, component: InvoiceScreen },
   { name: 'voucher', path: `vouchers/${ID}`, component: VoucherScreen },
-  { name: 'list', path: nameAmong(['trips', 'bills', 'invoices']), component: RecordListScreen },
+  { name: 'list', path: nameAmong(PLAIN_LISTS), component: RecordListScreen },
   { name: 'vouchers', path: 'vouchers', component: VoucherListScreen },
   { name: 'report', path: `reports/${nameAmong(Object.keys(REPORTS))}`, component: ReportScreen },
   { name: 'payee', path: 'payee', component: PayeeScreen },

@@ -1,12 +1,12 @@
 import { column, DASH, formatField } from '../../../common/books/columns';
+import { nameOrBlank as nameOrBlankIn } from '../../../common/exports/rows';
 import { isZero } from '../../../common/format';
-import { foldText } from '../../../common/text';
 import { t } from '../i18n/translate';
 
 /** The parts that have a value, as "A · B". */
 export const joinWithDots = (...parts) => parts.filter((part) => part && part.trim()).join(' · ');
 
-export const nameOrBlank = (name) => (foldText(name) ? name : t('export.blank'));
+export const nameOrBlank = (name) => nameOrBlankIn(name, t);
 
 export const fieldTitle = (field) => t(column(field).titleKey);
 

@@ -5,6 +5,7 @@ import { longestRangeEnding, presetRanges } from '../../../../common/ranges';
 import { recordHead } from '../../components/records/recordHeads';
 import { plural, t } from '../../i18n/translate';
 import { factsOf, joinWithDots, labelled } from '../../utils/text';
+import { fuelFacts } from '../records/rows';
 
 const numbered = (type, number) => `${t(`finding.type.${type}`)} ${number}`.trim();
 
@@ -23,7 +24,7 @@ const HEADS_WITH_FACTS = {
   fuel: (entry) => ({
     title: joinWithDots(entry.reg_no, entry.pump),
     figure: formatMoney(entry.amount),
-    facts: factsOf(['date', 'reg_no', 'pump', 'litres', 'amount', 'mode'], entry),
+    facts: fuelFacts(entry),
   }),
   receipt: (receipt) => ({
     title: receipt.party_name,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { DETAILED_TYPES } from '../../../../common/books/records';
 import { resources } from '../../api/resources';
 import Chips from '../../components/controls/Chips';
 import SearchRow from '../../components/controls/SearchRow';
@@ -13,15 +14,13 @@ import { useSearch } from '../../hooks/useSearch';
 import { t } from '../../i18n/translate';
 import { optionsOf } from '../../utils/text';
 
-const TYPES = ['trip', 'bill', 'invoice', 'voucher'];
-
 /** Trips, bills, invoices and vouchers of any date. */
 export default function FindScreen() {
   const { company, today } = useCompany();
   const [params, setParams] = useRouteParams();
   const search = useSearch();
   const { q } = search;
-  const type = oneOf(TYPES, params.type);
+  const type = oneOf(DETAILED_TYPES, params.type);
   const query = useScreenResource(q ? resources.find(company.id, { q, type }) : null);
   const { body, outdated } = query;
   // A search that was brought along has its answer to show, which the keyboard would cover.
@@ -40,7 +39,7 @@ export default function FindScreen() {
       <SearchRow search={search} hint={t('find.hint')} autoFocus={startsBlank} />
       <Chips
         label={t('find.kind')}
-        options={optionsOf('find.kind', ['', ...TYPES])}
+        options={optionsOf('find.kind', ['', ...DETAILED_TYPES])}
         value={type}
         onChange={(value) => setParams({ type: value })}
       />

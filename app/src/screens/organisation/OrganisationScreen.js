@@ -1,3 +1,4 @@
+import { DASH } from '../../../../common/books/columns';
 import { resources } from '../../api/resources';
 import Card from '../../components/layout/Card';
 import Facts from '../../components/layout/Facts';
@@ -24,7 +25,7 @@ export default function OrganisationScreen() {
             <Facts
               facts={PROFILE.map((field) => ({
                 label: t(`organisation.${field}`),
-                value: profile[field] || '—',
+                value: profile[field] || DASH,
               }))}
             />
           </Card>

@@ -82,13 +82,15 @@ export function voucherRow(voucher, context) {
   };
 }
 
+export const fuelFacts = (entry) => factsOf(['date', 'reg_no', 'pump', 'litres', 'amount', 'mode'], entry);
+
 const fuelRow = (entry, context) => ({
   title: dateOf(entry, context),
   tags: [{ label: fieldText('mode', entry) }],
   figure: fieldText('amount', entry),
   note: unlessZero('litres', entry),
   details: [joinWithDots(entry.reg_no, entry.pump)],
-  facts: factsOf(['date', 'reg_no', 'pump', 'litres', 'amount', 'mode'], entry),
+  facts: fuelFacts(entry),
 });
 
 function receiptRow(receipt) {

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { PLAIN_LISTS } from '../../../../common/reports/lists';
 import Segments from '../../components/controls/Segments';
 import { periodParamsIn } from '../../hooks/usePeriod';
 import { oneOf, useRouteParams } from '../../hooks/useRouteParams';
@@ -6,7 +7,7 @@ import { optionsOf } from '../../utils/text';
 import VoucherList from '../vouchers/VoucherList';
 import RecordList from './RecordList';
 
-const LISTS = ['trips', 'bills', 'invoices', 'vouchers'];
+const LISTS = [...PLAIN_LISTS, 'vouchers'];
 
 export default function TransactionsScreen({ navigation }) {
   const [params] = useRouteParams();
