@@ -11,6 +11,7 @@ const SCRIPT = `/_expo/static/js/web/index-${DIGEST}.js`;
 const FONT = `/assets/node_modules/@expo-google-fonts/inter/Inter_400Regular.${DIGEST}.ttf`;
 const CHUNK = `/_expo/static/js/web/Chart-${DIGEST}.js`;
 const FILES = {
+  '/favicon.ico': 'an icon',
   '/index.html': '<!doctype html><title>Fleet</title>',
   [SCRIPT]: 'void 0;'.repeat(1000),
   [FONT]: 'font',
@@ -59,6 +60,11 @@ it('lets hashed files be cached for good, and compresses scripts', async () => {
   }
   const { headers } = await server.request(SCRIPT, { headers: { 'accept-encoding': 'gzip' } });
   assert.equal(headers['content-encoding'], 'gzip');
+});
+
+it('lets the icon be cached for a day', async () => {
+  const { headers } = await server.request('/favicon.ico');
+  assert.equal(headers['cache-control'], 'public, max-age=86400');
 });
 
 it('sends the copy that the build compressed, to a browser that takes it', async () => {

@@ -25,6 +25,12 @@ export const SECURITY_HEADERS = {
   originAgentCluster: false,
 };
 
+function cacheRuleOf(file) {
+  if (HASHED_NAME.test(file)) return 'public, max-age=31536000, immutable';
+  // Chromium asks for the icon again at every change of address, and so at every tap.
+  return file.includes('favicon.ico') ? 'public, max-age=86400' : 'no-cache';
+}
+
 export async function serveWebBuild(app, { webDir }) {
   await app.register(fastifyStatic, {
     root: webDir,
@@ -32,11 +38,7 @@ export async function serveWebBuild(app, { webDir }) {
     preCompressed: true,
     acceptRanges: false,
     dotfiles: 'ignore',
-    setHeaders: (reply, file) =>
-      reply.header(
-        'cache-control',
-        HASHED_NAME.test(file) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+    setHeaders: (reply, file) => reply.header('cache-control', cacheRuleOf(file)),
   });
   // Every screen has an address under /app, and the one page draws them all.
   for (const url of ['/app', '/app/*']) {
