@@ -35,6 +35,9 @@ function queryOptionsFor(resource) {
   };
 }
 
+/** Asks for what a screen is about to need. Its own query then joins this request. */
+export const startFetching = (resource) => queryClient.prefetchQuery(queryOptionsFor(resource));
+
 function failureOf({ data, error }) {
   if (data?.body.deleted) return new RequestError('deleted', t('state.deleted'));
   return error?.code === 'cancelled' ? null : error;

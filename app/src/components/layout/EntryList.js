@@ -13,8 +13,12 @@ import RetryCard from '../states/RetryCard';
 // A browser would take the focus from the search box whenever new results move the list.
 const KEYBOARD_DISMISS_MODE = Platform.OS === 'web' ? 'none' : 'on-drag';
 
-// How far beyond the screen rows are drawn. FlashList's own default is this on phones, but twice it on the web.
-const DRAW_DISTANCE = 250;
+// A browser scrolls by itself, and each scroll event has FlashList measure every row. So on the web rows are
+// drawn a few at a time, and further beyond the screen.
+const SCROLLING = Platform.select({
+  web: { eventEveryMs: 100, drawDistance: 500 },
+  default: { eventEveryMs: 16, drawDistance: 250 },
+});
 // Each batch of a first screen's rows is laid out and measured before the next, and the default is two rows.
 const FIRST_DRAW = { initialDrawBatchSize: 12 };
 const UNANCHORED = { disabled: true };
@@ -40,7 +44,7 @@ export default function EntryList({ query, entries, header, footer, leadsTo = NO
   const [expandedKey, setExpandedKey] = useState(null);
   const { outdated } = query;
   // The rows in view get the first frame to themselves.
-  const drawDistance = useDeferredValue(entries.length > 0 ? DRAW_DISTANCE : 0, 0);
+  const drawDistance = useDeferredValue(entries.length > 0 ? SCROLLING.drawDistance : 0, 0);
   const headingIndices = useMemo(
     () => entries.flatMap((entry, index) => (entry.heading ? [index] : [])),
     [entries],
@@ -101,6 +105,7 @@ export default function EntryList({ query, entries, header, footer, leadsTo = NO
         onEndReached={() => setEndReachedAt(lastKey)}
         onEndReachedThreshold={1.5}
         onScroll={noteScroll}
+        scrollEventThrottle={SCROLLING.eventEveryMs}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         refreshControl={<RefreshControl refreshing={pulling} onRefresh={pull} colors={[palette.accent]} />}
