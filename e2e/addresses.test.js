@@ -77,7 +77,8 @@ test('a bad address says so, and bad parameters give way to the defaults', async
   const books = await stage.books();
   await books.voucher();
   const phone = await stage.open(books);
-  for (const path of ['reports/profit', 'reports/constructor', 'trips/7', 'trips/..%2Fcompanies', 'a/b/c']) {
+  const badReports = ['reports/account?drill=zz', 'reports/profit', 'reports/constructor'];
+  for (const path of [...badReports, 'trips/7', 'trips/..%2Fcompanies', 'a/b/c']) {
     await goTo(phone, `/app/${books.id}/${path}`);
     await phone.see('There is nothing at this address');
   }

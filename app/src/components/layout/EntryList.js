@@ -58,7 +58,8 @@ export default function EntryList({ query, entries, header, footer, leadsTo = NO
   });
 
   const waitForRest = useReadAhead(() => {
-    if (!query.body || outdated || query.error) return NONE;
+    // A list that is closing loses its ref before the wait is called off.
+    if (!list.current || !query.body || outdated || query.error) return NONE;
     const { startIndex, endIndex } = list.current.computeVisibleIndices();
     const inView = entries.slice(Math.max(0, startIndex), endIndex + 1);
     return [...inView.map(linkOf).filter(Boolean), ...leadsTo];

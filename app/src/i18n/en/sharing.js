@@ -1,8 +1,6 @@
-import { declaredCopy } from '../../../../common/copy';
 import { exportCopy } from '../../../../common/exports/copy';
 
 export const sharing = {
-  ...declaredCopy,
   ...exportCopy,
   'contact.title': 'Copy the contact',
   'contact.hint': 'If no app opened, copy this and use it elsewhere.',
