@@ -20,13 +20,15 @@ async function openManyVouchers(count) {
 
 async function voucherNumbersScrolledPast(phone) {
   const seen = new Set();
-  for (let top = 0; !seen.has('PV-1'); top += 600) {
-    assert.ok(top < 60000, 'The last row never came');
-    await phone.scrollTo(top);
-    await phone.page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 80)));
+  await phone.scrollTo(0);
+  for (let step = 0; !seen.has('PV-1'); step++) {
+    assert.ok(step < 200, 'The last row never came');
+    // Six rows are taller than a step, so none is passed unseen.
+    await eventually(async () => assert.ok((await phone.rowsInView()).length >= 6));
     const numbers = (await phone.rows()).map((row) => row.match(/PV-\d+/)[0]);
     assert.equal(new Set(numbers).size, numbers.length);
     numbers.forEach((number) => seen.add(number));
+    await phone.list().evaluate((list) => (list.scrollTop += 280));
   }
   return seen;
 }

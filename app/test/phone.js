@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Platform, StyleSheet } from 'react-native';
 import App from '../App';
 import { http } from '../src/api/http';
+import { queryClient } from '../src/api/queryClient';
 import { sessionStore } from '../src/api/session';
 import { toastStore } from '../src/services/toast';
 
@@ -33,6 +34,9 @@ beforeEach(async () => {
   secrets.clear();
   toastStore.set(null);
 });
+
+// Replies that were read ahead have timers, which would keep Jest running.
+afterEach(() => queryClient.clear());
 
 export const eventually = (check) => waitFor(check, patience);
 export const see = async (text) => (await screen.findAllByText(text, undefined, patience)).at(-1);

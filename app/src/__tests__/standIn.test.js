@@ -8,7 +8,13 @@ import { eventually, openRecord, pickSegment, pullDown, see, server, signIn, tap
 import { search, walkEveryScreen } from '../../test/walk';
 import { http } from '../api/http';
 
-const turnOn = (name) => act(async () => switches.set({ ...ALL_OFF, [name]: true }));
+const turnOn = (name) => act(() => switches.set({ ...ALL_OFF, [name]: true }));
+
+// With no pause between the two, in which reading ahead could meet the switch first.
+function pullDownWith(name) {
+  turnOn(name);
+  return pullDown();
+}
 
 beforeEach(async () => {
   switches.set(ALL_OFF);
@@ -75,22 +81,20 @@ test('it changes a password only for the one that signed in', async () => {
 });
 
 test('with a delay, the figures stay under the loading bar', async () => {
-  await turnOn('delay');
-  await pullDown();
+  turnOn('delay');
+  await tap('Refresh');
   expect(await screen.findByLabelText('Loading')).toBeOnTheScreen();
   expect(screen.getByText('₹10,000')).toBeOnTheScreen();
   await eventually(() => expect(screen.queryByLabelText('Loading')).toBeNull());
 });
 
 test('with a network failure, the banner shows', async () => {
-  await turnOn('networkFailure');
-  await pullDown();
+  await pullDownWith('networkFailure');
   expect(await see(/^No connection — showing data from/)).toBeOnTheScreen();
 });
 
 test('with a 401, the user is asked to sign in again', async () => {
-  await turnOn('unauthorised');
-  await pullDown();
+  await pullDownWith('unauthorised');
   expect(await see('Please sign in again')).toBeOnTheScreen();
 });
 
@@ -102,7 +106,7 @@ test('with a 403, the app moves to the remaining company and deletes what was ex
   const advice = new File(Sharing.shareAsync.mock.lastCall[0]);
   expect(advice.exists).toBe(true);
 
-  await turnOn('forbidden');
+  turnOn('forbidden');
   await tap('Refresh');
   await see('Tapi Carriers');
   await eventually(() => expect(advice.exists).toBe(false));
